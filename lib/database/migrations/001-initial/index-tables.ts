@@ -1,0 +1,1 @@
+export const INDEX_TABLES = ``;

@@ -1,0 +1,4 @@
+export interface NetworkMonitor {
+  /** Reads the operating system's connection state. Sends no request. */
+  isOnline(): Promise<boolean>;
+}

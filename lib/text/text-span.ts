@@ -1,0 +1,20 @@
+/** A half-open range of UTF-16 code units. */
+export interface TextSpan {
+  startOffset: number;
+  endOffset: number;
+}
+
+export function sliceSpan(text: string, span: TextSpan): string {
+  return text.slice(span.startOffset, span.endOffset);
+}
+
+export function shiftSpan(span: TextSpan, distance: number): TextSpan {
+  return { startOffset: span.startOffset + distance, endOffset: span.endOffset + distance };
+}
+
+/** Returns null when the spans share no code unit. */
+export function intersectSpans(first: TextSpan, second: TextSpan): TextSpan | null {
+  const startOffset = Math.max(first.startOffset, second.startOffset);
+  const endOffset = Math.min(first.endOffset, second.endOffset);
+  return startOffset < endOffset ? { startOffset, endOffset } : null;
+}
