@@ -18,3 +18,10 @@ export function intersectSpans(first: TextSpan, second: TextSpan): TextSpan | nu
   const endOffset = Math.min(first.endOffset, second.endOffset);
   return startOffset < endOffset ? { startOffset, endOffset } : null;
 }
+
+/** Shrinks `span` to exclude leading and trailing whitespace of `text`. */
+export function trimSpan(text: string, span: TextSpan): TextSpan {
+  const content = sliceSpan(text, span).trimStart();
+  const startOffset = span.endOffset - content.length;
+  return { startOffset, endOffset: startOffset + content.trimEnd().length };
+}
