@@ -1,0 +1,34 @@
+import { createSegmentExtractor } from './create-extractor';
+import type { ExtractionRequest, ExtractionStep, Extractor } from './extractor';
+import type { FileFormat } from './file-format';
+
+/** Parsers are large, so each one is evaluated on first use and not at launch. */
+async function loadExtractor(format: FileFormat): Promise<Extractor> {
+  switch (format) {
+    case 'pdf':
+      return (await import('./pdf/extract-pdf-pages')).extractPdfPages;
+    case 'image':
+      return (await import('./image/extract-image-pages')).extractImagePages;
+    case 'audio':
+    case 'video':
+      return (await import('./recording/extract-recording-pages')).extractRecordingPages;
+    case 'markdown':
+      return createSegmentExtractor(
+        (await import('./markdown/read-markdown-lines')).readMarkdownLines,
+      );
+    case 'code':
+      return createSegmentExtractor((await import('./text/read-code-lines')).readCodeLines);
+    default:
+      return createSegmentExtractor(
+        (await import('./text/read-plain-text-lines')).readPlainTextLines,
+      );
+  }
+}
+
+export async function* extractPages(
+  format: FileFormat,
+  request: ExtractionRequest,
+): AsyncGenerator<ExtractionStep> {
+  const extractFormatPages = await loadExtractor(format);
+  yield* extractFormatPages(request);
+}
