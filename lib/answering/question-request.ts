@@ -29,6 +29,7 @@ export interface AnswerProgress {
   stage: 'searching' | 'splitting' | 'reading' | 'awaitingConsent' | 'writing' | 'verifying';
   route: 'onDevice' | 'cloud';
   subQuestions: string[];
+  /** The source at index n is the one that `blocks` cites as S(n + 1). */
   sources: Source[];
   /** Set while passages are read in batches. `batchNumber` is 1-based. */
   reading: { batchNumber: number; batchCount: number } | null;
@@ -44,8 +45,18 @@ export interface AnswerOptions {
 }
 
 export type AskRejectionReason =
-  'emptyQuestion' | 'questionTooLong' | 'threadBusy' | 'maximumLimitReached' | 'threadDeleted';
+  | 'emptyQuestion'
+  | 'questionTooLong'
+  | 'threadBusy'
+  | 'maximumLimitReached'
+  | 'threadDeleted'
+  /** A retry could not write a new answer, so the earlier one was kept. */
+  | 'retryFailed';
 
-/** `answered` covers every saved outcome, including abstained, cancelled and failed. */
 export type AskResult =
-  { kind: 'answered'; message: AnswerMessage } | { kind: 'rejected'; reason: AskRejectionReason };
+  /**
+   * Covers every saved outcome, including abstained, cancelled and failed. `error` is the
+   * exception behind a failed message.
+   */
+  | { kind: 'answered'; message: AnswerMessage; error?: unknown }
+  | { kind: 'rejected'; reason: AskRejectionReason };

@@ -35,7 +35,9 @@ export type AnswerBlock =
   /** Starts one document's part of a comparison or summary. `document` is null once deleted. */
   | { kind: 'documentHeading'; document: Pick<Source, 'documentId' | 'fileName' | 'format'> | null }
   /** The preceding document has no passage on the topic. */
-  | { kind: 'noEvidence' };
+  | { kind: 'noEvidence' }
+  /** The rows of one table, without its header, counted by the app. `label` cites its start. */
+  | { kind: 'rowCount'; rowCount: number; label: string };
 
 export type AnswerWarning =
   | { kind: 'weakSupport' }
