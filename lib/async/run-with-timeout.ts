@@ -4,7 +4,7 @@ import type { Result } from '@/lib/services/result';
 import { subscribeToAbort } from './abort';
 
 interface TimeoutOptions {
-  clock: Clock;
+  clock: Pick<Clock, 'startTimer'>;
   timeoutMs: number;
   signal?: AbortSignal;
 }

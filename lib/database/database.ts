@@ -30,6 +30,14 @@ export async function selectFirstRow<Row>(
   return rows[0] ?? null;
 }
 
+export async function hasRows(
+  executor: SqlExecutor,
+  sql: string,
+  parameters?: readonly SqlValue[],
+): Promise<boolean> {
+  return (await selectFirstRow(executor, `${sql} LIMIT 1`, parameters)) !== null;
+}
+
 async function runTransaction<Value>(
   connection: SqlConnection,
   operation: (transaction: SqlExecutor) => Promise<Value>,

@@ -5,8 +5,15 @@ import type { TextSpan } from '@/lib/text/text-span';
 export type DocumentStatus =
   'queued' | 'extracting' | 'transcribing' | 'indexing' | 'ready' | 'failed';
 
+/** `editRefused`: the edited drive copy is too large, or no longer in a supported format. */
 export type ImportFailureReason =
-  ExtractionFailureReason | 'noText' | 'diskFull' | 'timeout' | 'repeatedCrash' | 'unknown';
+  | ExtractionFailureReason
+  | 'noText'
+  | 'diskFull'
+  | 'timeout'
+  | 'repeatedCrash'
+  | 'editRefused'
+  | 'unknown';
 
 export interface LibraryDocument {
   id: string;
@@ -20,6 +27,7 @@ export interface LibraryDocument {
   byteCount: number;
   sha256: string;
   status: DocumentStatus;
+  /** Also set on a ready document whose last rebuild failed. Its earlier index still serves. */
   error: ImportFailureReason | null;
   pageCount: number | null;
   durationSec: number | null;

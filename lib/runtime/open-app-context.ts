@@ -9,8 +9,13 @@ import type { AppContext, AppEvents } from './app-context';
 /** Opens both databases without starting any background work. */
 export async function openAppContext(services: Services): Promise<AppContext> {
   const database = await openDatabase(services.sqliteDriver);
-  const lexicon = await openLexicon(services.sqliteDriver);
-  return { services, database, lexicon, events: mitt<AppEvents>() };
+  try {
+    const lexicon = await openLexicon(services.sqliteDriver);
+    return { services, database, lexicon, events: mitt<AppEvents>() };
+  } catch (error) {
+    await database.closeConnection();
+    throw error;
+  }
 }
 
 export async function closeAppContext(context: AppContext): Promise<void> {

@@ -1,0 +1,62 @@
+import type { DocumentRevision } from '@/lib/documents/document';
+import type { SqlExecutor } from '@/lib/services/sqlite-driver';
+
+import { hasRows } from './database';
+
+export function isRevisionExtracted(
+  executor: SqlExecutor,
+  { documentId, sha256 }: DocumentRevision,
+): Promise<boolean> {
+  return hasRows(
+    executor,
+    'SELECT 1 FROM revisions WHERE document_id = ? AND sha256 = ? AND is_extracted',
+    [documentId, sha256],
+  );
+}
+
+export async function markRevisionExtracted(
+  executor: SqlExecutor,
+  { documentId, sha256 }: DocumentRevision,
+): Promise<void> {
+  await executor.runStatement(
+    `INSERT INTO revisions (document_id, sha256, is_extracted) VALUES (?, ?, 1)
+     ON CONFLICT DO UPDATE SET is_extracted = 1`,
+    [documentId, sha256],
+  );
+}
+
+/** From here on citations can refer to the revision, so its pages last as long as the document. */
+export async function markRevisionCitable(
+  executor: SqlExecutor,
+  { documentId, sha256 }: DocumentRevision,
+): Promise<void> {
+  await executor.runStatement(
+    'UPDATE revisions SET is_citable = 1 WHERE document_id = ? AND sha256 = ?',
+    [documentId, sha256],
+  );
+}
+
+export async function saveRevisionDuration(
+  executor: SqlExecutor,
+  { documentId, sha256 }: DocumentRevision,
+  durationSec: number | null,
+): Promise<void> {
+  await executor.runStatement(
+    `INSERT INTO revisions (document_id, sha256, duration_sec) VALUES (?, ?, ?)
+     ON CONFLICT DO UPDATE SET duration_sec = excluded.duration_sec`,
+    [documentId, sha256, durationSec],
+  );
+}
+
+/** Deletes the revision and its pages, unless it is citable. */
+export async function discardRevision(
+  transaction: SqlExecutor,
+  { documentId, sha256 }: DocumentRevision,
+): Promise<void> {
+  const condition = 'document_id = ? AND sha256 = ?';
+  const parameters = [documentId, sha256];
+  const citableSql = `SELECT 1 FROM revisions WHERE ${condition} AND is_citable`;
+  if (await hasRows(transaction, citableSql, parameters)) return;
+  await transaction.runStatement(`DELETE FROM revisions WHERE ${condition}`, parameters);
+  await transaction.runStatement(`DELETE FROM pages WHERE ${condition}`, parameters);
+}

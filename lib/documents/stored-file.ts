@@ -1,0 +1,7 @@
+import type { LibraryDocument } from './document';
+
+/** A validated file in the FileStore. */
+export type StoredFile = Pick<
+  LibraryDocument,
+  'filePath' | 'format' | 'mimeType' | 'byteCount' | 'sha256'
+>;
