@@ -1,23 +1,28 @@
 import type { SqlExecutor, SqlValue } from '@/lib/services/sqlite-driver';
 import type { StoredMessage } from '@/lib/threads/stored-answer';
 
-/** Appends new messages in order, and replaces an existing message where it stands. */
-export async function upsertMessages(
-  executor: SqlExecutor,
-  messages: StoredMessage[],
-): Promise<void> {
+/** Inserts `message`, or replaces the message with its identifier where it stands. */
+export async function upsertMessage(executor: SqlExecutor, message: StoredMessage): Promise<void> {
   await executor.runStatement(
     `INSERT INTO messages (id, thread_id, role, text, mode, status, route, verification, abstained,
        content_json, created_at)
-     SELECT value ->> 'id', value ->> 'threadId', value ->> 'role', value ->> 'text',
-       value ->> 'mode', value ->> 'status', value ->> 'route', value ->> 'verification',
-       value ->> '$.content.abstention' IS NOT NULL, value -> 'content', value ->> 'createdAt'
-     FROM json_each(?) ORDER BY key
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
      ON CONFLICT (id) DO UPDATE SET text = excluded.text, status = excluded.status,
        route = excluded.route, verification = excluded.verification,
-       abstained = excluded.abstained, content_json = excluded.content_json
-     WHERE thread_id = excluded.thread_id`,
-    [JSON.stringify(messages)],
+       abstained = excluded.abstained, content_json = excluded.content_json`,
+    [
+      message.id,
+      message.threadId,
+      message.role,
+      message.text,
+      message.mode,
+      message.status,
+      message.route,
+      message.verification,
+      Number(message.content.abstention !== null),
+      JSON.stringify(message.content),
+      message.createdAt,
+    ],
   );
 }
 
@@ -34,7 +39,7 @@ export function listThreadMessages(
   executor: SqlExecutor,
   threadId: string,
 ): Promise<StoredMessage[]> {
-  return selectMessages(executor, 'thread_id = ? ORDER BY sequence_number', [threadId]);
+  return selectMessages(executor, 'thread_id = ? ORDER BY created_at, sequence_number', [threadId]);
 }
 
 /** The `limit` messages that directly precede `message` in its thread, oldest first. */
@@ -45,8 +50,9 @@ export async function listPrecedingMessages(
 ): Promise<StoredMessage[]> {
   const messages = await selectMessages(
     executor,
-    `thread_id = ? AND sequence_number < (SELECT sequence_number FROM messages WHERE id = ?)
-     ORDER BY sequence_number DESC LIMIT CAST(? AS INTEGER)`,
+    `thread_id = ? AND (created_at, sequence_number) <
+       (SELECT created_at, sequence_number FROM messages WHERE id = ?)
+     ORDER BY created_at DESC, sequence_number DESC LIMIT CAST(? AS INTEGER)`,
     [message.threadId, message.id, limit],
   );
   return messages.reverse();

@@ -27,6 +27,7 @@ export const THREAD_TABLES = `
   );
   CREATE INDEX thread_documents_by_document ON thread_documents (document_id);
 
+  -- A question and its answer share created_at; sequence_number orders them.
   CREATE TABLE messages (
     sequence_number INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
@@ -41,7 +42,7 @@ export const THREAD_TABLES = `
     content_json TEXT NOT NULL,
     created_at TEXT NOT NULL
   );
-  CREATE INDEX messages_by_thread ON messages (thread_id);
+  CREATE INDEX messages_by_thread ON messages (thread_id, created_at);
   CREATE INDEX pending_messages ON messages (status) WHERE status = 'pending';
 
   -- chunk_id has no foreign key: a rebuild replaces chunks, and citations must outlive it.

@@ -1,0 +1,54 @@
+import type { AnswerSentence } from '@/lib/answer-text/text-block';
+import { formatCount } from '@/lib/formatting/format-quantity';
+
+import { formatTimestamp } from './format-location';
+import type { AnswerBlock, AnswerMessage } from './message';
+
+export const DELETED_SOURCE_TEXT = 'source deleted';
+
+const ABSTENTION_TEXT = "Your files don't cover this";
+const RANGE_NAMES = { page: 'Page', slide: 'Slide', part: 'Part' };
+
+type RangeHeading = Extract<AnswerBlock, { kind: 'rangeHeading' }>;
+
+/** The answer as plain text with `[S1]` labels, one block per line. */
+export function formatAnswerText(answer: Pick<AnswerMessage, 'abstention' | 'blocks'>): string {
+  return answer.abstention ? ABSTENTION_TEXT : answer.blocks.map(formatBlock).join('\n');
+}
+
+export function formatBlock(block: AnswerBlock): string {
+  switch (block.kind) {
+    case 'paragraph':
+      return block.sentences.map(formatSentence).join(' ');
+    case 'listItem':
+      return [block.marker, ...block.sentences.map(formatSentence)].join(' ');
+    case 'quote':
+      return block.sentences.map(formatQuote).join(' ');
+    case 'heading':
+      return block.text;
+    case 'rangeHeading':
+      return formatRangeHeading(block);
+    case 'documentHeading':
+      return block.document?.fileName ?? `(${DELETED_SOURCE_TEXT})`;
+    case 'noEvidence':
+      return 'No passage on this was found.';
+    case 'rowCount':
+      return `This table has ${formatCount(block.rowCount, 'row')}, not counting its header. [${block.label}]`;
+  }
+}
+
+/** Returns "Page 3", "Pages 3 to 9", "Part 2" or "00:00 to 12:40". */
+export function formatRangeHeading({ unit, start, end }: RangeHeading): string {
+  if (unit === 'second') return `${formatTimestamp(start)} to ${formatTimestamp(end)}`;
+  const name = RANGE_NAMES[unit];
+  return start === end ? `${name} ${start}` : `${name}s ${start} to ${end}`;
+}
+
+function formatSentence({ text, citations }: AnswerSentence): string {
+  return [text, ...citations.map(({ label }) => `[${label}]`)].join(' ');
+}
+
+function formatQuote(sentence: AnswerSentence): string {
+  const text = sentence.text === '' ? `(${DELETED_SOURCE_TEXT})` : `“${sentence.text}”`;
+  return formatSentence({ ...sentence, text });
+}
