@@ -1,0 +1,65 @@
+import { ExtractionError } from '@/lib/extraction/extraction-error';
+import { getQuantile } from '@/lib/extraction/layout/statistics';
+import type { PageContent, TextRun } from '@/lib/extraction/layout/text-run';
+import { countCjkCharacters } from '@/lib/extraction/layout/writing-systems';
+import { normalizeWhitespace } from '@/lib/extraction/page-builder';
+import type {
+  RecognitionRequest,
+  RecognizedLine,
+  RecognizedPage,
+  TextRecognizer,
+} from '@/lib/services/text-recognizer';
+
+import { estimateSkew, removeSkew } from './estimate-skew';
+
+// The mean character width of a narrow typeface. It caps the size of a line whose box is tall
+// only because the line is tilted.
+const MIN_CHARACTER_WIDTH_EM = 0.4;
+// A box's height depends on the line's ascenders and descenders, so smaller deviations from the
+// page's median are noise.
+const MIN_DISTINCT_SIZE_RATIO = 1.35;
+const MAX_DISTINCT_SMALL_SIZE_RATIO = 0.45;
+
+type PageSize = Omit<PageContent, 'runs'>;
+
+export async function recognizePage(
+  textRecognizer: TextRecognizer,
+  request: RecognitionRequest,
+): Promise<RecognizedPage> {
+  const result = await textRecognizer.recognizePage(request);
+  if (result.kind === 'failure') throw new ExtractionError(result.reason);
+  return result.value;
+}
+
+function convertLine({ text, box, confidence }: RecognizedLine, page: PageSize): TextRun {
+  const minWidthEm = (text.length + countCjkCharacters(text)) * MIN_CHARACTER_WIDTH_EM;
+  return {
+    text: normalizeWhitespace(text),
+    left: box.x * page.width,
+    right: (box.x + box.width) * page.width,
+    centerY: (box.y + box.height / 2) * page.height,
+    fontSize: Math.min(box.height * page.height, (box.width * page.width) / minWidthEm),
+    angle: 0,
+    fontName: '',
+    box,
+    confidence,
+  };
+}
+
+/** Converts OCR lines to level runs with comparable font sizes. */
+export function convertRecognizedLines(lines: RecognizedLine[], page: PageSize): TextRun[] {
+  const measuredRuns = lines
+    .map((line) => convertLine(line, page))
+    .filter((run) => run.text !== '' && run.fontSize > 0);
+  const medianSize = getQuantile(
+    measuredRuns.map((run) => run.fontSize),
+    0.5,
+  );
+  const runs = measuredRuns.map((run) => {
+    const ratio = run.fontSize / medianSize;
+    const isDistinct = ratio >= MIN_DISTINCT_SIZE_RATIO || ratio <= MAX_DISTINCT_SMALL_SIZE_RATIO;
+    return isDistinct ? run : { ...run, fontSize: medianSize };
+  });
+  const slope = estimateSkew(runs);
+  return runs.map((run) => removeSkew(run, slope));
+}

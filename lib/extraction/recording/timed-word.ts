@@ -1,0 +1,23 @@
+import { CJK_RANGES } from '@/lib/extraction/layout/writing-systems';
+import type { TranscriptSegment } from '@/lib/services/transcriber';
+
+import type { TimeRange } from './plan-windows';
+
+const WORD = new RegExp(`[${CJK_RANGES}]|[^\\s${CJK_RANGES}]+`, 'g');
+
+/** Its own range is interpolated when `segment` holds several words. */
+export interface TimedWord extends TimeRange {
+  text: string;
+  segment: TimeRange;
+}
+
+export function splitIntoWords(segment: TranscriptSegment): TimedWord[] {
+  const texts = segment.text.match(WORD) ?? [];
+  const wordDurationSec = (segment.endSec - segment.startSec) / texts.length;
+  return texts.map((text, index) => ({
+    text,
+    segment,
+    startSec: segment.startSec + index * wordDurationSec,
+    endSec: segment.startSec + (index + 1) * wordDurationSec,
+  }));
+}
