@@ -1,0 +1,79 @@
+import { stem } from 'porter2';
+
+import { removeStopWords } from './stop-words';
+
+export { isStopWord } from './stop-words';
+
+const NON_ASCII_CHARACTER = /[^\0-\x7f]/;
+const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+const MICRO_PREFIXES = /μ(?=[a-z])/g;
+// Unicode property classes are five times slower on Hermes, so only non-ASCII runs go through them.
+const NUMBERS_AND_RUNS = /[a-z\x80-\uffff]+|\d+(?:[.,]\d+)*/g;
+const LETTER_RUNS = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
+const SCRIPT_RUNS = /[\u3040-\u30ff\u3400-\u9fff]+|[^\u3040-\u30ff\u3400-\u9fff]+/g;
+const CJK_START = /^[\u3040-\u30ff\u3400-\u9fff]/;
+const LATIN_WORD = /^[a-z]+$/;
+
+const MAX_CACHED_STEM_COUNT = 30_000;
+const stemCache = new Map<string, string>();
+
+/** Folds letter case, accents, compatibility forms and the micro prefix: "25 µA" becomes "25 ua". */
+export function normalizeText(text: string): string {
+  if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase();
+  return text
+    .normalize('NFKD')
+    .replace(COMBINING_ACCENTS, '')
+    .toLowerCase()
+    .replace(MICRO_PREFIXES, 'u');
+}
+
+/**
+ * Returns the normalized words of `text` in order, stop words included. A word is a number without
+ * its commas, a run of letters ("3.3V" gives "3.3" and "v"), or a pair of adjacent CJK characters.
+ */
+export function splitWords(text: string): string[] {
+  const normalizedText = normalizeText(text);
+  const isAscii = !NON_ASCII_CHARACTER.test(normalizedText);
+  const words: string[] = [];
+  for (const run of normalizedText.match(NUMBERS_AND_RUNS) ?? []) {
+    if (isNumber(run)) words.push(run.replaceAll(',', ''));
+    else if (isAscii || !NON_ASCII_CHARACTER.test(run)) words.push(run);
+    else splitNonAsciiRun(run).forEach((word) => words.push(word));
+  }
+  return words;
+}
+
+/** Returns the Porter2 stem of a word from `splitWords`. Numbers and other scripts are unchanged. */
+export function stemWord(word: string): string {
+  let wordStem = stemCache.get(word);
+  if (wordStem === undefined) {
+    if (stemCache.size >= MAX_CACHED_STEM_COUNT) stemCache.clear();
+    wordStem = LATIN_WORD.test(word) ? stem(word) : word;
+    stemCache.set(word, wordStem);
+  }
+  return wordStem;
+}
+
+/** Returns the stems of the words of `text` in order, without stop words. */
+export function tokenizeText(text: string): string[] {
+  return removeStopWords(splitWords(text)).map(stemWord);
+}
+
+export function isNumber(word: string): boolean {
+  return word[0] >= '0' && word[0] <= '9';
+}
+
+export function isCjk(word: string): boolean {
+  return CJK_START.test(word);
+}
+
+function splitNonAsciiRun(run: string): string[] {
+  return (run.match(LETTER_RUNS) ?? [])
+    .flatMap((letters) => letters.match(SCRIPT_RUNS) ?? [])
+    .flatMap((letters) => (isCjk(letters) ? listCharacterPairs(letters) : letters));
+}
+
+function listCharacterPairs(letters: string): string[] {
+  const pairCount = Math.max(1, letters.length - 1);
+  return Array.from({ length: pairCount }, (_, index) => letters.slice(index, index + 2));
+}

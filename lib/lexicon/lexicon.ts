@@ -1,0 +1,99 @@
+import type { SqlExecutor, SqliteDriver } from '@/lib/services/sqlite-driver';
+
+import { decodeVector, type QuantizedVector } from './vector';
+
+export const LEXICON_WORD_COUNT = 50_000;
+export const WORD_VECTOR_LENGTH = 100;
+
+// Holds the vocabulary of a long book in about 5 MB.
+const MAX_CACHED_ENTRY_COUNT = 16_000;
+
+export interface StemEntry {
+  /** The frequency rank in English of the stem's most common word, from 1. */
+  stemRank: number;
+  /** Null for a stem that the lexicon lacks. */
+  vector: QuantizedVector | null;
+}
+
+export interface RelatedStem {
+  stem: string;
+  /** A cosine, from 0.55 to 1. */
+  similarity: number;
+}
+
+/** English word data by stem. Each look-up returns a value for every requested stem. */
+export interface Lexicon {
+  getEntries(stems: Iterable<string>): Promise<Map<string, StemEntry>>;
+  /** Up to 12 stems of similar meaning for each stem, most similar first. */
+  getRelatedStems(stems: Iterable<string>): Promise<Map<string, RelatedStem[]>>;
+  closeConnection(): Promise<void>;
+}
+
+export const UNKNOWN_STEM_ENTRY: StemEntry = { stemRank: LEXICON_WORD_COUNT + 1, vector: null };
+
+export async function openLexicon(driver: SqliteDriver): Promise<Lexicon> {
+  const connection = await driver.openLexiconDatabase();
+  return {
+    getEntries: createCachedLookup((stems) => selectEntries(connection, stems), UNKNOWN_STEM_ENTRY),
+    getRelatedStems: createCachedLookup((stems) => selectRelatedStems(connection, stems), []),
+    closeConnection: () => connection.closeConnection(),
+  };
+}
+
+/** The returned function reads all uncached stems with one call to `selectValues`. */
+function createCachedLookup<Value>(
+  selectValues: (stems: string[]) => Promise<Map<string, Value>>,
+  defaultValue: Value,
+): (stems: Iterable<string>) => Promise<Map<string, Value>> {
+  const cache = new Map<string, Value>();
+  return async (stems) => {
+    const values = new Map<string, Value>();
+    const uncachedStems: string[] = [];
+    for (const stem of stems) {
+      const value = cache.get(stem);
+      if (value === undefined) uncachedStems.push(stem);
+      else values.set(stem, value);
+    }
+    if (uncachedStems.length === 0) return values;
+
+    const selectedValues = await selectValues(uncachedStems);
+    for (const stem of uncachedStems) {
+      const value = selectedValues.get(stem) ?? defaultValue;
+      if (cache.size >= MAX_CACHED_ENTRY_COUNT) cache.clear();
+      cache.set(stem, value);
+      values.set(stem, value);
+    }
+    return values;
+  };
+}
+
+async function selectEntries(
+  executor: SqlExecutor,
+  stems: string[],
+): Promise<Map<string, StemEntry>> {
+  const rows = await executor.selectRows<{ stem: string; stemRank: number; vector: Uint8Array }>(
+    `SELECT stem, rank AS stemRank, vector FROM stems
+     WHERE stem IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(stems)],
+  );
+  return new Map(
+    rows.map(({ stem, stemRank, vector }) => [stem, { stemRank, vector: decodeVector(vector) }]),
+  );
+}
+
+async function selectRelatedStems(
+  executor: SqlExecutor,
+  stems: string[],
+): Promise<Map<string, RelatedStem[]>> {
+  const rows = await executor.selectRows<{ stem: string; relatedJson: string }>(
+    `SELECT stem, related_json AS relatedJson FROM stems
+     WHERE stem IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(stems)],
+  );
+  return new Map(rows.map(({ stem, relatedJson }) => [stem, parseRelatedStems(relatedJson)]));
+}
+
+function parseRelatedStems(relatedJson: string): RelatedStem[] {
+  const similarities: Record<string, number> = JSON.parse(relatedJson);
+  return Object.entries(similarities).map(([stem, similarity]) => ({ stem, similarity }));
+}

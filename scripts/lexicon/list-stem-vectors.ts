@@ -1,0 +1,31 @@
+import { isStopWord, stemWord } from '@/lib/indexing/tokenize';
+import { WORD_VECTOR_LENGTH } from '@/lib/lexicon/lexicon';
+import { addScaledVector, normalizeVector } from '@/lib/lexicon/vector';
+
+import type { WordVectors } from './read-word-vectors';
+
+export interface StemVector {
+  stem: string;
+  /** The rank of the stem's most frequent word, from 1. */
+  rank: number;
+  isStopWord: boolean;
+  vector: Float32Array;
+}
+
+/** Averages the vectors of each stem's words by frequency, which is proportional to 1 / rank. */
+export function listStemVectors(wordVectors: WordVectors): StemVector[] {
+  const sums = new Map<string, StemVector>();
+  [...wordVectors].forEach(([word, wordVector], index) => {
+    const stem = stemWord(word);
+    const rank = index + 1;
+    const sum = sums.get(stem) ?? {
+      stem,
+      rank,
+      isStopWord: isStopWord(word),
+      vector: new Float32Array(WORD_VECTOR_LENGTH),
+    };
+    addScaledVector(sum.vector, wordVector, 1 / rank);
+    sums.set(stem, sum);
+  });
+  return [...sums.values()].map((sum) => ({ ...sum, vector: normalizeVector(sum.vector) }));
+}
