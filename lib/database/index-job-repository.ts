@@ -35,21 +35,24 @@ export async function insertJob(
   );
 }
 
-/** Queues every ready document of the library. */
+/** Queues the library's ready documents, other than `excludedDocumentIds`. */
 export async function insertRebuildJobs(
   transaction: SqlExecutor,
   libraryId: string,
+  excludedDocumentIds: readonly string[],
 ): Promise<void> {
-  const condition = `library_id = ? AND status = 'ready'`;
+  const condition = `library_id = ? AND status = 'ready'
+    AND id NOT IN (SELECT value FROM json_each(?))`;
+  const parameters = [libraryId, JSON.stringify(excludedDocumentIds)];
   await transaction.runStatement(
     `REPLACE INTO index_jobs (document_id, priority, ${FILE_COLUMNS})
      SELECT id, ${JOB_PRIORITY.rebuild}, ${FILE_COLUMNS} FROM documents
      WHERE ${condition} ORDER BY rowid`,
-    [libraryId],
+    parameters,
   );
   await transaction.runStatement(
     `UPDATE documents SET status = 'queued', error = NULL WHERE ${condition}`,
-    [libraryId],
+    parameters,
   );
 }
 

@@ -50,6 +50,10 @@ export async function updateStorageMode(
   ]);
 }
 
+export function isDriveLibrary(executor: SqlExecutor, libraryId: string): Promise<boolean> {
+  return hasRows(executor, 'SELECT 1 FROM drive_libraries WHERE id = ?', [libraryId]);
+}
+
 export async function setLibraryRestoring(
   executor: SqlExecutor,
   libraryId: string,

@@ -1,7 +1,7 @@
 import type { DocumentRevision } from '@/lib/documents/document';
 import type { SqlExecutor } from '@/lib/services/sqlite-driver';
 
-import { hasRows } from './database';
+import { hasRows, selectFirstRow } from './database';
 
 export function isRevisionExtracted(
   executor: SqlExecutor,
@@ -34,6 +34,18 @@ export async function markRevisionCitable(
     'UPDATE revisions SET is_citable = 1 WHERE document_id = ? AND sha256 = ?',
     [documentId, sha256],
   );
+}
+
+export async function getRevisionDuration(
+  executor: SqlExecutor,
+  { documentId, sha256 }: DocumentRevision,
+): Promise<number | null> {
+  const row = await selectFirstRow<{ durationSec: number | null }>(
+    executor,
+    'SELECT duration_sec AS durationSec FROM revisions WHERE document_id = ? AND sha256 = ?',
+    [documentId, sha256],
+  );
+  return row?.durationSec ?? null;
 }
 
 export async function saveRevisionDuration(

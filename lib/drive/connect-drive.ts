@@ -1,5 +1,6 @@
 import { canUseCloudDrive } from '@/lib/plans/limit-checks';
 import type { AppContext } from '@/lib/runtime/app-context';
+import type { Runtime } from '@/lib/runtime/runtime';
 import type { DriveDirectory } from '@/lib/services/drive-directory';
 import type { Result } from '@/lib/services/result';
 
@@ -21,4 +22,10 @@ export async function requestDriveAccess(
     return { kind: 'failure', reason: 'driveUnavailable' };
   }
   return { kind: 'success', value: null };
+}
+
+/** Connects the drive if it needs connecting, and repeats the work that it held up. */
+export async function reconnectDrive(runtime: Runtime): Promise<void> {
+  await connectDrive(runtime.services.driveDirectory);
+  runtime.driveSync.requestCheck();
 }

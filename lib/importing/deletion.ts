@@ -1,3 +1,4 @@
+import { deleteCloudRequests } from '@/lib/database/cloud-request-repository';
 import { deleteDocumentRow, getDocument, listFilePaths } from '@/lib/database/document-repository';
 import type { IndexJob } from '@/lib/database/index-job-repository';
 import {
@@ -31,17 +32,18 @@ export async function deleteLibrary(runtime: Runtime, libraryId: string): Promis
 
 /** Keeps the purchased plan and today's Maximum count. */
 export async function deleteAllData(runtime: Runtime): Promise<void> {
-  await resetSettings(runtime);
-  await clearTelemetry(runtime);
   const filePaths = await runtime.database.runTransaction(async (transaction) => {
     const allFilePaths = await listFilePaths(transaction);
     for (const library of await listLibraryRows(transaction)) {
       await deleteLibraryRows(transaction, library.id);
     }
-    await transaction.runStatement('DELETE FROM cloud_requests');
+    await deleteCloudRequests(transaction);
     return allFilePaths;
   });
   await finishDeletion(runtime, filePaths, () => true);
+  await clearTelemetry(runtime);
+  // Last, because cloudPolicy `never` must hold for as long as a thread with an approval exists.
+  await resetSettings(runtime);
 }
 
 /** Returns the paths of the files that are no longer in use. */

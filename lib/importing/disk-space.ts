@@ -3,8 +3,8 @@ import type { FileStore } from '@/lib/services/file-store';
 // Imports stop this far short of a full disk, so SQLite can still record the failure and delete.
 export const RESERVED_BYTE_COUNT = 20_000_000;
 
-// The wording of SQLite, POSIX and Foundation. Their bindings share no error code.
-const DISK_FULL_PATTERN = /disk is full|ENOSPC|no space left|isn.t enough space/i;
+// The wording of SQLite and POSIX. Their bindings share no error code.
+const DISK_FULL_PATTERN = /disk is full|ENOSPC|no space left/i;
 
 export async function assertFreeSpace(fileStore: FileStore, byteCount: number): Promise<void> {
   const freeByteCount = await fileStore.getFreeByteCount();
@@ -17,4 +17,11 @@ export async function assertFreeSpace(fileStore: FileStore, byteCount: number): 
 export function isDiskFullError(error: unknown): boolean {
   if (DISK_FULL_PATTERN.test(String(error))) return true;
   return error instanceof Error && error.cause !== undefined && isDiskFullError(error.cause);
+}
+
+/** iOS localizes its error messages, so the free space decides when the message does not. */
+export async function isCausedByFullDisk(fileStore: FileStore, error: unknown): Promise<boolean> {
+  if (isDiskFullError(error)) return true;
+  const freeByteCount = await fileStore.getFreeByteCount().catch(() => Infinity);
+  return freeByteCount < RESERVED_BYTE_COUNT;
 }

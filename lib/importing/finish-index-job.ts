@@ -43,7 +43,7 @@ export async function completeJob(context: AppContext, job: IndexJob): Promise<v
 
 /** Leaves the document's searchable chunks, if it has any, as they were. */
 export async function failJob(context: AppContext, job: IndexJob, error: unknown): Promise<void> {
-  const reason = getFailureReason(error);
+  const reason = await getFailureReason(context.services.fileStore, error);
   const isJobCurrent = await context.database.runTransaction(async (transaction) => {
     if (!(await deleteJob(transaction, job.id))) return false;
     await discardStagedChunks(transaction, job.documentId);

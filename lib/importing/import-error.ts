@@ -1,7 +1,8 @@
 import type { ImportFailureReason } from '@/lib/documents/document';
 import { ExtractionError } from '@/lib/extraction/extraction-error';
+import type { FileStore } from '@/lib/services/file-store';
 
-import { isDiskFullError } from './disk-space';
+import { isCausedByFullDisk } from './disk-space';
 
 /** Ends an index job with a reason that the Documents tab can explain. */
 export class ImportError extends Error {
@@ -14,8 +15,11 @@ export class ImportError extends Error {
   }
 }
 
-export function getFailureReason(error: unknown): ImportFailureReason {
-  if (isDiskFullError(error)) return 'diskFull';
+export async function getFailureReason(
+  fileStore: FileStore,
+  error: unknown,
+): Promise<ImportFailureReason> {
+  if (await isCausedByFullDisk(fileStore, error)) return 'diskFull';
   const hasReason = error instanceof ImportError || error instanceof ExtractionError;
   return hasReason ? error.reason : 'unknown';
 }

@@ -15,7 +15,7 @@ import type { IncomingFile } from '@/lib/services/file-store';
 import type { SqlExecutor } from '@/lib/services/sqlite-driver';
 
 import { discardFiles } from './discard-files';
-import { assertFreeSpace, isDiskFullError } from './disk-space';
+import { assertFreeSpace, isCausedByFullDisk } from './disk-space';
 import { emitDocumentChange } from './emit-document-change';
 import type { ImportOutcome, ImportResult } from './import-result';
 import { inspectFile } from './inspect-file';
@@ -43,8 +43,8 @@ async function importFile(
 ): Promise<ImportOutcome> {
   const filePath = createFilePath(runtime.services.createUuid(), file.fileName);
   const outcome = await copyAndQueueFile(runtime, libraryId, file, filePath).catch(
-    (error): ImportOutcome => {
-      if (isDiskFullError(error)) return { kind: 'diskFull' };
+    async (error): Promise<ImportOutcome> => {
+      if (await isCausedByFullDisk(runtime.services.fileStore, error)) return { kind: 'diskFull' };
       reportBackgroundError(runtime, error);
       return { kind: 'unreadable' };
     },
@@ -91,11 +91,11 @@ async function findRejectionBeforeCopy(
   { fileName, byteCount }: IncomingFile,
 ): Promise<ImportOutcome | null> {
   const detection = detectFormatByName(fileName);
-  if (detection?.kind === 'refused') return detection;
+  if (detection.kind === 'refused') return detection;
   if (byteCount === null) return null;
 
   const maxByteCount =
-    detection?.kind === 'supported' ? detection.maxByteCount : INPUT_LIMITS.maxRecordingBytes;
+    detection.kind === 'supported' ? detection.maxByteCount : INPUT_LIMITS.maxRecordingBytes;
   if (byteCount > maxByteCount) return { kind: 'tooLarge', maxByteCount };
 
   if (await canAddDocument(executor)) return null;

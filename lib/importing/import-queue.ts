@@ -54,8 +54,9 @@ export function createImportQueue(context: AppContext): ImportQueue {
     }
   }
 
+  const task = createBackgroundTask(runAllJobs, (error) => reportBackgroundError(context, error));
   return {
-    ...createBackgroundTask(runAllJobs, (error) => reportBackgroundError(context, error)),
+    ...task,
     async abortRunningJob(isAffected) {
       if (!runningJob || !isAffected(runningJob.job)) return;
       runningJob.controller.abort();
@@ -68,7 +69,7 @@ export function createImportQueue(context: AppContext): ImportQueue {
         await operation();
       } finally {
         deferredDocumentIds.delete(documentId);
-        this.requestRun();
+        task.requestRun();
       }
     },
   };

@@ -1,9 +1,7 @@
-import type { detectFormat } from '@/lib/extraction/detect-format';
+import type { RefusedFormat } from '@/lib/extraction/detect-format';
 
 /** A file that Ibid cannot accept in any library. */
-export type FileRejection =
-  | Extract<ReturnType<typeof detectFormat>, { kind: 'refused' }>
-  | { kind: 'tooLarge'; maxByteCount: number };
+export type FileRejection = RefusedFormat | { kind: 'tooLarge'; maxByteCount: number };
 
 export type ImportOutcome =
   | FileRejection

@@ -1,5 +1,6 @@
 import type { BackgroundTask } from '@/lib/async/background-task';
 import { insertReindexJobs } from '@/lib/database/index-job-repository';
+import { createDriveSync, type DriveSync } from '@/lib/drive/drive-sync';
 import { discardOrphanFiles } from '@/lib/importing/discard-files';
 import { createErasureTask } from '@/lib/importing/erasure-task';
 import { createImportQueue, type ImportQueue } from '@/lib/importing/import-queue';
@@ -15,6 +16,7 @@ import { reportBackgroundError } from './report-background-error';
 /** An AppContext with its background work running. */
 export interface Runtime extends AppContext {
   importQueue: ImportQueue;
+  driveSync: DriveSync;
   erasureTask: BackgroundTask;
   stopEntitlementSync: () => Promise<void>;
 }
@@ -25,9 +27,11 @@ const shutdowns = new WeakMap<Runtime, Promise<void>>();
 export async function startRuntime(services: Services): Promise<Runtime> {
   const context = await openAppContext(services);
   await recoverFromLastLaunch(context);
+  const importQueue = createImportQueue(context);
   const runtime: Runtime = {
     ...context,
-    importQueue: createImportQueue(context),
+    importQueue,
+    driveSync: createDriveSync({ ...context, importQueue }),
     erasureTask: createErasureTask(context),
     stopEntitlementSync: startEntitlementSync(context),
   };
@@ -64,11 +68,13 @@ async function recoverFromLastLaunch(context: AppContext): Promise<void> {
 function resumeBackgroundTasks(runtime: Runtime): void {
   runtime.erasureTask.requestRun();
   runtime.importQueue.requestRun();
+  runtime.driveSync.requestCheck();
 }
 
 async function shutDownRuntime(runtime: Runtime): Promise<void> {
   await Promise.all([
     runtime.importQueue.stopTask(),
+    runtime.driveSync.stopTask(),
     runtime.erasureTask.stopTask(),
     runtime.stopEntitlementSync(),
   ]);

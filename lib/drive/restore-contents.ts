@@ -1,0 +1,106 @@
+import { AbortError, assertNotAborted } from '@/lib/async/abort';
+import { getDocument } from '@/lib/database/document-repository';
+import { listCopies, saveCopy, type DriveCopy } from '@/lib/database/drive-copy-repository';
+import { isDriveLibrary, setLibraryRestoring } from '@/lib/database/library-repository';
+import { isRevisionExtracted } from '@/lib/database/revision-repository';
+import type { LibraryDocument } from '@/lib/documents/document';
+import { importThreadArchive } from '@/lib/threads/thread-archive';
+import { getThread } from '@/lib/threads/thread-operations';
+
+import { readRecord } from './data-files';
+import {
+  findFileEntry,
+  getDataPath,
+  listCopiesInDrive,
+  listOriginalEntries,
+  listRecordedDocumentIds,
+  type DriveContext,
+} from './drive-layout';
+import { getCopiedRevision, restorePageCopy } from './page-copies';
+import { restoreDocument } from './restore-document';
+
+/** What was missing or damaged in the drive. Its files there are left untouched. */
+export interface RestoreReport {
+  skippedFileNames: string[];
+  skippedThreadCount: number;
+}
+
+/** Adds whatever the library still lacks, so an interrupted restore continues where it stopped. */
+export async function restoreContents(context: DriveContext): Promise<RestoreReport> {
+  const skippedFileNames = await restoreDocuments(context);
+  // Threads come last, because a citation is kept only if its document and pages exist.
+  const skippedThreadCount = await restoreThreads(context);
+  await setLibraryRestoring(context.database, context.libraryId, false);
+  return { skippedFileNames, skippedThreadCount };
+}
+
+/** Returns the names of the skipped files. */
+async function restoreDocuments(context: DriveContext): Promise<string[]> {
+  const entries = await listOriginalEntries(context);
+  const allPageCopies = await listCopiesInDrive(context, 'pages');
+  const skippedFileNames: string[] = [];
+
+  for (const documentId of await listRecordedDocumentIds(context)) {
+    await assertRestoreActive(context);
+    const pageCopies = allPageCopies.filter((copy) => copy.sourceId.startsWith(documentId));
+    const document = await getDocument(context.database, documentId);
+    if (document) {
+      await restoreEarlierRevisions(context, document, pageCopies);
+      continue;
+    }
+
+    const record = await readRecord(context, documentId);
+    const entry = record && findFileEntry(entries, record.driveName);
+    const source = entry && { ...record, documentId, entry, pageCopies };
+    const isRestored = source && (await restoreDocument(context, source));
+    if (!isRestored) skippedFileNames.push(record?.fileName ?? `${documentId}.json`);
+  }
+  return skippedFileNames;
+}
+
+/** The queue extracts the current revision from its file. Earlier ones exist only as page copies. */
+async function restoreEarlierRevisions(
+  context: DriveContext,
+  document: LibraryDocument,
+  pageCopies: DriveCopy[],
+): Promise<void> {
+  for (const copy of pageCopies) {
+    const revision = getCopiedRevision(copy);
+    if (revision.sha256 === document.sha256) continue;
+    if (!(await isRevisionExtracted(context.database, revision)))
+      await restorePageCopy(context, copy);
+  }
+}
+
+/** Returns the number of threads of which no copy was readable. */
+async function restoreThreads(context: DriveContext): Promise<number> {
+  const { database, libraryId } = context;
+  const knownPaths = new Set((await listCopies(database, libraryId)).map((copy) => copy.dataPath));
+  const copies = await listCopiesInDrive(context, 'thread');
+  const skippedThreadIds = new Set(copies.map((copy) => copy.sourceId));
+
+  for (const copy of copies) {
+    await assertRestoreActive(context);
+    const isRestored = knownPaths.has(copy.dataPath) || (await restoreThread(context, copy));
+    if (isRestored) skippedThreadIds.delete(copy.sourceId);
+  }
+  return skippedThreadIds.size;
+}
+
+async function restoreThread(context: DriveContext, copy: DriveCopy): Promise<boolean> {
+  const { database, services, libraryId } = context;
+  const isMerge = (await getThread(context, copy.sourceId)) !== null;
+  const archiveText = await services.driveDirectory.readText(getDataPath(context, copy.dataPath));
+  const result = await importThreadArchive(context, libraryId, archiveText);
+  if (result.kind === 'failure') return false;
+
+  // A merged thread holds more than any one of its copies, so a new copy will replace them all.
+  await saveCopy(database, { ...copy, sourceId: result.value }, isMerge ? 'outdated' : 'current');
+  return true;
+}
+
+/** The user may delete the library, or return it to Local Only, while it is being restored. */
+async function assertRestoreActive({ database, libraryId, signal }: DriveContext): Promise<void> {
+  assertNotAborted(signal);
+  if (!(await isDriveLibrary(database, libraryId))) throw new AbortError();
+}

@@ -1,0 +1,131 @@
+import { getLibraryRow, setLibraryRestoring } from '@/lib/database/library-repository';
+import { isCausedByFullDisk } from '@/lib/importing/disk-space';
+import { addLibraryWithinLimit } from '@/lib/libraries/library-operations';
+import { countRows, getCurrentLimits } from '@/lib/plans/limit-checks';
+import type { AppContext } from '@/lib/runtime/app-context';
+import { reportBackgroundError } from '@/lib/runtime/report-background-error';
+import type { Runtime } from '@/lib/runtime/runtime';
+import type { Result } from '@/lib/services/result';
+import type { SqlExecutor } from '@/lib/services/sqlite-driver';
+
+import { connectDrive, requestDriveAccess, type DriveAccessFailureReason } from './connect-drive';
+import { readManifest, type LibraryManifest } from './data-files';
+import { listCopiesInDrive, listRecordedDocumentIds, type LocatedContext } from './drive-layout';
+import { locateLibraries } from './locate-libraries';
+import { restoreContents, type RestoreReport } from './restore-contents';
+import { hasObsoleteCopies } from './sync-library';
+
+export interface RestorableLibrary {
+  id: string;
+  name: string;
+  createdAt: string;
+  documentCount: number;
+  threadCount: number;
+}
+
+type PlanFailureReason = 'libraryLimit' | 'documentLimit';
+
+export type RestoreFailureReason =
+  DriveAccessFailureReason | PlanFailureReason | 'diskFull' | 'notFound';
+
+type RestoreResult = Result<RestoreReport, RestoreFailureReason>;
+
+/** The libraries that are in the drive and not on this phone. May show the directory picker. */
+export async function listRestorableLibraries(
+  context: AppContext,
+): Promise<Result<RestorableLibrary[], 'driveUnavailable'>> {
+  const drive = context.services.driveDirectory;
+  try {
+    if (!(await connectDrive(drive))) return { kind: 'failure', reason: 'driveUnavailable' };
+    const libraries: RestorableLibrary[] = [];
+    for (const [libraryId, directory] of await locateLibraries(drive)) {
+      const library = await readRestorableLibrary({ ...context, libraryId, directory });
+      if (library) libraries.push(library);
+    }
+    libraries.sort((first, second) => first.name.localeCompare(second.name));
+    return { kind: 'success', value: libraries };
+  } catch (error) {
+    reportBackgroundError(context, error);
+    return { kind: 'failure', reason: 'driveUnavailable' };
+  }
+}
+
+/**
+ * Resolves once the documents are queued and the threads are stored. If the drive or the disk fails
+ * part of the way, the library stays and the drive sync completes it later.
+ */
+export async function restoreLibrary(runtime: Runtime, libraryId: string): Promise<RestoreResult> {
+  const access = await requestDriveAccess(runtime);
+  if (access.kind === 'failure') return access;
+  try {
+    return await runtime.driveSync.runExclusive((signal) => runRestore(runtime, libraryId, signal));
+  } catch (error) {
+    const isDiskFull = await isCausedByFullDisk(runtime.services.fileStore, error);
+    if (!isDiskFull) reportBackgroundError(runtime, error);
+    return { kind: 'failure', reason: isDiskFull ? 'diskFull' : 'driveUnavailable' };
+  } finally {
+    runtime.driveSync.requestRun();
+  }
+}
+
+async function runRestore(
+  runtime: Runtime,
+  libraryId: string,
+  signal: AbortSignal,
+): Promise<RestoreResult> {
+  const directory = (await locateLibraries(runtime.services.driveDirectory)).get(libraryId);
+  if (directory === undefined) return { kind: 'failure', reason: 'notFound' };
+  const context = { ...runtime, libraryId, directory, signal };
+  const library = await readRestorableLibrary(context);
+  if (!library) return { kind: 'failure', reason: 'notFound' };
+
+  const addition = await runtime.database.runTransaction((transaction) =>
+    addRestoringLibrary(transaction, library),
+  );
+  if (addition.kind === 'failure') return addition;
+  runtime.events.emit('dataChanged', 'libraries');
+  return { kind: 'success', value: await restoreContents(context) };
+}
+
+/** The whole library must fit the plan: a document left out would break its citations for good. */
+async function addRestoringLibrary(
+  transaction: SqlExecutor,
+  library: RestorableLibrary,
+): Promise<Result<null, PlanFailureReason>> {
+  const { maxDocumentCount } = await getCurrentLimits(transaction);
+  if ((await countRows(transaction, 'documents')) + library.documentCount > maxDocumentCount) {
+    return { kind: 'failure', reason: 'documentLimit' };
+  }
+  if (!(await addLibraryWithinLimit(transaction, { ...library, storageMode: 'cloudDrive' }))) {
+    return { kind: 'failure', reason: 'libraryLimit' };
+  }
+  await setLibraryRestoring(transaction, library.id, true);
+  return { kind: 'success', value: null };
+}
+
+/** Returns null for a library that is on this phone, is being removed, or has no valid manifest. */
+async function readRestorableLibrary(context: LocatedContext): Promise<RestorableLibrary | null> {
+  const { database, libraryId } = context;
+  if (await getLibraryRow(database, libraryId)) return null;
+  if (await hasObsoleteCopies(database, libraryId)) return null;
+  const manifest = await readLatestManifest(context);
+  if (!manifest) return null;
+
+  const threadCopies = await listCopiesInDrive(context, 'thread');
+  return {
+    id: libraryId,
+    name: manifest.name,
+    createdAt: manifest.createdAt,
+    documentCount: (await listRecordedDocumentIds(context)).size,
+    threadCount: new Set(threadCopies.map((copy) => copy.sourceId)).size,
+  };
+}
+
+async function readLatestManifest(context: LocatedContext): Promise<LibraryManifest | null> {
+  let latestManifest: LibraryManifest | null = null;
+  for (const copy of await listCopiesInDrive(context, 'manifest')) {
+    const manifest = await readManifest(context, copy.dataPath);
+    if (manifest && manifest.savedAt >= (latestManifest?.savedAt ?? '')) latestManifest = manifest;
+  }
+  return latestManifest;
+}

@@ -1,0 +1,99 @@
+import { attemptEach } from '@/lib/async/attempt-each';
+import { listObsoleteCopies, listPendingSources } from '@/lib/database/drive-copy-repository';
+import {
+  listObsoleteOriginals,
+  listPendingOriginals,
+} from '@/lib/database/drive-original-repository';
+import {
+  getLibraryRow,
+  isDriveLibrary,
+  isLibraryRestoring,
+} from '@/lib/database/library-repository';
+import { canUseCloudDrive } from '@/lib/plans/limit-checks';
+import type { AppContext } from '@/lib/runtime/app-context';
+import type { SqlExecutor } from '@/lib/services/sqlite-driver';
+
+import { checkCopies, checkOriginals } from './check-copies';
+import type { DriveContext } from './drive-layout';
+import { chooseDirectoryName, locateLibraries } from './locate-libraries';
+import { removeObsoleteCopies } from './remove-copies';
+import { restoreContents } from './restore-contents';
+import { uploadCopies } from './upload-copies';
+import { uploadOriginals } from './upload-originals';
+
+export type SyncContext = AppContext & Pick<DriveContext, 'importQueue'>;
+
+type SyncStep = (context: DriveContext) => Promise<unknown>;
+
+interface SyncRequest {
+  libraryId: string;
+  /** Also look for files that were edited in, or removed from, the drive. */
+  shouldCheck: boolean;
+  signal: AbortSignal;
+}
+
+const CHECK_STEPS: SyncStep[] = [checkOriginals, checkCopies];
+
+// The manifest creates the data directory, by which the library is located, so it comes first.
+const UPLOAD_STEPS: SyncStep[] = [
+  (context) => uploadCopies(context, 'manifest'),
+  uploadOriginals,
+  (context) => uploadCopies(context, 'pages'),
+  (context) => uploadCopies(context, 'thread'),
+];
+
+/** Calls the drive only when there is work. Without a paid plan, the only work is removal. */
+export async function syncLibrary(context: SyncContext, request: SyncRequest): Promise<void> {
+  const { database, services } = context;
+  const { libraryId, shouldCheck, signal } = request;
+  const isActive =
+    (await isDriveLibrary(database, libraryId)) && (await canUseCloudDrive(database));
+  const isRestoring = await isLibraryRestoring(database, libraryId);
+  const hasWork =
+    (isActive && (shouldCheck || isRestoring || (await hasPendingUploads(database, libraryId)))) ||
+    (await hasObsoleteCopies(database, libraryId));
+  if (!hasWork || (await services.driveDirectory.getStatus()) !== 'available') return;
+
+  const locatedDirectory = (await locateLibraries(services.driveDirectory)).get(libraryId);
+  if (isActive && isRestoring && locatedDirectory === undefined) {
+    throw new Error(`libraryId ${libraryId} is being restored but is no longer in the drive`);
+  }
+
+  const steps: SyncStep[] = [removeObsoleteCopies];
+  if (isActive) {
+    // A directory that has disappeared, as after a change of account, is filled again.
+    if (shouldCheck || locatedDirectory === undefined) steps.push(...CHECK_STEPS);
+    if (isRestoring) steps.push(restoreContents);
+    steps.push(...UPLOAD_STEPS);
+  }
+  const directory = locatedDirectory ?? (await chooseNewDirectory(context, libraryId));
+  await attemptEach(steps, signal, (runStep) =>
+    runStep({ ...context, libraryId, directory, signal }),
+  );
+}
+
+export async function hasPendingUploads(
+  executor: SqlExecutor,
+  libraryId: string,
+): Promise<boolean> {
+  return (
+    (await listPendingOriginals(executor, libraryId)).length > 0 ||
+    (await listPendingSources(executor, libraryId)).length > 0
+  );
+}
+
+export async function hasObsoleteCopies(
+  executor: SqlExecutor,
+  libraryId: string,
+): Promise<boolean> {
+  return (
+    (await listObsoleteOriginals(executor, libraryId)).length > 0 ||
+    (await listObsoleteCopies(executor, libraryId)).length > 0
+  );
+}
+
+/** For a deleted library the directory is never created: its removal finds nothing to remove. */
+async function chooseNewDirectory(context: AppContext, libraryId: string): Promise<string> {
+  const library = await getLibraryRow(context.database, libraryId);
+  return chooseDirectoryName(context.services.driveDirectory, library?.name ?? libraryId);
+}

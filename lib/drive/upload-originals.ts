@@ -1,0 +1,108 @@
+import { attemptEach } from '@/lib/async/attempt-each';
+import { getDocument } from '@/lib/database/document-repository';
+import {
+  claimDriveName,
+  listClaimedNames,
+  listPendingOriginals,
+  saveDriveContent,
+} from '@/lib/database/drive-original-repository';
+import type { LibraryDocument } from '@/lib/documents/document';
+import { findUnusedName } from '@/lib/documents/file-names';
+import type { DriveEntry } from '@/lib/services/drive-directory';
+
+import { readRecord, writeDataFile } from './data-files';
+import {
+  DATA_DIRECTORY_NAME,
+  findFileEntry,
+  getOriginalPath,
+  getRecordPath,
+  listOriginalEntries,
+  listRecordedDocumentIds,
+  type DriveContext,
+} from './drive-layout';
+import { getNameKey, sanitizeDriveName } from './drive-names';
+import { isUploadOfFile } from './inspect-original';
+
+// A listing per file would be quadratic. An older one could miss a file that the user just added.
+const MAX_LISTING_AGE_MS = 2_000;
+
+interface Listing {
+  entries: Map<string, DriveEntry>;
+  entryKeys: Set<string>;
+  /** The name keys of other documents' originals, including those that are not in the drive now. */
+  claimedKeys: Set<string>;
+  listedAtMs: number;
+}
+
+/** Copies each document's file to the drive, and never over a file with other content. */
+export async function uploadOriginals(context: DriveContext): Promise<void> {
+  const { database, services, libraryId, signal } = context;
+  const pendingOriginals = await listPendingOriginals(database, libraryId);
+  if (pendingOriginals.length === 0) return;
+
+  const recordedIds = await listRecordedDocumentIds(context);
+  let listing = await readListing(context);
+  await attemptEach(pendingOriginals, signal, async ({ documentId, driveName }) => {
+    const document = await getDocument(database, documentId);
+    if (!document) return;
+    if (services.clock.getMonotonicMs() - listing.listedAtMs > MAX_LISTING_AGE_MS) {
+      listing = await readListing(context);
+    }
+    // Another phone that has this library may have uploaded the document already.
+    const record = recordedIds.has(documentId) ? await readRecord(context, documentId) : null;
+    const earlierName = driveName ?? record?.driveName ?? null;
+    const name = await chooseDriveName(context, listing, document, earlierName);
+    listing.entryKeys.add(getNameKey(name));
+    await uploadOriginal(context, document, name);
+  });
+}
+
+async function readListing(context: DriveContext): Promise<Listing> {
+  const claimedNames = await listClaimedNames(context.database, context.libraryId);
+  const entries = await listOriginalEntries(context);
+  return {
+    entries,
+    entryKeys: new Set([DATA_DIRECTORY_NAME, ...entries.keys()].map(getNameKey)),
+    claimedKeys: new Set(claimedNames.map(getNameKey)),
+    listedAtMs: context.services.clock.getMonotonicMs(),
+  };
+}
+
+/** Keeps `earlierName` while it is unused or holds an upload of this document. */
+async function chooseDriveName(
+  context: DriveContext,
+  { entries, entryKeys, claimedKeys }: Listing,
+  document: LibraryDocument,
+  earlierName: string | null,
+): Promise<string> {
+  if (earlierName !== null) {
+    if (!entryKeys.has(getNameKey(earlierName))) return earlierName;
+    const entry = findFileEntry(entries, earlierName);
+    if (entry && (await isUploadOfFile(context, entry, document))) return earlierName;
+  }
+  return findUnusedName(sanitizeDriveName(document.fileName), (name) => {
+    const key = getNameKey(name);
+    return entryKeys.has(key) || claimedKeys.has(key);
+  });
+}
+
+/** The ledger precedes the record, and the record the file, so a removal can find every write. */
+async function uploadOriginal(
+  context: DriveContext,
+  { id, fileName, filePath, importedAt, sha256 }: LibraryDocument,
+  driveName: string,
+): Promise<void> {
+  const drive = context.services.driveDirectory;
+  if (!(await claimDriveName(context.database, id, driveName))) return;
+  await writeDataFile(drive, getRecordPath(context, id), { fileName, driveName, importedAt });
+
+  const drivePath = getOriginalPath(context, driveName);
+  try {
+    await drive.uploadFile(filePath, drivePath);
+  } catch (error) {
+    // Once the document is deleted, nothing can tell a partial upload from the user's own file.
+    await drive.deleteEntry(drivePath);
+    throw error;
+  }
+  await saveDriveContent(context.database, id, { driveSha256: sha256, changeToken: null });
+}
