@@ -1,0 +1,10 @@
+<!-- Device transfer stays on: the user starts it, and it moves their libraries to a new phone. -->
+<data-extraction-rules>
+  <cloud-backup>
+    <exclude domain="root" path="." />
+    <exclude domain="file" path="." />
+    <exclude domain="database" path="." />
+    <exclude domain="sharedpref" path="." />
+    <exclude domain="external" path="." />
+  </cloud-backup>
+</data-extraction-rules>
