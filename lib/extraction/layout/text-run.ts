@@ -15,7 +15,7 @@ export interface TextRun extends Extent {
   text: string;
   /** Clockwise degrees by which the run's coordinates are rotated on the displayed page. */
   angle: number;
-  /** Identifies a font within a page. Empty for OCR. */
+  /** Identifies a font within a page. Empty for OCR lines and form values. */
   fontName: string;
   box: Box;
   /** OCR only. */
@@ -28,4 +28,18 @@ export interface PageContent {
   /** The displayed size, in the unit of the runs. */
   width: number;
   height: number;
+}
+
+export function getWidthEm(extent: Extent): number {
+  return (extent.right - extent.left) / extent.fontSize;
+}
+
+/** Negative when the two overlap. */
+export function getGapEm(previous: Extent, next: Extent): number {
+  return (next.left - previous.right) / Math.max(previous.fontSize, next.fontSize);
+}
+
+/** The distance between the centers of two lines. */
+export function getPitchEm(upper: Extent, lower: Extent): number {
+  return (2 * (lower.centerY - upper.centerY)) / (upper.fontSize + lower.fontSize);
 }

@@ -6,7 +6,7 @@ import { Util, type PageViewport } from './pdfjs';
 // The extent of a typical font around its baseline. Declared metrics are too often wrong.
 const ASCENT_EM = 0.9;
 const DESCENT_EM = 0.25;
-export const CENTER_HEIGHT_EM = (ASCENT_EM - DESCENT_EM) / 2;
+const CENTER_HEIGHT_EM = (ASCENT_EM - DESCENT_EM) / 2;
 
 // The text layer of a skewed scan tilts by a few degrees, differently on each line.
 const ANGLE_STEP_DEGREES = 15;

@@ -1,28 +1,41 @@
-import { assertNotAborted } from '@/lib/async/abort';
-import { ExtractionError } from '@/lib/extraction/extraction-error';
 import type { ExtractionRequest, ExtractionStep } from '@/lib/extraction/extractor';
-import { INPUT_LIMITS } from '@/lib/extraction/input-limits';
-import { layOutRuns } from '@/lib/extraction/layout/lay-out-runs';
-import { buildPage } from '@/lib/extraction/page-builder';
+import { convertRecognizedLines, recognizePage } from '@/lib/extraction/image/recognize-page';
+import { getArea, getOverlapArea } from '@/lib/extraction/layout/boxes';
+import { layOutPages } from '@/lib/extraction/layout/lay-out-pages';
+import { sumValues } from '@/lib/extraction/layout/statistics';
+import type { PageContent, TextRun } from '@/lib/extraction/layout/text-run';
 
 import { openPdf } from './open-pdf';
-import { readTextRuns } from './read-text-runs';
+import { readTextLayer } from './read-text-layer';
+
+const MIN_DUPLICATE_OVERLAP = 0.6;
+
+/** OCR also reads the page's digital text, whose exact version is kept instead. */
+function isDuplicate({ box }: TextRun, digitalRuns: TextRun[]): boolean {
+  const overlapArea = sumValues(digitalRuns, (run) =>
+    run.angle % 90 === 0 ? getOverlapArea(box, run.box) : 0,
+  );
+  return overlapArea >= MIN_DUPLICATE_OVERLAP * getArea(box);
+}
 
 export async function* extractPdfPages(request: ExtractionRequest): AsyncGenerator<ExtractionStep> {
-  const pdf = await openPdf(request.services.fileStore, request.filePath);
+  const { fileStore, textRecognizer } = request.services;
+  const pdf = await openPdf(fileStore, request.filePath);
+
+  async function readContent(pageIndex: number): Promise<PageContent> {
+    const layer = await pdf.readPage(pageIndex, readTextLayer);
+    if (!layer.needsOcr) return layer;
+
+    const fileUri = await fileStore.getFileUri(request.filePath);
+    const { lines } = await recognizePage(textRecognizer, { fileUri, fileType: 'pdf', pageIndex });
+    const recognizedRuns = convertRecognizedLines(lines, layer).filter(
+      (run) => !isDuplicate(run, layer.runs),
+    );
+    return { ...layer, runs: layer.runs.concat(recognizedRuns) };
+  }
+
   try {
-    if (pdf.pageCount > INPUT_LIMITS.maxPageCount) throw new ExtractionError('tooManyPages');
-    for (let pageIndex = request.startPageIndex; pageIndex < pdf.pageCount; pageIndex++) {
-      assertNotAborted(request.signal);
-      const page = await pdf.readPage(pageIndex, async (source) => {
-        const viewport = source.getViewport({ scale: 1 });
-        return buildPage(layOutRuns(await readTextRuns(source, viewport)), {
-          pageNumber: pageIndex + 1,
-          aspectRatio: viewport.width / viewport.height,
-        });
-      });
-      yield { page, progress: (pageIndex + 1) / pdf.pageCount };
-    }
+    yield* layOutPages({ pageCount: pdf.pageCount, hasPageNumbers: true, readContent }, request);
   } finally {
     await pdf.closeFile();
   }

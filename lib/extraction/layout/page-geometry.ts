@@ -1,0 +1,36 @@
+import { buildFragments } from './build-fragments';
+import { prepareRuns } from './prepare-runs';
+import { groupIntoRows, type Row } from './row';
+import { sumValues } from './statistics';
+import type { PageContent, TextRun } from './text-run';
+import { hasRightToLeftLetter } from './writing-systems';
+
+export interface PageGeometry {
+  aspectRatio: number;
+  /** The rows of each writing angle, starting with the angle that has the most text. */
+  layers: Row[][];
+}
+
+function countCharacters(runs: TextRun[]): number {
+  return sumValues(runs, (run) => run.text.length);
+}
+
+/** A right-to-left layer is mirrored, so that every later step reads from left to right. */
+function buildLayer(runs: TextRun[]): Row[] {
+  const isRightToLeft =
+    countCharacters(runs.filter((run) => hasRightToLeftLetter(run.text))) >
+    countCharacters(runs) / 2;
+  const orientedRuns = isRightToLeft
+    ? runs.map((run) => ({ ...run, left: -run.right, right: -run.left }))
+    : runs;
+  return groupIntoRows(buildFragments(orientedRuns, isRightToLeft));
+}
+
+export function buildPageGeometry({ runs, width, height }: PageContent): PageGeometry {
+  const layers = [...new Set(runs.map((run) => run.angle))]
+    .map((angle) => prepareRuns(runs.filter((run) => run.angle === angle)))
+    .filter((layerRuns) => layerRuns.length > 0)
+    .sort((a, b) => countCharacters(b) - countCharacters(a))
+    .map(buildLayer);
+  return { aspectRatio: width / height, layers };
+}
