@@ -41,11 +41,11 @@ export async function countRunsBy(
   return new Map(rows.map((row) => [row.value, row.runCount]));
 }
 
-/** Runs that skipped `stage` (0 ms) are excluded. Returns null when every run skipped it. */
+/** Runs that skipped `stage` (0 ms) are excluded. Returns 0 when every run skipped it. */
 export async function getMedianDurationMs(
   executor: SqlExecutor,
   stage: keyof typeof DURATION_EXPRESSIONS,
-): Promise<number | null> {
+): Promise<number> {
   const duration = DURATION_EXPRESSIONS[stage];
   const row = await selectFirstRow<{ medianMs: number | null }>(
     executor,
@@ -55,5 +55,5 @@ export async function getMedianDurationMs(
        FROM telemetry_runs WHERE ${duration} > 0
      ) WHERE row_number IN ((row_count + 1) / 2, (row_count + 2) / 2)`,
   );
-  return row?.medianMs ?? null;
+  return row?.medianMs ?? 0;
 }

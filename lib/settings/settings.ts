@@ -42,9 +42,10 @@ export async function updateSettings(
   context.events.emit('dataChanged', 'settings');
 }
 
+/** Keeps `acknowledgedModelStatus`, which describes the phone and is not a preference. */
 export async function resetSettings(context: AppContext): Promise<void> {
-  await mutex.runExclusive(() => context.services.keyValueStore.removeItem(SETTINGS_KEY));
-  context.events.emit('dataChanged', 'settings');
+  const { acknowledgedModelStatus } = await getSettings(context);
+  await updateSettings(context, settingsSchema.parse({ acknowledgedModelStatus }));
 }
 
 async function readSettings({ services }: AppContext): Promise<Settings> {

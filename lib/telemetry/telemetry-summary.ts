@@ -16,8 +16,8 @@ export interface DailyRunCount {
 export interface TelemetrySummary {
   runCount: number;
   routeCounts: Record<Route, number>;
-  /** Null for a stage that no run has reached. */
-  medianDurationsMs: Record<keyof StageTimings | 'total', number | null>;
+  /** 0 for a stage that no run has reached. */
+  medianDurationsMs: StageTimings & { total: number };
   /** Oldest first, ending today. */
   dailyRunCounts: DailyRunCount[];
 }
