@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/app-text';
+import { Column } from '@/components/ui/layout';
+
+interface ScreenTitleProps {
+  title: string;
+  subtitle?: string;
+}
+
+/** The large heading of Settings and the screens that it opens. */
+export function ScreenTitle({ title, subtitle }: ScreenTitleProps): ReactElement {
+  return (
+    <Column gap="sm">
+      <AppText role="heading" variant="screenTitle">
+        {title}
+      </AppText>
+      {subtitle !== undefined && (
+        <AppText variant="caption" color="textMuted">
+          {subtitle}
+        </AppText>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+
+import { ROUTE_BADGES } from '@/components/answers/answer-badges';
+import { StageMeters } from '@/components/answers/stage-meters';
+import { Card } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/layout';
+import { Meter } from '@/components/ui/meter';
+import { Section } from '@/components/ui/section';
+import { StatTile } from '@/components/ui/stat-tile';
+import { formatNumber, formatSeconds } from '@/lib/formatting/format-quantity';
+import type { TelemetrySummary } from '@/lib/telemetry/telemetry-summary';
+
+import { DailyRunsChart } from './daily-runs-chart';
+
+const ROUTES = [
+  { route: 'onDevice', color: 'brand' },
+  { route: 'cloud', color: 'cloud' },
+  { route: 'none', color: 'textMuted' },
+] as const;
+
+export function TelemetryCharts({ summary }: { summary: TelemetrySummary }): ReactElement {
+  const { runCount, routeCounts, medianDurationsMs, dailyRunCounts } = summary;
+  return (
+    <Column>
+      <Row gap="md">
+        <StatTile
+          value={formatNumber(runCount)}
+          label={runCount === 1 ? 'question' : 'questions'}
+        />
+        <StatTile value={formatSeconds(medianDurationsMs.total)} label="typical answer" />
+      </Row>
+      <DailyRunsChart days={dailyRunCounts} />
+      <Card>
+        <Section label="Typical time per stage">
+          <StageMeters timingsMs={medianDurationsMs} />
+        </Section>
+      </Card>
+      <Card>
+        <Section label="Routes">
+          {ROUTES.map(({ route, color }) => (
+            <Meter
+              key={route}
+              label={ROUTE_BADGES[route].label}
+              color={color}
+              valueText={formatNumber(routeCounts[route])}
+              fraction={routeCounts[route] / runCount}
+            />
+          ))}
+        </Section>
+      </Card>
+    </Column>
+  );
+}
