@@ -1,12 +1,8 @@
 import { createWordSet } from './create-word-set';
 import type { TextSpan } from './text-span';
 
-// A line of this length without final punctuation was wrapped; headings and labels are shorter.
-const MIN_WRAPPED_LINE_LENGTH = 60;
-
-const LIST_MARKER_PATTERN = /^(?:[-*+•◦▪–]|\(?(?:\d{1,3}(?:\.\d+)*|[a-zA-Z]|[ivx]{2,4})[.)])\s/;
-const SECTION_OR_FIELD_PATTERN = /^(?:\d+(?:\.\d+)+ [A-Z]|#|[A-Z][\w ]{0,24}: )/;
-const FINAL_PUNCTUATION = '.!?:。！？：{}';
+export const LIST_MARKER_PATTERN =
+  /^(?:[-*+•◦▪–]|\(?(?:\d{1,3}(?:\.\d+)*|[a-zA-Z]|[ivx]{2,4})[.)])\s/;
 const NON_FINAL_WORDS = createWordSet(`a an the of to in on at by for from with within without and
   or nor but than that if unless as is are be not no shall must may will per its their any`);
 
@@ -24,12 +20,7 @@ function isContinuation(previousLine: string, line: string): boolean {
   if (previousLine === '' || line === '') return false;
   if (isTableRow(previousLine) || isTableRow(line) || LIST_MARKER_PATTERN.test(line)) return false;
   if (startsWithLowerCase(line) || previousLine.endsWith(',')) return true;
-  if (NON_FINAL_WORDS.has(previousLine.slice(previousLine.lastIndexOf(' ') + 1))) return true;
-  return (
-    previousLine.length >= MIN_WRAPPED_LINE_LENGTH &&
-    !FINAL_PUNCTUATION.includes(previousLine.slice(-1)) &&
-    !SECTION_OR_FIELD_PATTERN.test(line)
-  );
+  return NON_FINAL_WORDS.has(previousLine.slice(previousLine.lastIndexOf(' ') + 1));
 }
 
 /** Returns the logical lines of `text`, untrimmed. Lines that a page width wrapped are joined. */

@@ -25,3 +25,7 @@ export function trimSpan(text: string, span: TextSpan): TextSpan {
   const startOffset = span.endOffset - content.length;
   return { startOffset, endOffset: startOffset + content.trimEnd().length };
 }
+
+export function getMatchSpan(match: RegExpExecArray): TextSpan {
+  return { startOffset: match.index, endOffset: match.index + match[0].length };
+}
