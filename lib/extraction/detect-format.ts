@@ -2,6 +2,7 @@ import {
   COMPOUND_FILE_SIGNATURE,
   decodeFileHead,
   isBinary,
+  isDelimitedText,
   isHtml,
   matchSignature,
 } from './detection/file-signatures';
@@ -59,6 +60,8 @@ export function detectFormat(fileName: string, headBytes: Uint8Array): FormatDet
   if (isHtml(head) && (byName.kind === 'undecided' || hasFormat(byName, isHtmlExportFormat))) {
     return acceptFormat('html', 'text/html');
   }
+  if (getExtension(fileName) === 'xls' && isDelimitedText(head))
+    return acceptFormat('csv', 'text/csv');
   if (byName.kind === 'supported' && !(isPlainText(byName.format) && isBinary(head))) return byName;
   // A compound file's directory can be anywhere, so the extractor identifies its content.
   if (COMPOUND_FILE_SIGNATURE.test(head)) return acceptFormat('doc', 'application/x-ole-storage');

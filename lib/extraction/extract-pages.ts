@@ -1,4 +1,4 @@
-import { createSegmentExtractor } from './create-extractor';
+import { createPageExtractor, createSegmentExtractor } from './create-extractor';
 import type { ExtractionRequest, ExtractionStep, Extractor } from './extractor';
 import type { FileFormat } from './file-format';
 
@@ -12,13 +12,29 @@ async function loadExtractor(format: FileFormat): Promise<Extractor> {
     case 'audio':
     case 'video':
       return (await import('./recording/extract-recording-pages')).extractRecordingPages;
+    case 'doc':
+    case 'docx':
+    case 'epub':
+    case 'odp':
+    case 'odt':
+    case 'pptx':
+    case 'spreadsheet':
+      return createPageExtractor(
+        (await import('./containers/read-container-pages')).readContainerPages,
+      );
+    case 'csv':
+      return createSegmentExtractor((await import('./csv/read-csv-lines')).readCsvLines);
+    case 'html':
+      return createSegmentExtractor((await import('./html/read-html-lines')).readHtmlLines);
+    case 'json':
+      return createSegmentExtractor((await import('./json/read-json-lines')).readJsonLines);
     case 'markdown':
       return createSegmentExtractor(
         (await import('./markdown/read-markdown-lines')).readMarkdownLines,
       );
     case 'code':
       return createSegmentExtractor((await import('./text/read-code-lines')).readCodeLines);
-    default:
+    case 'text':
       return createSegmentExtractor(
         (await import('./text/read-plain-text-lines')).readPlainTextLines,
       );

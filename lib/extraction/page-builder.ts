@@ -34,6 +34,24 @@ export function createLine(kind: LineKind, text: string): LineDraft {
   return { kind, text: kind === 'code' ? text.trimEnd() : normalizeWhitespace(text) };
 }
 
+/** Returns one line for each line of `text` that is not blank. */
+export function createLines(kind: LineKind, text: string): LineDraft[] {
+  return text
+    .split('\n')
+    .map((part) => createLine(kind, part))
+    .filter((line) => line.text !== '');
+}
+
+/** Puts a list marker or a label before the first of `lines`. */
+export function prefixFirstLine(prefix: string, lines: LineDraft[]): LineDraft[] {
+  if (prefix === '' || lines.length === 0) return lines;
+  const [firstLine, ...otherLines] = lines;
+  if (firstLine.kind !== 'paragraph' && firstLine.kind !== 'heading') {
+    return [createLine('paragraph', prefix), ...lines];
+  }
+  return [createLine(firstLine.kind, `${prefix} ${firstLine.text}`), ...otherLines];
+}
+
 /** Splitting the line at CELL_SEPARATOR returns each cell at its column index. */
 export function createTableLine(kind: 'tableHeader' | 'tableRow', cells: string[]): LineDraft {
   const texts = cells.map((cell) => normalizeWhitespace(cell).replace(SEPARATOR_IN_CELL, '$1¦'));

@@ -7,9 +7,11 @@ const BINARY_CHARACTERS = /[\x01-\x07\x0e-\x19\x1c-\x1f]|\0{4}/g;
 const MAX_BINARY_CHARACTER_SHARE = 0.02;
 const UTF_16_BYTE_ORDER_MARK = /^(\xff\xfe|\xfe\xff)/;
 
-export const ZIP_SIGNATURE = /^PK\x03\x04/;
+const ZIP_SIGNATURE = /^PK\x03\x04/;
 /** The container of DOC, XLS and PPT, and of every password-protected Office file. */
 export const COMPOUND_FILE_SIGNATURE = /^\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1/;
+/** Excel 2003 XML, which websites export under an .xls name. */
+export const XML_WORKBOOK_SIGNATURE = /^(\xef\xbb\xbf)?\s*<\?xml[^]{0,500}<(\w+:)?Workbook\s/;
 
 type SignatureTable = [extension: string, pattern: RegExp][];
 
@@ -66,4 +68,8 @@ export function isBinary(head: string): boolean {
 
 export function isHtml(head: string): boolean {
   return /^(\xef\xbb\xbf)?\s*<(!doctype html|html|table)[\s>]/i.test(head);
+}
+
+export function isDelimitedText(head: string): boolean {
+  return /^[^<]*[\t,;]/.test(head) && !isBinary(head) && !COMPOUND_FILE_SIGNATURE.test(head);
 }

@@ -1,6 +1,13 @@
 import { Lexer, type MarkedToken, type Token, type Tokens } from 'marked';
 
-import { createLine, createTableLine, type LineDraft } from '@/lib/extraction/page-builder';
+import { convertHtml } from '@/lib/extraction/html/read-html-lines';
+import { BULLET } from '@/lib/extraction/lists/list-counter';
+import {
+  createLine,
+  createTableLine,
+  prefixFirstLine,
+  type LineDraft,
+} from '@/lib/extraction/page-builder';
 import { joinSoftLineBreaks } from '@/lib/extraction/text/join-wrapped-lines';
 
 import { renderInlineText } from './render-inline-text';
@@ -30,7 +37,7 @@ function convertTable(table: Tokens.Table): LineDraft[] {
 
 /** Numbers stay as written, unless all are equal, which asks the viewer to count. */
 function listItemMarkers({ items, ordered, start }: Tokens.List): string[] {
-  if (!ordered) return items.map(() => '•');
+  if (!ordered) return items.map(() => BULLET);
   const markers = items.map((item) => ITEM_NUMBER.exec(item.raw)?.[0] ?? '');
   const isCounted = markers.length > 1 && markers.every((marker) => marker === markers[0]);
   return isCounted ? markers.map((_, index) => `${Number(start) + index}.`) : markers;
@@ -42,8 +49,7 @@ function convertList(list: Tokens.List): LineDraft[] {
     const checkbox = item.checked ? '☑' : '☐';
     const marker = item.task ? `${markers[index]} ${checkbox}` : markers[index];
     const lines = convertTokens(item.tokens);
-    if (lines[0]?.kind !== 'paragraph') return [createLine('paragraph', marker), ...lines];
-    return [createLine('paragraph', `${marker} ${lines[0].text}`), ...lines.slice(1)];
+    return lines.length > 0 ? prefixFirstLine(marker, lines) : [createLine('paragraph', marker)];
   });
 }
 
@@ -63,7 +69,7 @@ function convertToken(token: MarkedToken): LineDraft[] {
     case 'blockquote':
       return convertTokens(token.tokens);
     case 'html':
-      return convertParagraph(token.raw);
+      return convertHtml(token.raw);
     case 'def':
       return [createLine('paragraph', token.raw)];
     default:

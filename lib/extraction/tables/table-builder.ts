@@ -1,82 +1,79 @@
-import { createLine, createTableLine, type LineDraft } from '@/lib/extraction/page-builder';
+import { createTableLine, type LineDraft } from '@/lib/extraction/page-builder';
+
+import { findHeaderRow, listFilledCells, type TableRow } from './find-header-row';
 
 // Titles, notes and account details above a header rarely take more rows than this.
-const HEADER_SEARCH_ROW_COUNT = 20;
-// A header may leave some columns unnamed, such as the one that holds the row labels.
-const MIN_HEADER_FILL_SHARE = 0.6;
-
-const NUMERIC_VALUE = /^[-+−($€£¥\s]*\d[\d\s.,:/'-]*[%)$€£¥\s]*$/;
-const PERIOD_LABEL = /^((19|20)\d\d([-/]\d{1,4})?|\d{1,4}[-/.]\d\d?[-/.]\d{1,4})$/;
+const HEADER_SEARCH_ROW_COUNT = 30;
 
 /** Converts rows of cells to lines in a stream, and infers which row is the header. */
-export interface TableBuilder {
+export interface TableBuilder<Cell = string> {
   /** Returns the lines that became final. The first rows are held until the header is known. */
-  addRow(cells: string[]): LineDraft[];
+  addRow(cells: Cell[], isMarkedHeader?: boolean): LineDraft[];
   /** Returns the remaining lines. */
   finishTable(): LineDraft[];
 }
 
-function listFilledCells(cells: string[]): string[] {
-  return cells.map((cell) => cell.trim()).filter((cell) => cell !== '');
+function findFirstFilledColumn(cells: string[]): number {
+  return cells.findIndex((cell) => cell.trim() !== '');
 }
 
-function isBlankRow(cells: string[]): boolean {
-  return cells.every((cell) => cell.trim() === '');
+export function isBlankRow(cells: string[]): boolean {
+  return findFirstFilledColumn(cells) < 0;
 }
 
-/** Column names are text, or a series of years or dates. "Name:" labels a value beside it. */
-function hasOnlyLabels(cells: string[]): boolean {
-  const filledCells = listFilledCells(cells);
-  if (filledCells[0].endsWith(':') && !filledCells.every((cell) => cell.endsWith(':')))
-    return false;
-  const numericCells = filledCells.filter((cell) => NUMERIC_VALUE.test(cell));
-  return numericCells.length !== 1 && numericCells.every((cell) => PERIOD_LABEL.test(cell));
+/** A title or a note above the header is not one of the table's rows. */
+function createPreambleLine(cells: string[]): LineDraft {
+  return { kind: 'paragraph', text: createTableLine('tableRow', listFilledCells(cells)).text };
 }
 
-/** Returns the index of the first row that spans the table, or -1 for a single column. */
-function findFirstWideRow(rows: string[][]): number {
-  const filledCounts = rows.map((row) => listFilledCells(row).length);
-  const columnCount = Math.max(...filledCounts);
-  const minFilledCount = Math.max(2, columnCount * MIN_HEADER_FILL_SHARE);
-  return filledCounts.findIndex((filledCount) => filledCount >= minFilledCount);
-}
-
-/** A lone cell above the table is a title or a note. */
-function convertPreambleRow(cells: string[]): LineDraft {
-  const filledCells = listFilledCells(cells);
-  if (filledCells.length === 1) return createLine('paragraph', filledCells[0]);
-  return { ...createTableLine('tableRow', filledCells), kind: 'paragraph' };
-}
-
-function convertLeadingRows(rows: string[][]): LineDraft[] {
-  const firstWideIndex = findFirstWideRow(rows);
-  return rows.map((cells, index) => {
-    if (index < firstWideIndex) return convertPreambleRow(cells);
-    const isHeader = index === Math.max(firstWideIndex, 0) && index < rows.length - 1;
-    return createTableLine(isHeader && hasOnlyLabels(cells) ? 'tableHeader' : 'tableRow', cells);
+/** Distinguishes repeated column names by the group label above them: "2024 Q1", "2025 Q1". */
+function qualifyColumnNames(names: string[], groupLabels: string[] = []): string[] {
+  const filledNames = listFilledCells(names);
+  const hasRepeatedName = new Set(filledNames).size < filledNames.length;
+  if (!hasRepeatedName || listFilledCells(groupLabels).length < 2) return names;
+  let groupLabel = '';
+  return names.map((name, columnIndex) => {
+    groupLabel = groupLabels[columnIndex]?.trim() || groupLabel;
+    return name.trim() === '' || name === groupLabel ? name : `${groupLabel} ${name}`;
   });
 }
 
 export function createTableBuilder(): TableBuilder {
-  let leadingRows: string[][] | null = [];
+  let leadingRows: TableRow[] | null = [];
+  let firstColumnIndex = 0;
 
-  function finishTable(): LineDraft[] {
-    const lines = convertLeadingRows(leadingRows ?? []);
-    leadingRows = null;
-    return lines;
+  /** Drops the empty columns left of the table. Text that appears there joins the first cell. */
+  function createRowLine(kind: 'tableHeader' | 'tableRow', cells: string[]): LineDraft {
+    if (firstColumnIndex === 0) return createTableLine(kind, cells);
+    const firstCell = cells.slice(0, firstColumnIndex + 1).join(' ');
+    return createTableLine(kind, [firstCell, ...cells.slice(firstColumnIndex + 1)]);
   }
 
-  function addRow(cells: string[]): LineDraft[] {
+  function finishTable(): LineDraft[] {
+    const rows = leadingRows ?? [];
+    leadingRows = null;
+    if (rows.length === 0) return [];
+
+    const headerIndex = findHeaderRow(rows);
+    const tableRows = rows.slice(Math.max(headerIndex, 0));
+    firstColumnIndex = Math.min(...tableRows.map(({ cells }) => findFirstFilledColumn(cells)));
+    return rows.map(({ cells }, index) => {
+      if (index < headerIndex) return createPreambleLine(cells);
+      if (index > headerIndex) return createRowLine('tableRow', cells);
+      return createRowLine('tableHeader', qualifyColumnNames(cells, rows[index - 1]?.cells));
+    });
+  }
+
+  function addRow(cells: string[], isMarkedHeader = false): LineDraft[] {
     if (isBlankRow(cells)) return [];
-    if (!leadingRows) return [createTableLine('tableRow', cells)];
-    leadingRows.push(cells);
+    if (!leadingRows) return [createRowLine('tableRow', cells)];
+    leadingRows.push({ cells, isMarkedHeader });
     return leadingRows.length < HEADER_SEARCH_ROW_COUNT ? [] : finishTable();
   }
 
   return { addRow, finishTable };
 }
 
-export function createTableLines(rows: string[][]): LineDraft[] {
-  const builder = createTableBuilder();
-  return rows.flatMap(builder.addRow).concat(builder.finishTable());
+export function createTableLines(rows: string[][], builder = createTableBuilder()): LineDraft[] {
+  return rows.flatMap((cells) => builder.addRow(cells)).concat(builder.finishTable());
 }

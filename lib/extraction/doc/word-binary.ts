@@ -1,0 +1,49 @@
+import { createDataView } from '@/lib/extraction/archive/data-view';
+import { ExtractionError } from '@/lib/extraction/extraction-error';
+
+// Structure names and offsets in this directory are those of Microsoft's [MS-DOC] specification.
+const WORD_97_IDENTIFIER = 0xa5ec;
+const FLAGS_OFFSET = 0x0a;
+const ENCRYPTED_FLAG = 0x0100;
+const SECOND_TABLE_STREAM_FLAG = 0x0200;
+
+/** The offsets at which the file header (FIB) stores the position and size of a structure. */
+const STRUCTURE_FIELD_OFFSETS = {
+  characterFormatIndex: 0x0fa,
+  paragraphFormatIndex: 0x102,
+  pieceTable: 0x1a2,
+  listDefinitions: 0x2e2,
+  listOverrides: 0x2ea,
+};
+
+export type StructureName = keyof typeof STRUCTURE_FIELD_OFFSETS;
+
+/** The two streams of a Word 97-2003 file. */
+export interface WordBinary {
+  document: DataView;
+  table: DataView;
+}
+
+export function openWordBinary(findStream: (name: string) => Uint8Array | undefined): WordBinary {
+  const document = createDataView(findStream('WordDocument') ?? new Uint8Array());
+  const identifier = document.getUint16(0, true);
+  if (identifier !== WORD_97_IDENTIFIER)
+    throw new Error(`Unsupported Word identifier ${identifier}`);
+
+  const flags = document.getUint16(FLAGS_OFFSET, true);
+  if (flags & ENCRYPTED_FLAG) throw new ExtractionError('passwordProtected');
+  const table = findStream(flags & SECOND_TABLE_STREAM_FLAG ? '1Table' : '0Table');
+  return { document, table: createDataView(table ?? new Uint8Array()) };
+}
+
+/** Returns the position of a structure in the table stream. */
+export function locateStructure(
+  { document }: WordBinary,
+  name: StructureName,
+): { offset: number; byteCount: number } {
+  const fieldOffset = STRUCTURE_FIELD_OFFSETS[name];
+  return {
+    offset: document.getUint32(fieldOffset, true),
+    byteCount: document.getUint32(fieldOffset + 4, true),
+  };
+}
