@@ -1,5 +1,8 @@
 const expoPreset = require('jest-expo/jest-preset');
 
+// A zone with daylight saving time, for the tests of local midnight.
+process.env.TZ = 'America/New_York';
+
 // Packages that publish only ES modules, which Jest must compile to CommonJS.
 const ESM_PACKAGES =
   '(@exodus|@noble|dom-serializer|domelementtype|domhandler|domutils|entities|htmlparser2|marked|unpdf)';
@@ -33,7 +36,10 @@ const nativeProject = {
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   setupFiles: ['<rootDir>/test/support/native-mocks.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/test-cleanup.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/test-cleanup.ts',
+    '<rootDir>/test/support/native-setup.ts',
+  ],
 };
 
 module.exports = { projects: [nodeProject, nativeProject], testTimeout: 120_000 };

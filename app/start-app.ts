@@ -1,0 +1,68 @@
+import { QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import { showFailureToast } from '@/hooks/show-failure-toast';
+import { NewerDatabaseError } from '@/lib/database/open-database';
+import { isDiskFullError } from '@/lib/importing/disk-space';
+import { refreshRuntime, startRuntime, stopRuntime, type Runtime } from '@/lib/runtime/runtime';
+import type { Services } from '@/lib/services/services';
+import { reloadTopic } from '@/hooks/use-live-query';
+import { useImportProgressStore } from '@/stores/import-progress-store';
+import { loadModelStatus, refreshModelStatus } from '@/stores/model-status-store';
+
+import type { RecoveryReason } from './screens/recovery-screen';
+
+export type StartupResult =
+  | { kind: 'started'; runtime: Runtime; queryClient: QueryClient; stopApp: () => Promise<void> }
+  | { kind: 'failed'; reason: RecoveryReason };
+
+export async function startApp(services: Services): Promise<StartupResult> {
+  try {
+    const [runtime] = await Promise.all([
+      startRuntime(services),
+      loadModelStatus(services.localModel),
+    ]);
+    return connectRuntime(runtime);
+  } catch (error) {
+    return { kind: 'failed', reason: getRecoveryReason(error) };
+  }
+}
+
+/** Forwards runtime events to the screens, and foreground changes to the runtime. */
+function connectRuntime(runtime: Runtime): StartupResult {
+  // Every query reads local storage: it runs offline and is reloaded only by `dataChanged`.
+  // With gcTime 0, no document text stays cached after its screen closes.
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
+    },
+  });
+
+  runtime.events.on('dataChanged', (topic) => void reloadTopic(queryClient, topic));
+  runtime.events.on('importProgressed', ({ documentId, progress }) =>
+    useImportProgressStore.setState({ [documentId]: progress }),
+  );
+  runtime.events.on('backgroundTaskFailed', ({ error, isDiskFull }) => {
+    if (isDiskFull) showFailureToast('Ibid couldn’t save', error);
+  });
+
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state !== 'active') return;
+    void refreshRuntime(runtime);
+    // Timers do not run in the background, so local midnight may have passed unnoticed.
+    void reloadTopic(queryClient, 'plan');
+    void refreshModelStatus(runtime.services.localModel);
+  });
+
+  async function stopApp(): Promise<void> {
+    appStateSubscription.remove();
+    await stopRuntime(runtime);
+  }
+
+  return { kind: 'started', runtime, queryClient, stopApp };
+}
+
+function getRecoveryReason(error: unknown): RecoveryReason {
+  if (error instanceof NewerDatabaseError) return 'newerDatabase';
+  return isDiskFullError(error) ? 'diskFull' : 'unreadableDatabase';
+}

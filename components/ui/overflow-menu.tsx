@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Menu } from 'react-native-paper';
+
+import type { IconName } from '@/constants/icons';
+import { BORDER_WIDTH, formatHardShadow, RADIUS, SPACING } from '@/constants/theme';
+import { TEXT_STYLES } from '@/constants/typography';
+import { useColors } from '@/hooks/use-colors';
+
+import { Icon } from './icon';
+import { IconButton } from './icon-button';
+
+export interface MenuAction {
+  label: string;
+  icon: IconName;
+  isDestructive?: boolean;
+  onPress: () => void;
+}
+
+interface OverflowMenuProps {
+  /** Read by screen readers. */
+  label: string;
+  icon?: IconName;
+  actions: MenuAction[];
+}
+
+export function OverflowMenu({
+  label,
+  icon = 'more-vert',
+  actions,
+}: OverflowMenuProps): ReactElement {
+  const colors = useColors();
+  const [isOpen, setIsOpen] = useState(false);
+  const button = <IconButton icon={icon} label={label} onPress={() => setIsOpen(true)} />;
+  // Each mounted Menu registers keyboard listeners, so list rows mount theirs on demand.
+  if (!isOpen) return button;
+
+  function runAction(action: MenuAction): void {
+    setIsOpen(false);
+    action.onPress();
+  }
+
+  const colorStyle = {
+    backgroundColor: colors.surface,
+    borderColor: colors.text,
+    boxShadow: formatHardShadow(colors.text),
+  };
+  return (
+    <Menu
+      visible
+      mode="flat"
+      anchor={button}
+      anchorPosition="bottom"
+      onDismiss={() => setIsOpen(false)}
+      contentStyle={[styles.menu, colorStyle]}
+    >
+      {actions.map((action) => {
+        const color = action.isDestructive ? 'error' : 'text';
+        return (
+          <Menu.Item
+            key={action.label}
+            title={action.label}
+            accessibilityLabel={action.label}
+            titleStyle={[TEXT_STYLES.bodyStrong, { color: colors[color] }]}
+            leadingIcon={() => <Icon name={action.icon} color={color} />}
+            onPress={() => runAction(action)}
+          />
+        );
+      })}
+    </Menu>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: {
+    paddingVertical: SPACING.xs,
+    paddingRight: SPACING.xs,
+    borderWidth: BORDER_WIDTH.regular,
+    borderRadius: RADIUS.card,
+  },
+});

@@ -1,0 +1,69 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { BORDER_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
+import { FONT_FAMILY } from '@/constants/typography';
+import { useColors } from '@/hooks/use-colors';
+
+// Grows with its text up to about five lines, then scrolls.
+const MULTILINE_STYLE = { maxHeight: 124, fieldSizing: 'content' };
+
+export interface TextFieldProps extends TextInputProps {
+  /** Read by screen readers. */
+  label: string;
+  isInvalid?: boolean;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isInvalid,
+  trailing,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.primary : colors.text;
+  const borderColor = isInvalid ? colors.error : validBorderColor;
+  return (
+    <View style={[styles.frame, { borderColor, backgroundColor: colors.surface }]}>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.primary}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[
+          styles.input,
+          inputProps.multiline && MULTILINE_STYLE,
+          { color: colors.text },
+          style,
+        ]}
+        {...inputProps}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    borderWidth: BORDER_WIDTH.regular,
+    borderRadius: RADIUS.control,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: SPACING.md,
+    fontFamily: FONT_FAMILY.regular,
+    fontSize: 16,
+    // The frame's border shows focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

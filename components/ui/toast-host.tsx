@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import type { IconName } from '@/constants/icons';
+import { SPACING } from '@/constants/theme';
+
+import { BUTTON_HEIGHT } from './button';
+import { Card } from './card';
+import { Icon } from './icon';
+import { layoutStyles, Row } from './layout';
+import { ListRow } from './list-row';
+import { MAX_CONTENT_WIDTH } from './screen';
+
+const TOAST_CONFIG: ToastConfig = { message: (params) => <ToastCard {...params} /> };
+
+/** Shows `showToast` messages above the screen's main action. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + BUTTON_HEIGHT + SPACING.xxl}
+    />
+  );
+}
+
+function ToastCard({
+  text1 = '',
+  text2,
+  props,
+  isVisible,
+}: ToastConfigParams<{ icon: IconName }>): ReactElement {
+  return (
+    <View role="alert" aria-hidden={!isVisible} style={styles.container}>
+      <Card accent="text">
+        <Row gap="md">
+          <Icon name={props.icon} size={22} />
+          <View style={layoutStyles.fill}>
+            <ListRow title={text1} subtitle={text2 || undefined} />
+          </View>
+        </Row>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,96 @@
+import type { Locator, Page } from '@playwright/test';
+
+import type { StandInOptions } from '@/dev/stand-ins/stand-in-options';
+
+type AccessibleName = string | RegExp;
+type Role = Parameters<Page['getByRole']>[0];
+type PickedFiles = Parameters<Locator['setInputFiles']>[0];
+
+/** Operates the dev entry in a browser as a user would. Flows, screenshots and timings share it. */
+export class AppDriver {
+  readonly page: Page;
+
+  constructor(page: Page) {
+    this.page = page;
+  }
+
+  /** `options` apply to the first load only, so that a reload keeps later changes. */
+  async launchApp(options: Partial<StandInOptions> = {}): Promise<void> {
+    await this.page.addInitScript(
+      (json) => (localStorage['dev.standInOptions'] ??= json),
+      JSON.stringify({ wordDelayMs: 0, ...options }),
+    );
+    await this.page.goto('/');
+    await this.getControl('Dev panel').waitFor();
+  }
+
+  getControl(name: AccessibleName, role: Role = 'button'): Locator {
+    return this.page.getByRole(role, { name, exact: true }).filter({ visible: true });
+  }
+
+  getText(text: AccessibleName): Locator {
+    return this.page.getByText(text).filter({ visible: true }).first();
+  }
+
+  async pressControl(name: AccessibleName, role?: Role): Promise<void> {
+    await this.getControl(name, role).first().click();
+  }
+
+  async chooseMenuItem(menuName: AccessibleName, itemName: string): Promise<void> {
+    await this.pressControl(menuName);
+    await this.pressControl(itemName, 'menuitem');
+  }
+
+  async passGate(): Promise<void> {
+    await this.pressControl(/^(Get started|Continue)/);
+  }
+
+  /** From Libraries. Ends on the new library's Documents tab. */
+  async createLibrary(name: string): Promise<void> {
+    await this.pressControl('New library');
+    await this.getControl('Name', 'textbox').fill(name);
+    await this.pressControl('Create library');
+    await this.getControl('Documents', 'tab').waitFor();
+  }
+
+  async pickFiles(files: PickedFiles): Promise<void> {
+    const pendingChooser = this.page.waitForEvent('filechooser');
+    await this.pressControl(/^Import( files)?$/);
+    await (await pendingChooser).setFiles(files);
+  }
+
+  async waitForIndex(): Promise<void> {
+    await this.getControl(/^Index: (Ready|Needs attention)/, 'status').waitFor();
+  }
+
+  /** From Libraries. Ends on the sample library's Documents tab, once it is indexed. */
+  async loadSampleLibrary(): Promise<void> {
+    await this.pressControl('Dev panel');
+    await this.pressControl('Load sample library');
+    await this.getControl('Dev panel').waitFor();
+    await this.pressControl(/^Apartment/);
+    await this.waitForIndex();
+  }
+
+  async setDevOption(label: string, choice: string): Promise<void> {
+    await this.pressControl('Dev panel');
+    await this.getControl(label, 'radiogroup')
+      .getByRole('radio', { name: choice, exact: true })
+      .click();
+    await this.pressControl('Close dev panel');
+  }
+
+  async sendQuestion(question: string): Promise<void> {
+    await this.getControl('Question', 'textbox').fill(question);
+    await this.pressControl('Send');
+  }
+
+  async waitForAnswer(): Promise<void> {
+    await this.getControl('Send').waitFor();
+  }
+
+  async askQuestion(question: string): Promise<void> {
+    await this.sendQuestion(question);
+    await this.waitForAnswer();
+  }
+}
