@@ -1,7 +1,7 @@
-import type { DocumentRevision, DocumentSpan } from '@/lib/documents/document';
+import type { DocumentSpan } from '@/lib/documents/document';
 import type { FileFormat } from '@/lib/extraction/file-format';
 import type { SqlExecutor } from '@/lib/services/sqlite-driver';
-import { shiftSpan, sliceSpan, type TextSpan } from '@/lib/text/text-span';
+import { shiftSpan, sliceSpan } from '@/lib/text/text-span';
 
 export interface SourceDocument {
   fileName: string;
@@ -53,20 +53,6 @@ export async function readSpanTexts(
     const text = spanPages.map((page) => page.text).join('\n');
     return sliceSpan(text, shiftSpan(span, -spanPages[0].startOffset));
   });
-}
-
-/** Returns the text range of pages `start` to `end`, or null when the revision has none of them. */
-export async function findPageRangeSpan(
-  executor: SqlExecutor,
-  revision: DocumentRevision,
-  pageNumbers: { start: number; end: number },
-): Promise<TextSpan | null> {
-  const [span] = await executor.selectRows<TextSpan>(
-    `SELECT min(start_offset) AS startOffset, max(end_offset) AS endOffset FROM pages
-     WHERE document_id = ? AND sha256 = ? AND page_number BETWEEN ? AND ? GROUP BY document_id`,
-    [revision.documentId, revision.sha256, pageNumbers.start, pageNumbers.end],
-  );
-  return span ?? null;
 }
 
 function touchesSpan(page: DocumentSpan, span: DocumentSpan): boolean {

@@ -1,3 +1,4 @@
+import { formatPlainText } from '@/lib/answer-text/format-plain-text';
 import type { AnswerSentence } from '@/lib/answer-text/text-block';
 import { formatCount } from '@/lib/formatting/format-quantity';
 
@@ -19,13 +20,13 @@ export function formatAnswerText(answer: Pick<AnswerMessage, 'abstention' | 'blo
 export function formatBlock(block: AnswerBlock): string {
   switch (block.kind) {
     case 'paragraph':
-      return block.sentences.map(formatSentence).join(' ');
     case 'listItem':
-      return [block.marker, ...block.sentences.map(formatSentence)].join(' ');
-    case 'quote':
-      return block.sentences.map(formatQuote).join(' ');
     case 'heading':
-      return block.text;
+      return formatPlainText([block]);
+    case 'quote':
+      return formatPlainText([
+        { kind: 'paragraph', sentences: block.sentences.map(addQuoteMarks) },
+      ]);
     case 'rangeHeading':
       return formatRangeHeading(block);
     case 'documentHeading':
@@ -44,11 +45,7 @@ export function formatRangeHeading({ unit, start, end }: RangeHeading): string {
   return start === end ? `${name} ${start}` : `${name}s ${start} to ${end}`;
 }
 
-function formatSentence({ text, citations }: AnswerSentence): string {
-  return [text, ...citations.map(({ label }) => `[${label}]`)].join(' ');
-}
-
-function formatQuote(sentence: AnswerSentence): string {
+function addQuoteMarks(sentence: AnswerSentence): AnswerSentence {
   const text = sentence.text === '' ? `(${DELETED_SOURCE_TEXT})` : `“${sentence.text}”`;
-  return formatSentence({ ...sentence, text });
+  return { ...sentence, text };
 }

@@ -1,0 +1,73 @@
+import { CELL_SEPARATOR } from '@/lib/documents/page';
+import { isTableRow } from '@/lib/text/split-lines';
+import { splitSentences } from '@/lib/text/split-sentences';
+import { sliceSpan, type TextSpan } from '@/lib/text/text-span';
+
+import type { PromptPassage } from './parse-prompt';
+
+export interface Cell {
+  header: string;
+  value: string;
+}
+
+/** A sentence or table row that a reply can copy. */
+export interface Candidate {
+  passage: PromptPassage;
+  startOffset: number;
+  text: string;
+  heading: string;
+  /** Empty unless this is a table row. */
+  cells: Cell[];
+}
+
+const LIST_MARKER =
+  /^(?:[-*•◦▪–]|\d+(?:\.\d+)+\.?(?= [A-Z][a-z])|\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)])\s+/;
+const HEADING = /^(?:\d+(?:\.\d+)*\.? )?[^a-z•\d][^:$%]{0,60}[^.!?:;,。！？)"”\d]$/;
+const VALUE_CELL = /^[-+(]?[$€£]? ?(?!(?:19|20)\d\d\b)\d/;
+
+/** Lists each sentence and row once, in prompt order. Headings and table headers are left out. */
+export function listCandidates(passages: PromptPassage[]): Candidate[] {
+  const candidatesByKey = new Map<string, Candidate>();
+  for (const candidate of passages.flatMap(readPassage)) {
+    const key = `${candidate.passage.fileName}\n${candidate.text}`;
+    if (!candidatesByKey.has(key)) candidatesByKey.set(key, candidate);
+  }
+  return [...candidatesByKey.values()];
+}
+
+function readPassage(passage: PromptPassage): Candidate[] {
+  const candidates: Candidate[] = [];
+  const labels: Candidate[] = [];
+  let heading = passage.section;
+  let headers: string[] | null = null;
+  for (const span of splitSentences(passage.text)) {
+    const sentence = sliceSpan(passage.text, span);
+    const line = getLine(passage.text, span);
+    const text = sentence.replace(/\s+/g, ' ').replace(LIST_MARKER, '');
+    const candidate = { passage, startOffset: span.startOffset, text, heading, cells: [] };
+    const values = isTableRow(line) ? line.split(CELL_SEPARATOR) : null;
+    const isHeader: boolean = headers === null && values !== null && isHeaderRow(values);
+    const isHeading = values === null && sentence === line.trim() && HEADING.test(sentence);
+    headers = values && (headers ?? (isHeader ? values : []));
+    if (isHeading) heading = sentence;
+    if (isHeader || isHeading) labels.push(candidate);
+    else candidates.push({ ...candidate, cells: pairCells(headers ?? [], values ?? []) });
+  }
+  // A title slide or a sign has nothing but labels.
+  return candidates.length > 0 ? candidates : labels;
+}
+
+function getLine(text: string, span: TextSpan): string {
+  const startOffset = text.lastIndexOf('\n', span.startOffset) + 1;
+  return text.slice(startOffset).split('\n', 1)[0];
+}
+
+function isHeaderRow(values: string[]): boolean {
+  return values[0].trim() === '' || !values.some((value) => VALUE_CELL.test(value));
+}
+
+function pairCells(headers: string[], values: string[]): Cell[] {
+  return values
+    .map((value, index) => ({ header: headers[index]?.trim() ?? '', value: value.trim() }))
+    .filter(({ value }) => value !== '');
+}

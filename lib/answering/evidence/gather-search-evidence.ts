@@ -1,0 +1,34 @@
+import { MODE_LIMITS } from '@/lib/answering/mode-limits';
+import type { AnswerRun } from '@/lib/answering/run/answer-run';
+
+import { createAbstention, createEvidence, type Abstention, type Evidence } from './evidence';
+import { mergeRankings } from './order-items';
+import { retrieveInThread } from './retrieve-in-thread';
+import { searchDocuments } from './search-documents';
+import { splitQuestion } from './split-question';
+
+/** Grades the question itself before any model call, then adds the passages of sub-questions. */
+export async function gatherSearchEvidence(
+  run: AnswerRun,
+  ownQuery: string,
+): Promise<Evidence | Abstention> {
+  const { passages, quality, query, history } = await retrieveInThread(run, ownQuery);
+  if (quality === 'none') return createAbstention('noMatch', passages);
+
+  const rankings = [passages];
+  const subQuestions = await splitQuestion(run, history);
+  for (const subQuestion of subQuestions) {
+    const retrieval = await searchDocuments(run, subQuestion, { previousQuestions: [query] });
+    if (retrieval.quality !== 'none') rankings.push(retrieval.passages);
+  }
+  const bestPassages = mergeRankings(rankings).slice(0, MODE_LIMITS[run.mode].passageCount);
+  return createEvidence({
+    task: 'answer',
+    sections: [{ heading: null, passages: bestPassages }],
+    isRankedByScore: true,
+    query,
+    quality,
+    history,
+    subQuestions,
+  });
+}

@@ -1,0 +1,85 @@
+import { isNumber, tokenizeText } from '@/lib/indexing/tokenize';
+import { splitSentences } from '@/lib/text/split-sentences';
+import { sliceSpan, type TextSpan } from '@/lib/text/text-span';
+
+export interface KeySentence<Source> {
+  passage: Source;
+  /** Relative to the passage's text. */
+  span: TextSpan;
+  score: number;
+}
+
+const MIN_STATEMENT_TERM_COUNT = 4;
+// Longer sentences, such as whole legal clauses, are hard to read on a phone.
+const MAX_READABLE_LENGTH = 260;
+const FRAGMENT_WEIGHT = 0.2;
+const DEPENDENT_WEIGHT = 0.6;
+const THESIS_WEIGHT = 1.5;
+// The first sentence of a passage tends to state its subject.
+const OPENING_WEIGHT = 1.2;
+
+const STATEMENT_END = /[.!。！]["'”’)]?$/;
+// Dot leaders, table cells, blanks of a form, code and addresses.
+const NON_PROSE = /\.\s?\.\s?\.\s?\.| \| |___|[{}=\\©]|https?:/;
+const DEPENDENT_START =
+  /^(?:[a-z]|(?:It|They|He|She|These|Those|Such|But|And|However|Also|Then|Thus|See|Note|For example|Otherwise)\b)/;
+const THESIS_CUES =
+  /\b(?:in (?:conclusion|summary|short)|overall|conclu(?:de|sion)|we (?:propose|present|show|found|find|recommend)|the purpose of)/i;
+
+/** True for a complete sentence of running text, unlike a heading, a row or a contents entry. */
+function isStatement(sentence: string, terms: string[]): boolean {
+  return (
+    terms.length >= MIN_STATEMENT_TERM_COUNT &&
+    STATEMENT_END.test(sentence) &&
+    !NON_PROSE.test(sentence)
+  );
+}
+
+/** True when statements make up at least half of `text`. */
+export function isProse(text: string): boolean {
+  const statements = splitSentences(text)
+    .map((span) => sliceSpan(text, span))
+    .filter((sentence) => isStatement(sentence, listWordTerms(sentence)));
+  return statements.join('').length >= text.length / 2;
+}
+
+/** Ranks sentences by how well they stand alone and share the passages' vocabulary, best first. */
+export function rankKeySentences<Source extends { text: string }>(
+  passages: Source[],
+): KeySentence<Source>[] {
+  const sentences = passages.flatMap((passage) =>
+    splitSentences(passage.text).map((span, index) => {
+      const text = sliceSpan(passage.text, span);
+      return { passage, span, index, text, terms: listWordTerms(text) };
+    }),
+  );
+  const termCounts = new Map<string, number>();
+  const distinctSentences = new Map(sentences.map(({ terms }) => [terms.join(), terms]));
+  for (const term of [...distinctSentences.values()].flat()) {
+    termCounts.set(term, (termCounts.get(term) ?? 0) + 1);
+  }
+  return sentences
+    .map(({ passage, span, index, text, terms }) => {
+      const weights = terms.map((term) => Math.log(1 + (termCounts.get(term) ?? 0)));
+      // The added constant favors a full sentence over a few frequent words.
+      const centrality =
+        weights.reduce((sum, weight) => sum + weight, 0) /
+        (terms.length + MIN_STATEMENT_TERM_COUNT);
+      const positionWeight = index === 0 ? OPENING_WEIGHT : 1;
+      return { passage, span, score: centrality * positionWeight * weighForm(text, terms) };
+    })
+    .sort((first, second) => second.score - first.score);
+}
+
+function weighForm(sentence: string, terms: string[]): number {
+  return (
+    (isStatement(sentence, terms) ? 1 : FRAGMENT_WEIGHT) *
+    (DEPENDENT_START.test(sentence) ? DEPENDENT_WEIGHT : 1) *
+    (THESIS_CUES.test(sentence) ? THESIS_WEIGHT : 1) *
+    Math.min(1, MAX_READABLE_LENGTH / sentence.length)
+  );
+}
+
+function listWordTerms(sentence: string): string[] {
+  return [...new Set(tokenizeText(sentence))].filter((term) => !isNumber(term));
+}

@@ -1,0 +1,97 @@
+import type { EvidencePassage } from '@/lib/answering/evidence/evidence';
+import { rankKeySentences } from '@/lib/answering/evidence/key-sentences';
+import { listPagesInSpan } from '@/lib/database/page-repository';
+import type { Line } from '@/lib/documents/page';
+import { rankSentences, type RankedSentence } from '@/lib/retrieval/rank-sentences';
+import type { AppContext } from '@/lib/runtime/app-context';
+import { intersectSpans, shiftSpan, type TextSpan } from '@/lib/text/text-span';
+import type { AnswerBlock } from '@/lib/threads/message';
+import type { SentenceCheck } from '@/lib/verification/sentence-check';
+
+interface QuoteRequest {
+  passages: EvidencePassage[];
+  /** Null quotes the sentences that represent the passages best. */
+  query: string | null;
+  maxQuoteCount: number;
+  check: SentenceCheck;
+}
+
+type Quote = Pick<RankedSentence<EvidencePassage>, 'passage' | 'span'>;
+
+// A further quote must score this share of the first, or it is likely about something else.
+const MIN_RELATIVE_SCORE = 0.7;
+
+/** Returns `quote` blocks without text: a quote is its citation's span. */
+export async function quotePassages(
+  context: AppContext,
+  { passages, query, maxQuoteCount, check }: QuoteRequest,
+): Promise<AnswerBlock[]> {
+  const matches = query === null ? [] : await rankSentences(context, query, passages);
+  const candidates = matches.length > 0 ? matches : listKeySentences(passages);
+  const quotes = await selectQuotes(context, candidates, maxQuoteCount);
+  if (query === null)
+    quotes.sort((first, second) => first.span.startOffset - second.span.startOffset);
+
+  return (await addTableHeaders(context, quotes)).map(({ passage, span }) => {
+    const citations = [{ label: passage.label, supportSpan: span }];
+    return { kind: 'quote', sentences: [{ text: '', emphasisSpans: [], citations, check }] };
+  });
+}
+
+function listKeySentences(passages: EvidencePassage[]): RankedSentence<EvidencePassage>[] {
+  return rankKeySentences(passages).map((sentence) => ({
+    ...sentence,
+    span: shiftSpan(sentence.span, sentence.passage.startOffset),
+  }));
+}
+
+/** Skips headings, which match a question without answering it, and repeats in passage overlaps. */
+async function selectQuotes(
+  context: AppContext,
+  candidates: RankedSentence<EvidencePassage>[],
+  maxQuoteCount: number,
+): Promise<Quote[]> {
+  const quotes: RankedSentence<EvidencePassage>[] = [];
+  for (const candidate of candidates) {
+    const minScore = (quotes[0]?.score ?? -Infinity) * MIN_RELATIVE_SCORE;
+    if (quotes.length === maxQuoteCount || candidate.score < minScore) break;
+    if (isQuoted(candidate, quotes)) continue;
+    const lines = await listLinesUpTo(context, candidate);
+    if (lines.at(-1)?.kind !== 'heading') quotes.push(candidate);
+  }
+  return quotes.length > 0 ? quotes : candidates.slice(0, 1);
+}
+
+/** Puts a table's header before its first quoted row, whose cells mean nothing without it. */
+async function addTableHeaders(context: AppContext, quotes: Quote[]): Promise<Quote[]> {
+  const allQuotes: Quote[] = [];
+  for (const quote of quotes) {
+    const span = findTableHeader(await listLinesUpTo(context, quote));
+    const additions = span ? [{ passage: quote.passage, span }, quote] : [quote];
+    allQuotes.push(...additions.filter((addition) => !isQuoted(addition, allQuotes)));
+  }
+  return allQuotes;
+}
+
+/** Returns the header of the table that the last of `lines` is a row of. */
+function findTableHeader(lines: Line[]): TextSpan | null {
+  const header = lines.findLast(({ kind }) => kind !== 'tableRow');
+  if (lines.at(-1)?.kind !== 'tableRow' || header?.kind !== 'tableHeader') return null;
+  return { startOffset: header.startOffset, endOffset: header.endOffset };
+}
+
+/** Returns the lines of the quote's page up to its own line, in document offsets. */
+async function listLinesUpTo(context: AppContext, { passage, span }: Quote): Promise<Line[]> {
+  const pages = await listPagesInSpan(context.database, { ...passage, ...span });
+  return pages
+    .flatMap((page) =>
+      page.lines.map((line) => ({ ...line, ...shiftSpan(line, page.startOffset) })),
+    )
+    .filter(({ startOffset }) => startOffset < span.endOffset);
+}
+
+function isQuoted({ passage, span }: Quote, quotes: Quote[]): boolean {
+  return quotes.some(
+    (quote) => quote.passage.documentId === passage.documentId && intersectSpans(quote.span, span),
+  );
+}
