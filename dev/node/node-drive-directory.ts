@@ -2,28 +2,23 @@ import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
+import { createStandInDriveStatus } from '@/dev/stand-ins/stand-in-drive-status';
 import type { StandInOptionsStore } from '@/dev/stand-ins/stand-in-options';
 import type { DriveDirectory, DriveEntry } from '@/lib/services/drive-directory';
 
-/** A local directory stands in for the drive. Every file operation rejects while it is unavailable. */
+/** A local directory stands in for the drive. */
 export function createNodeDriveDirectory(
   { driveRoot, fileDirectory }: { driveRoot: string; fileDirectory: string },
   options: StandInOptionsStore,
 ): DriveDirectory {
+  const { assertAvailable, ...statusMethods } = createStandInDriveStatus(options);
   function resolvePath(drivePath: string): string {
-    const { driveStatus } = options.getState();
-    if (driveStatus !== 'available') throw new Error(`driveStatus is ${driveStatus}`);
+    assertAvailable();
     return path.join(driveRoot, drivePath);
   }
 
   return {
-    getStatus: async () => options.getState().driveStatus,
-    async connectDrive() {
-      if (options.getState().driveStatus === 'notConnected') {
-        options.setState({ driveStatus: 'available' });
-      }
-      return options.getState().driveStatus;
-    },
+    ...statusMethods,
     async listEntries(drivePath) {
       const directory = resolvePath(drivePath);
       const names = existsSync(directory) ? await fs.readdir(directory) : [];

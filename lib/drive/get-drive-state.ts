@@ -3,7 +3,7 @@ import { isDriveLibrary, isLibraryRestoring } from '@/lib/database/library-repos
 import { canUseCloudDrive } from '@/lib/plans/limit-checks';
 import type { Runtime } from '@/lib/runtime/runtime';
 
-import { hasPendingUploads } from './sync-library';
+import { hasPendingUploads } from './pending-work';
 
 /** `upToDate` means that the copies are in the drive's directory. The platform uploads them. */
 export type DriveSyncStatus =

@@ -1,7 +1,9 @@
+import { createTimeSlicer } from '@/lib/async/time-slicer';
 import type { DriveOriginal } from '@/lib/database/drive-original-repository';
 import type { StoredFile } from '@/lib/documents/stored-file';
 import { discardFiles } from '@/lib/importing/discard-files';
 import type { DriveEntry } from '@/lib/services/drive-directory';
+import type { FileStore } from '@/lib/services/file-store';
 
 import { getOriginalPath, type DriveContext } from './drive-layout';
 
@@ -20,26 +22,34 @@ export async function getDriveSha256(
   );
 }
 
-/** True when `entry` holds all of `file` or, as after an interrupted upload, its beginning. */
-export function isUploadOfFile(
+/** `truncated`: `entry` holds only the beginning of `file`, as after an interrupted upload. */
+export function compareWithFile(
   context: DriveContext,
   entry: DriveEntry,
   file: StoredFile,
-): Promise<boolean> {
+): Promise<'identical' | 'truncated' | 'different'> {
   const { fileStore } = context.services;
   return inspectDownload(context, entry, async (downloadPath) => {
-    const byteCount = await fileStore.getByteCount(downloadPath);
-    if (byteCount >= file.byteCount)
-      return (await fileStore.hashFile(downloadPath)) === file.sha256;
-
-    for (let startByte = 0; startByte < byteCount; startByte += COMPARISON_BYTE_COUNT) {
-      const range = { startByte, endByte: startByte + COMPARISON_BYTE_COUNT };
-      const driveBytes = await fileStore.readBytes(downloadPath, range);
-      const localBytes = await fileStore.readBytes(file.filePath, range);
-      if (driveBytes.some((byte, index) => byte !== localBytes[index])) return false;
-    }
-    return true;
+    if ((await fileStore.hashFile(downloadPath)) === file.sha256) return 'identical';
+    return (await isFilePrefix(fileStore, downloadPath, file.filePath)) ? 'truncated' : 'different';
   });
+}
+
+async function isFilePrefix(
+  fileStore: FileStore,
+  prefixPath: string,
+  filePath: string,
+): Promise<boolean> {
+  const byteCount = await fileStore.getByteCount(prefixPath);
+  const timeSlicer = createTimeSlicer();
+  for (let startByte = 0; startByte < byteCount; startByte += COMPARISON_BYTE_COUNT) {
+    const range = { startByte, endByte: startByte + COMPARISON_BYTE_COUNT };
+    const prefixBytes = await fileStore.readBytes(prefixPath, range);
+    const fileBytes = await fileStore.readBytes(filePath, range);
+    if (prefixBytes.some((byte, index) => byte !== fileBytes[index])) return false;
+    await timeSlicer.yieldIfDue();
+  }
+  return true;
 }
 
 async function inspectDownload<Value>(

@@ -26,7 +26,7 @@ import {
   RECORD_DIRECTORY,
   type DriveContext,
 } from './drive-layout';
-import { getDriveSha256, isUploadOfFile } from './inspect-original';
+import { compareWithFile, getDriveSha256 } from './inspect-original';
 import { deletePageParts } from './page-copies';
 
 /**
@@ -82,7 +82,9 @@ async function isUneditedCopy(
   entry: DriveEntry,
 ): Promise<boolean> {
   const document = await getDocument(context.database, original.documentId);
-  if (document && original.driveSha256 === null) return isUploadOfFile(context, entry, document);
+  if (document && original.driveSha256 === null) {
+    return (await compareWithFile(context, entry, document)) !== 'different';
+  }
   return (await getDriveSha256(context, original, entry)) === original.localSha256;
 }
 

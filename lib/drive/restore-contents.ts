@@ -1,6 +1,6 @@
 import { AbortError, assertNotAborted } from '@/lib/async/abort';
 import { getDocument } from '@/lib/database/document-repository';
-import { listCopies, saveCopy, type DriveCopy } from '@/lib/database/drive-copy-repository';
+import { saveCopy, type DriveCopy } from '@/lib/database/drive-copy-repository';
 import { isDriveLibrary, setLibraryRestoring } from '@/lib/database/library-repository';
 import { isRevisionExtracted } from '@/lib/database/revision-repository';
 import type { LibraryDocument } from '@/lib/documents/document';
@@ -17,6 +17,7 @@ import {
   type DriveContext,
 } from './drive-layout';
 import { getCopiedRevision, restorePageCopy } from './page-copies';
+import { listUnknownCopies } from './pending-work';
 import { restoreDocument } from './restore-document';
 
 /** What was missing or damaged in the drive. Its files there are left untouched. */
@@ -30,6 +31,10 @@ export async function restoreContents(context: DriveContext): Promise<RestoreRep
   const skippedFileNames = await restoreDocuments(context);
   // Threads come last, because a citation is kept only if its document and pages exist.
   const skippedThreadCount = await restoreThreads(context);
+  // The next sync replaces these manifests by one of this phone's own.
+  for (const copy of await listUnknownCopies(context, 'manifest')) {
+    await saveCopy(context.database, copy, 'outdated');
+  }
   await setLibraryRestoring(context.database, context.libraryId, false);
   return { skippedFileNames, skippedThreadCount };
 }
@@ -74,15 +79,12 @@ async function restoreEarlierRevisions(
 
 /** Returns the number of threads of which no copy was readable. */
 async function restoreThreads(context: DriveContext): Promise<number> {
-  const { database, libraryId } = context;
-  const knownPaths = new Set((await listCopies(database, libraryId)).map((copy) => copy.dataPath));
-  const copies = await listCopiesInDrive(context, 'thread');
+  const copies = await listUnknownCopies(context, 'thread');
   const skippedThreadIds = new Set(copies.map((copy) => copy.sourceId));
 
   for (const copy of copies) {
     await assertRestoreActive(context);
-    const isRestored = knownPaths.has(copy.dataPath) || (await restoreThread(context, copy));
-    if (isRestored) skippedThreadIds.delete(copy.sourceId);
+    if (await restoreThread(context, copy)) skippedThreadIds.delete(copy.sourceId);
   }
   return skippedThreadIds.size;
 }

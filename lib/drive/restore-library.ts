@@ -9,19 +9,11 @@ import type { Result } from '@/lib/services/result';
 import type { SqlExecutor } from '@/lib/services/sqlite-driver';
 
 import { connectDrive, requestDriveAccess, type DriveAccessFailureReason } from './connect-drive';
-import { readManifest, type LibraryManifest } from './data-files';
-import { listCopiesInDrive, listRecordedDocumentIds, type LocatedContext } from './drive-layout';
 import { locateLibraries } from './locate-libraries';
+import { readRestorableLibrary, type RestorableLibrary } from './restorable-library';
 import { restoreContents, type RestoreReport } from './restore-contents';
-import { hasObsoleteCopies } from './sync-library';
 
-export interface RestorableLibrary {
-  id: string;
-  name: string;
-  createdAt: string;
-  documentCount: number;
-  threadCount: number;
-}
+export type { RestorableLibrary };
 
 type PlanFailureReason = 'libraryLimit' | 'documentLimit';
 
@@ -96,36 +88,10 @@ async function addRestoringLibrary(
   if ((await countRows(transaction, 'documents')) + library.documentCount > maxDocumentCount) {
     return { kind: 'failure', reason: 'documentLimit' };
   }
-  if (!(await addLibraryWithinLimit(transaction, { ...library, storageMode: 'cloudDrive' }))) {
-    return { kind: 'failure', reason: 'libraryLimit' };
-  }
+  const isPresent =
+    library.isOnPhone ||
+    (await addLibraryWithinLimit(transaction, { ...library, storageMode: 'cloudDrive' }));
+  if (!isPresent) return { kind: 'failure', reason: 'libraryLimit' };
   await setLibraryRestoring(transaction, library.id, true);
   return { kind: 'success', value: null };
-}
-
-/** Returns null for a library that is on this phone, is being removed, or has no valid manifest. */
-async function readRestorableLibrary(context: LocatedContext): Promise<RestorableLibrary | null> {
-  const { database, libraryId } = context;
-  if (await getLibraryRow(database, libraryId)) return null;
-  if (await hasObsoleteCopies(database, libraryId)) return null;
-  const manifest = await readLatestManifest(context);
-  if (!manifest) return null;
-
-  const threadCopies = await listCopiesInDrive(context, 'thread');
-  return {
-    id: libraryId,
-    name: manifest.name,
-    createdAt: manifest.createdAt,
-    documentCount: (await listRecordedDocumentIds(context)).size,
-    threadCount: new Set(threadCopies.map((copy) => copy.sourceId)).size,
-  };
-}
-
-async function readLatestManifest(context: LocatedContext): Promise<LibraryManifest | null> {
-  let latestManifest: LibraryManifest | null = null;
-  for (const copy of await listCopiesInDrive(context, 'manifest')) {
-    const manifest = await readManifest(context, copy.dataPath);
-    if (manifest && manifest.savedAt >= (latestManifest?.savedAt ?? '')) latestManifest = manifest;
-  }
-  return latestManifest;
 }

@@ -1,9 +1,4 @@
 import { attemptEach } from '@/lib/async/attempt-each';
-import { listObsoleteCopies, listPendingSources } from '@/lib/database/drive-copy-repository';
-import {
-  listObsoleteOriginals,
-  listPendingOriginals,
-} from '@/lib/database/drive-original-repository';
 import {
   getLibraryRow,
   isDriveLibrary,
@@ -11,11 +6,11 @@ import {
 } from '@/lib/database/library-repository';
 import { canUseCloudDrive } from '@/lib/plans/limit-checks';
 import type { AppContext } from '@/lib/runtime/app-context';
-import type { SqlExecutor } from '@/lib/services/sqlite-driver';
 
 import { checkCopies, checkOriginals } from './check-copies';
 import type { DriveContext } from './drive-layout';
 import { chooseDirectoryName, locateLibraries } from './locate-libraries';
+import { hasObsoleteCopies, hasPendingUploads } from './pending-work';
 import { removeObsoleteCopies } from './remove-copies';
 import { restoreContents } from './restore-contents';
 import { uploadCopies } from './upload-copies';
@@ -69,26 +64,6 @@ export async function syncLibrary(context: SyncContext, request: SyncRequest): P
   const directory = locatedDirectory ?? (await chooseNewDirectory(context, libraryId));
   await attemptEach(steps, signal, (runStep) =>
     runStep({ ...context, libraryId, directory, signal }),
-  );
-}
-
-export async function hasPendingUploads(
-  executor: SqlExecutor,
-  libraryId: string,
-): Promise<boolean> {
-  return (
-    (await listPendingOriginals(executor, libraryId)).length > 0 ||
-    (await listPendingSources(executor, libraryId)).length > 0
-  );
-}
-
-export async function hasObsoleteCopies(
-  executor: SqlExecutor,
-  libraryId: string,
-): Promise<boolean> {
-  return (
-    (await listObsoleteOriginals(executor, libraryId)).length > 0 ||
-    (await listObsoleteCopies(executor, libraryId)).length > 0
   );
 }
 

@@ -8,7 +8,7 @@ import {
 } from '@/lib/database/drive-original-repository';
 import type { LibraryDocument } from '@/lib/documents/document';
 import { findUnusedName } from '@/lib/documents/file-names';
-import type { DriveEntry } from '@/lib/services/drive-directory';
+import type { DriveDirectory, DriveEntry } from '@/lib/services/drive-directory';
 
 import { readRecord, writeDataFile } from './data-files';
 import {
@@ -21,7 +21,7 @@ import {
   type DriveContext,
 } from './drive-layout';
 import { getNameKey, sanitizeDriveName } from './drive-names';
-import { isUploadOfFile } from './inspect-original';
+import { compareWithFile } from './inspect-original';
 
 // A listing per file would be quadratic. An older one could miss a file that the user just added.
 const MAX_LISTING_AGE_MS = 2_000;
@@ -32,6 +32,12 @@ interface Listing {
   /** The name keys of other documents' originals, including those that are not in the drive now. */
   claimedKeys: Set<string>;
   listedAtMs: number;
+}
+
+interface UploadTarget {
+  driveName: string;
+  /** The drive already holds the whole file under this name. */
+  isUploaded: boolean;
 }
 
 /** Copies each document's file to the drive, and never over a file with other content. */
@@ -51,9 +57,9 @@ export async function uploadOriginals(context: DriveContext): Promise<void> {
     // Another phone that has this library may have uploaded the document already.
     const record = recordedIds.has(documentId) ? await readRecord(context, documentId) : null;
     const earlierName = driveName ?? record?.driveName ?? null;
-    const name = await chooseDriveName(context, listing, document, earlierName);
-    listing.entryKeys.add(getNameKey(name));
-    await uploadOriginal(context, document, name);
+    const target = await chooseTarget(context, listing, document, earlierName);
+    listing.entryKeys.add(getNameKey(target.driveName));
+    await uploadOriginal(context, document, target);
   });
 }
 
@@ -68,35 +74,46 @@ async function readListing(context: DriveContext): Promise<Listing> {
   };
 }
 
-/** Keeps `earlierName` while it is unused or holds an upload of this document. */
-async function chooseDriveName(
+/** Keeps `earlierName` while it is unused, or holds all or the beginning of this document. */
+async function chooseTarget(
   context: DriveContext,
   { entries, entryKeys, claimedKeys }: Listing,
   document: LibraryDocument,
   earlierName: string | null,
-): Promise<string> {
+): Promise<UploadTarget> {
   if (earlierName !== null) {
-    if (!entryKeys.has(getNameKey(earlierName))) return earlierName;
     const entry = findFileEntry(entries, earlierName);
-    if (entry && (await isUploadOfFile(context, entry, document))) return earlierName;
+    const comparison = entry && (await compareWithFile(context, entry, document));
+    const isUnused = !entryKeys.has(getNameKey(earlierName));
+    if (comparison === 'identical') return { driveName: earlierName, isUploaded: true };
+    if (comparison === 'truncated' || isUnused)
+      return { driveName: earlierName, isUploaded: false };
   }
-  return findUnusedName(sanitizeDriveName(document.fileName), (name) => {
+  const driveName = await findUnusedName(sanitizeDriveName(document.fileName), (name) => {
     const key = getNameKey(name);
     return entryKeys.has(key) || claimedKeys.has(key);
   });
+  return { driveName, isUploaded: false };
 }
 
 /** The ledger precedes the record, and the record the file, so a removal can find every write. */
 async function uploadOriginal(
   context: DriveContext,
   { id, fileName, filePath, importedAt, sha256 }: LibraryDocument,
-  driveName: string,
+  { driveName, isUploaded }: UploadTarget,
 ): Promise<void> {
   const drive = context.services.driveDirectory;
   if (!(await claimDriveName(context.database, id, driveName))) return;
   await writeDataFile(drive, getRecordPath(context, id), { fileName, driveName, importedAt });
+  if (!isUploaded) await uploadWholeFile(drive, filePath, getOriginalPath(context, driveName));
+  await saveDriveContent(context.database, id, { driveSha256: sha256, changeToken: null });
+}
 
-  const drivePath = getOriginalPath(context, driveName);
+async function uploadWholeFile(
+  drive: DriveDirectory,
+  filePath: string,
+  drivePath: string,
+): Promise<void> {
   try {
     await drive.uploadFile(filePath, drivePath);
   } catch (error) {
@@ -104,5 +121,4 @@ async function uploadOriginal(
     await drive.deleteEntry(drivePath);
     throw error;
   }
-  await saveDriveContent(context.database, id, { driveSha256: sha256, changeToken: null });
 }

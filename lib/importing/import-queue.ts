@@ -32,7 +32,7 @@ export function createImportQueue(context: AppContext): ImportQueue {
   async function runJob(job: IndexJob, stopSignal: AbortSignal): Promise<void> {
     const controller = new AbortController();
     const unsubscribe = subscribeToAbort(stopSignal, () => controller.abort());
-    // A recording resumes at its next window at no cost, so more urgent jobs preempt it.
+    // A recording can take hours and resumes cheaply, so more urgent jobs preempt it.
     async function preemptRecording(): Promise<void> {
       if (isRecording(job.format) && (await findNextJob())?.id !== job.id) controller.abort();
     }

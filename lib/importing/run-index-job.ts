@@ -35,6 +35,7 @@ interface JobRun {
 export async function runIndexJob(context: AppContext, run: JobRun): Promise<void> {
   const { job, signal } = run;
   try {
+    if (job.byteCount === 0) throw new ImportError('noText');
     if (job.attemptCount >= MAX_ATTEMPT_COUNT) throw new ImportError('repeatedCrash');
     // Committed before the work starts, because a crash leaves no opportunity to count it.
     const isJobCurrent = await updateAttemptCount(context.database, job.id, job.attemptCount + 1);
