@@ -20,6 +20,10 @@ const MIN_CHARACTER_WIDTH_EM = 0.4;
 const MIN_DISTINCT_SIZE_RATIO = 1.35;
 const MAX_DISTINCT_SMALL_SIZE_RATIO = 0.45;
 
+const MIN_SHORT_LINE_CONFIDENCE = 0.5;
+const SHORT_NON_NUMBER = /^[ -/:-~]{1,3}$/;
+const BORDER = /^[|_;{} ]+$/;
+
 type PageSize = Omit<PageContent, 'runs'>;
 
 export async function recognizePage(
@@ -29,6 +33,13 @@ export async function recognizePage(
   const result = await textRecognizer.recognizePage(request);
   if (result.kind === 'failure') throw new ExtractionError(result.reason);
   return result.value;
+}
+
+/** Borders, specks and signatures are recognized as a few uncertain characters. Digits are kept. */
+function isNoise({ text, confidence }: RecognizedLine): boolean {
+  return (
+    BORDER.test(text) || (confidence < MIN_SHORT_LINE_CONFIDENCE && SHORT_NON_NUMBER.test(text))
+  );
 }
 
 function convertLine({ text, box, confidence }: RecognizedLine, page: PageSize): TextRun {
@@ -49,6 +60,7 @@ function convertLine({ text, box, confidence }: RecognizedLine, page: PageSize):
 /** Converts OCR lines to level runs with comparable font sizes. */
 export function convertRecognizedLines(lines: RecognizedLine[], page: PageSize): TextRun[] {
   const measuredRuns = lines
+    .filter((line) => !isNoise(line))
     .map((line) => convertLine(line, page))
     .filter((run) => run.text !== '' && run.fontSize > 0);
   const medianSize = getQuantile(

@@ -1,7 +1,9 @@
 import { continuesSentence, groupIntoParagraphs } from './group-into-paragraphs';
 import { isProseWidth, type Row } from './row';
+import { splitWhere } from './split-where';
 import { getShare } from './statistics';
 import { startsWithBullet, startsWithEnumerator } from './text-patterns';
+import { getPitchEm } from './text-run';
 import { hasRightToLeftLetter, isCjk } from './writing-systems';
 
 const ALIGNMENT_TOLERANCE_EM = 0.3;
@@ -10,6 +12,7 @@ const MIN_TABLE_ALIGNED_SHARE = 0.7;
 // In running text, most lines continue a sentence. In capitalized references, a third still do.
 const MIN_FLOWING_SHARE = 0.3;
 const MAX_TABLE_CONFLICTS_PER_ROW = 3;
+const MIN_LABEL_PITCH_EM = 1.7;
 
 function isListItem(row: Row): boolean {
   return startsWithBullet(row.text) || startsWithEnumerator(row.text);
@@ -29,14 +32,48 @@ function isFlowingText(paragraphs: Row[][]): boolean {
   return getShare(lineFlags, Boolean) >= MIN_FLOWING_SHARE;
 }
 
-/** The cells of a table row share their top, middle or bottom. */
+function getBottom(paragraph: Row[] | undefined): number {
+  return paragraph?.at(-1)?.centerY ?? -Infinity;
+}
+
+function isNearZero(offset: number, { fontSize }: Row): boolean {
+  return Math.abs(offset) <= ALIGNMENT_TOLERANCE_EM * fontSize;
+}
+
+/** The cells of a table row share their top, middle or bottom. Two list items are not cells. */
 function areAlignedCells(first: Row[], second: Row[]): boolean {
-  if (isListItem(first[0]) && isListItem(second[0])) return false;
   const topOffset = first[0].centerY - second[0].centerY;
-  const bottomOffset = first[first.length - 1].centerY - second[second.length - 1].centerY;
-  const offsets = [topOffset, (topOffset + bottomOffset) / 2];
-  if (!isProseWidth(first[0]) || !isProseWidth(second[0])) offsets.push(bottomOffset);
-  return offsets.some((offset) => Math.abs(offset) <= ALIGNMENT_TOLERANCE_EM * first[0].fontSize);
+  const bottomOffset = getBottom(first) - getBottom(second);
+  return (
+    [topOffset, (topOffset + bottomOffset) / 2, bottomOffset].some((offset) =>
+      isNearZero(offset, first[0]),
+    ) && !(isListItem(first[0]) && isListItem(second[0]))
+  );
+}
+
+/** Counts the `paragraphs` that align with one of `others`, below all earlier text of both sides. */
+function countTableRows(paragraphs: Row[][], others: Row[][]): number {
+  return paragraphs.filter((paragraph, index) =>
+    others.some((other, otherIndex) => {
+      const top = Math.min(paragraph[0].centerY, other[0].centerY);
+      const earlierBottom = Math.max(
+        getBottom(paragraphs[index - 1]),
+        getBottom(others[otherIndex - 1]),
+      );
+      return top - earlierBottom > paragraph[0].fontSize / 2 && areAlignedCells(paragraph, other);
+    }),
+  ).length;
+}
+
+/** True when each group of `lines`, such as a margin heading or a date, labels one of `paragraphs`. */
+function areMarginLabels(lines: Row[], paragraphs: Row[][]): boolean {
+  const labels = splitWhere(
+    lines,
+    (previous, line) => getPitchEm(previous, line) > MIN_LABEL_PITCH_EM,
+  );
+  const startsParagraph = ([label]: Row[]): boolean =>
+    paragraphs.some(([row]) => isNearZero(row.centerY - label.centerY, label));
+  return labels.length > 1 && getShare(labels, startsParagraph) >= MIN_TABLE_ALIGNED_SHARE;
 }
 
 /** Counts the `paragraphs` that start while a sentence of `otherParagraphs` is still running. */
@@ -56,17 +93,14 @@ function countConflicts(paragraphs: Row[][], otherParagraphs: Row[][]): number {
  * In a table both sides start their paragraphs together. In columns they are independent.
  */
 export function areTextColumns(leftLines: Row[], rightLines: Row[]): boolean {
-  const [fewer, more] = [leftLines, rightLines]
-    .map(groupIntoParagraphs)
-    .sort((a, b) => a.length - b.length);
-  const alignedCount = fewer.filter((paragraph) =>
-    more.some((other) => areAlignedCells(paragraph, other)),
-  ).length;
-  const flowingSideCount = [fewer, more].filter(isFlowingText).length;
+  const [left, right] = [leftLines, rightLines].map(groupIntoParagraphs);
+  const [isLeftFlowing, isRightFlowing] = [left, right].map(isFlowingText);
+  if (!isLeftFlowing && (!isRightFlowing || areMarginLabels(leftLines, right))) return false;
 
-  if (flowingSideCount === 0) return false;
-  if (flowingSideCount === 2 && fewer.length === 1) return true;
-  if (alignedCount < MIN_TABLE_ALIGNED_SHARE * fewer.length) return true;
-  const conflictCount = countConflicts(fewer, more) + countConflicts(more, fewer);
-  return conflictCount > MAX_TABLE_CONFLICTS_PER_ROW * alignedCount;
+  const [fewer, more] = left.length <= right.length ? [left, right] : [right, left];
+  if (isLeftFlowing && isRightFlowing && fewer.length === 1) return true;
+  const tableRowCount = countTableRows(fewer, more);
+  if (tableRowCount < MIN_TABLE_ALIGNED_SHARE * fewer.length) return true;
+  const conflictCount = countConflicts(left, right) + countConflicts(right, left);
+  return conflictCount > MAX_TABLE_CONFLICTS_PER_ROW * tableRowCount;
 }

@@ -1,18 +1,18 @@
 import type { Fragment } from './build-fragments';
-import type { Row } from './row';
+import { createRow, isCellGap, type Row } from './row';
 import { splitWhere } from './split-where';
-import { findLargest } from './statistics';
+import { findLargest, getShare } from './statistics';
 import { isListMarker, isNumericValue } from './text-patterns';
 
+const MAX_HEADER_LINE_COUNT = 4;
+const MIN_WORD_GAP_COVER_SHARE = 0.33;
 const CURRENCY_SIGNS = new Set('$€£¥');
 
 /** The printed lines of a table cell, from top to bottom. */
 export type Cell = Fragment[];
 
 interface Entry {
-  cell: Cell;
-  /** The part of `cell` that determines its column. */
-  fragment: Fragment;
+  line: Row;
   rowIndex: number;
 }
 
@@ -23,8 +23,8 @@ interface Column {
   rowIndexes: Set<number>;
 }
 
-function getOverlap(column: Column, fragment: Fragment): number {
-  return Math.min(column.right, fragment.right) - Math.max(column.left, fragment.left);
+function getOverlap(column: Column, line: Row): number {
+  return Math.min(column.right, line.right) - Math.max(column.left, line.left);
 }
 
 function addEntry(column: Column, entry: Entry): void {
@@ -34,12 +34,12 @@ function addEntry(column: Column, entry: Entry): void {
 
 /** Narrow cells go first, so that a cell that spans columns cannot fuse them. */
 function projectColumns(entries: Entry[]): Column[] {
-  const getWidth = ({ fragment }: Entry): number => fragment.right - fragment.left;
+  const getWidth = ({ line }: Entry): number => line.right - line.left;
   const columns: Column[] = [];
   for (const entry of entries.sort(
     (a, b) => getWidth(a) - getWidth(b) || a.rowIndex - b.rowIndex,
   )) {
-    const { left, right } = entry.fragment;
+    const { left, right } = entry.line;
     const overlapped = columns.filter((column) => column.left <= right && column.right >= left);
     if (overlapped.length === 0) {
       columns.push({ left, right, entries: [entry], rowIndexes: new Set([entry.rowIndex]) });
@@ -57,38 +57,54 @@ function projectColumns(entries: Entry[]): Column[] {
   return columns.sort((a, b) => a.left - b.left);
 }
 
+function isHeaderOf(header: Column, body: Column): boolean {
+  const lastHeaderIndex = Math.max(...header.rowIndexes);
+  const hasOnlyNames = header.entries.every(
+    ({ line, rowIndex }) => rowIndex === 0 || !isNumericValue(line.text),
+  );
+  return (
+    hasOnlyNames &&
+    lastHeaderIndex < MAX_HEADER_LINE_COUNT &&
+    lastHeaderIndex < Math.max(...body.rowIndexes)
+  );
+}
+
 /**
  * True for two projections of one column: a list marker and its text, indented and flush labels,
  * or a left-aligned header over right-aligned values.
  */
 function isSameColumn(first: Column, second: Column): boolean {
-  if (first.entries.every(({ fragment }) => isListMarker(fragment.text))) return true;
+  if (first.entries.every(({ line }) => isListMarker(line.text))) return true;
   if (second.entries.some(({ rowIndex }) => first.rowIndexes.has(rowIndex))) return false;
-  const isHeaderOnly = (column: Column): boolean =>
-    column.rowIndexes.size === 1 && column.rowIndexes.has(0);
+
   return (
-    isHeaderOnly(first) ||
-    isHeaderOnly(second) ||
-    first.entries.some(({ fragment }) => getOverlap(second, fragment) > 0)
+    isHeaderOf(first, second) ||
+    isHeaderOf(second, first) ||
+    first.entries.some(({ line }) => getOverlap(second, line) > 0)
   );
 }
 
-/** Statements print the currency sign at the left edge of the cell, far from its amount. */
-function attachCurrencySigns(fragments: Fragment[]): Cell[] {
-  return splitWhere(
-    fragments,
-    (previous, next) => !(CURRENCY_SIGNS.has(previous.text) && isNumericValue(next.text)),
-  );
+/** True for a stretched word space: a narrow gap at a position where most rows have text. */
+function isWordGap(previous: Fragment, next: Fragment, rows: Row[]): boolean {
+  if (isNumericValue(previous.text) && isNumericValue(next.text)) return false;
+  const spanningRows = rows.filter(({ left, right }) => left < previous.right && right > next.left);
+  const coversGap = ({ left, right }: Fragment): boolean =>
+    left < previous.right && right > next.left;
+  return getShare(spanningRows, (row) => row.fragments.some(coversGap)) >= MIN_WORD_GAP_COVER_SHARE;
+}
+
+function splitIntoCells({ fragments }: Row, rows: Row[]): Cell[] {
+  return splitWhere(fragments, (previous, next, index) => {
+    // Statements print the currency sign at the left edge of the cell, far from its amount.
+    if (CURRENCY_SIGNS.has(previous.text) && isNumericValue(next.text)) return false;
+    return isCellGap(previous, next, index) || !isWordGap(previous, next, rows);
+  });
 }
 
 /** Returns one cell per column for each row. A cell is empty where the row has no text. */
 export function assignColumns(rows: Row[]): Cell[][] {
   const entries = rows.flatMap((row, rowIndex) =>
-    attachCurrencySigns(row.fragments).map((cell) => ({
-      cell,
-      fragment: cell[cell.length - 1],
-      rowIndex,
-    })),
+    splitIntoCells(row, rows).map((cell) => ({ line: createRow(cell), rowIndex })),
   );
   const columns: Column[] = [];
   for (const column of projectColumns(entries)) {
@@ -100,8 +116,9 @@ export function assignColumns(rows: Row[]): Cell[][] {
 
   const grid = rows.map(() => columns.map((): Cell => []));
   columns.forEach((column, columnIndex) => {
-    column.entries.sort((a, b) => a.fragment.left - b.fragment.left);
-    for (const { cell, rowIndex } of column.entries) grid[rowIndex][columnIndex].push(...cell);
+    column.entries.sort((a, b) => a.line.left - b.line.left);
+    for (const { line, rowIndex } of column.entries)
+      grid[rowIndex][columnIndex].push(...line.fragments);
   });
   return grid;
 }

@@ -73,8 +73,14 @@ function createFragment(runs: TextRun[], isRightToLeft: boolean): Fragment {
   const mainFontLength = sumValues(runs, (run) =>
     run.fontName === mainRun.fontName ? run.text.length : 0,
   );
+  // Small capitals can outnumber the regular letters of a line.
+  const largestRun = findLargest(runs, (run) =>
+    run === mainRun || run.text.length > 2 ? run.fontSize : 0,
+  );
   return {
     ...mainRun,
+    fontSize: largestRun.fontSize,
+    centerY: largestRun.centerY,
     text: joinRuns(runs, isRightToLeft),
     left: runs[0].left,
     right: getMaximum(runs, (run) => run.right),

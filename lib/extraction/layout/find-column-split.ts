@@ -2,7 +2,7 @@ import { areTextColumns } from './are-text-columns';
 import type { Fragment } from './build-fragments';
 import { createRow, groupIntoRows, isCellGap, isMarker, isProseWidth, type Row } from './row';
 import { splitWhere } from './split-where';
-import { getMinimum, sumValues } from './statistics';
+import { getMinimum, getShare, sumValues } from './statistics';
 import { getPitchEm } from './text-run';
 
 const MIN_GUTTER_WIDTH_EM = 0.6;
@@ -10,7 +10,9 @@ const MIN_GUTTER_WIDTH_EM = 0.6;
 const MIN_COLUMN_WIDTH_EM = 2;
 // Empty space of this height across all columns separates two sections of the page.
 const MIN_SECTION_PITCH_EM = 3.5;
+const MIN_BAND_PITCH_EM = 1.8;
 const MIN_COLUMN_ROW_COUNT = 3;
+const MIN_PROSE_FRAGMENT_SHARE = 0.3;
 
 /** A vertical strip of empty space that ends at `x`, and the rows that it runs through. */
 interface Gutter {
@@ -53,12 +55,34 @@ function countBorderingProse({ fragments }: Row, x: number): number {
   return neighbors.filter((fragment) => fragment && isProseWidth(fragment)).length;
 }
 
-/** Drops a short heading under the columns that belongs to `nextRow`, the full-width text below. */
-function trimTrailingHeading(rows: Row[], nextRow: Row | undefined, x: number): Row[] {
-  const [beforeLast, last] = rows.slice(-2);
-  const isHeading =
-    nextRow && last.right < x && getPitchEm(beforeLast, last) > 1.2 * getPitchEm(last, nextRow);
-  return isHeading ? rows.slice(0, -1) : rows;
+function hasRunningText(rows: Row[]): boolean {
+  return (
+    getShare(
+      rows.flatMap((row) => row.fragments),
+      isProseWidth,
+    ) >= MIN_PROSE_FRAGMENT_SHARE
+  );
+}
+
+/**
+ * A gutter can continue by chance through a gap of a full-width table, or beside the heading of
+ * full-width text. Counts such `rows`, which are ordered from `outerRow` into the columns.
+ */
+function countForeignRows(rows: Row[], outerRow: Row | undefined): number {
+  const getDistanceEm = (first: Row, second: Row): number => Math.abs(getPitchEm(first, second));
+  const [band, nextBand] = splitWhere(
+    rows,
+    (previous, row) => getDistanceEm(previous, row) > MIN_BAND_PITCH_EM,
+  );
+  if (!nextBand || hasRunningText(band) || !hasRunningText(rows.slice(band.length))) return 0;
+
+  const isFullWidthTable =
+    band.length >= MIN_COLUMN_ROW_COUNT && band.every((row) => row.fragments.length > 2);
+  const isNearerToOuterRow =
+    outerRow &&
+    getDistanceEm(outerRow, band[0]) < getDistanceEm(band[band.length - 1], nextBand[0]);
+  if (!isFullWidthTable && !isNearerToOuterRow) return 0;
+  return band.length + countForeignRows(rows.slice(band.length), band.at(-1));
 }
 
 function listGutters(rows: Row[], { left: x, fontSize }: Fragment): Gutter[] {
@@ -73,7 +97,9 @@ function listGutters(rows: Row[], { left: x, fontSize }: Fragment): Gutter[] {
   );
   return stretches.flatMap((stretch, index) => {
     if (stretch.length < MIN_COLUMN_ROW_COUNT) return [];
-    const gutterRows = trimTrailingHeading(stretch, stretches[index + 1]?.[0], x);
+    const leadingCount = countForeignRows(stretch, stretches[index - 1]?.at(-1));
+    const trailingCount = countForeignRows([...stretch].reverse(), stretches[index + 1]?.[0]);
+    const gutterRows = stretch.slice(leadingCount, stretch.length - trailingCount);
     const hasBothSides =
       gutterRows.some((row) => row.left < x) && gutterRows.some((row) => row.right > x);
     return hasBothSides

@@ -3,6 +3,7 @@ import { splitWhere } from './split-where';
 import { getMaximum, getMinimum, getQuantile } from './statistics';
 import {
   endsSentence,
+  hasOpenEnding,
   startsInLowerCase,
   startsWithBullet,
   startsWithEnumerator,
@@ -17,11 +18,15 @@ const MAX_LINE_PITCH_EM = 2.8;
 const DEFAULT_LINE_PITCH_EM = 1.4;
 const MIN_PARAGRAPH_PITCH_RATIO = 1.22;
 const MAX_FONT_SIZE_RATIO = 1.12;
+const MAX_OCR_FONT_SIZE_RATIO = 1.6;
 const MIN_INDENT_EM = 0.7;
 // Allows for the space before the next word and for the error in its estimated width.
 const WRAP_TOLERANCE_EM = 1.5;
 // A narrower block, such as an address, has no margin of its own unless a sentence wraps in it.
 const MIN_BLOCK_WIDTH_SHARE = 0.7;
+
+const LIST_ITEM_END = /[,;](?: and| or)?$/;
+const PRICE_END = /\d[.,]\d\d$/;
 
 function getRightMargin(rows: Row[]): number {
   return getMaximum(rows, (row) => row.right);
@@ -66,8 +71,9 @@ function estimateLinePitchEm(rows: Row[]): number {
 }
 
 export function hasSameFontSize(first: Row, second: Row): boolean {
-  const ratio = first.fontSize / second.fontSize;
-  return ratio <= MAX_FONT_SIZE_RATIO && ratio >= 1 / MAX_FONT_SIZE_RATIO;
+  const isRecognized = first.fragments[0].confidence !== undefined;
+  const ratio = Math.max(first.fontSize / second.fontSize, second.fontSize / first.fontSize);
+  return ratio <= (isRecognized ? MAX_OCR_FONT_SIZE_RATIO : MAX_FONT_SIZE_RATIO);
 }
 
 /** Splits at vertical space and at changes of font size. */
@@ -86,9 +92,16 @@ function hasParagraphCue(previous: Row, row: Row): boolean {
     previous.hasUniformFont && row.hasUniformFont && previous.fontName !== row.fontName;
   if (changesFont || startsWithBullet(row.text)) return true;
   if (startsWithLabel(previous.text) && startsWithLabel(row.text)) return true;
-  if (startsWithEnumerator(previous.text) && startsWithEnumerator(row.text)) return true;
+  if (PRICE_END.test(previous.text) && PRICE_END.test(row.text)) return true;
+  if (startsWithEnumerator(row.text)) {
+    return (
+      endsSentence(previous.text) ||
+      LIST_ITEM_END.test(previous.text) ||
+      startsWithEnumerator(previous.text)
+    );
+  }
   const changesIndent = Math.abs(row.left - previous.left) > MIN_INDENT_EM * row.fontSize;
-  return endsSentence(previous.text) && (changesIndent || startsWithEnumerator(row.text));
+  return endsSentence(previous.text) && changesIndent;
 }
 
 /** Groups the rows of one column, which are sorted from top to bottom. */
@@ -100,7 +113,8 @@ export function groupIntoParagraphs(rows: Row[]): Row[][] {
     const rightMargin = getRightMargin(block);
     return splitWhere(block, (previous, row, index) => {
       if (isContinuation[index]) return false;
-      const wraps = hasMargin && isProseWidth(previous) && isFull(previous, row, rightMargin);
+      const canWrap = (hasMargin && isProseWidth(previous)) || hasOpenEnding(previous.text);
+      const wraps = canWrap && isFull(previous, row, rightMargin);
       return !wraps || hasParagraphCue(previous, row);
     });
   });

@@ -7,17 +7,19 @@ const BROKEN_WORD_HEAD = new RegExp(`([${LETTERS}-]*[${LETTERS}])[-\\u2010]$`);
 const BROKEN_WORD_TAIL = new RegExp(`^[${LETTERS}]+`);
 
 // Without automatic hyphenation, few lines happen to end inside a compound.
-const MIN_HYPHENATED_LINE_SHARE = 0.04;
+const MIN_HYPHENATED_LINE_SHARE = 0.025;
 const MIN_HYPHENATED_LINE_COUNT = 2;
+// A shorter half is more often a syllable than a word.
+const MIN_COMPOUND_PART_LENGTH = 4;
 
 const COMPOUND_HEADS = createWordSet(
   'self non well half full long short high low third two three four five cross',
 );
 const COMPOUND_TAILS =
-  createWordSet(`based related specific free term time up off to of party like year month
+  createWordSet(`based related specific free term time up off in out to of party like year month
   day hour old scale level owned driven oriented friendly`);
 const SYLLABLE_HEADS = createWordSet(
-  'ac ad ap com con de dis en ex im in inter ob per pre pro re sub sup trans un',
+  'ac ad ap com con de dis en ex im in inter ob per pre pro re sub sup trans un with through here there where',
 );
 const SYLLABLE_TAIL =
   /^[^aeiou]{0,2}(?:a?tions?|ions?|ments?|ings?|ed|ers?|ly|ity|ities|ties|ty|ness|[ai]?ble|[ae]nces?|[ae]nts?|ives?|ous|als?|ally|ures?|ated?|ized?|ary)$/;
@@ -25,24 +27,28 @@ const SYLLABLE_TAIL =
 /** Tells whether the hyphen that ends `line` exists only because the word continues on `nextLine`. */
 export type SoftHyphenTest = (line: string, nextLine: string) => boolean;
 
-/** The page's own spelling decides first, then English word shapes, then the page's habit. */
-export function createSoftHyphenTest(pageLines: string[]): SoftHyphenTest {
-  const hyphenatedCount = pageLines.filter(
+/** The spelling in `lines` decides first, then English word shapes, then how often lines hyphenate. */
+export function createSoftHyphenTest(lines: string[]): SoftHyphenTest {
+  const hyphenatedCount = lines.filter(
     (line) => line.endsWith('-') || line.endsWith('\u2010'),
   ).length;
-  if (hyphenatedCount === 0) return () => false;
-  const isHyphenatedPage =
+
+  const usesHyphenation =
     hyphenatedCount >=
-    Math.max(MIN_HYPHENATED_LINE_COUNT, MIN_HYPHENATED_LINE_SHARE * pageLines.length);
-  const vocabulary = new Set(pageLines.join(' ').toLowerCase().match(WORDS));
+    Math.max(MIN_HYPHENATED_LINE_COUNT, MIN_HYPHENATED_LINE_SHARE * lines.length);
+  let vocabulary: Set<string> | undefined;
 
   return (line, nextLine) => {
     const head = BROKEN_WORD_HEAD.exec(line.slice(line.lastIndexOf(' ') + 1).toLowerCase())?.[1];
     const tail = BROKEN_WORD_TAIL.exec(nextLine)?.[0];
-    if (!head || !tail || vocabulary.has(`${head}-${tail}`)) return false;
+    if (!head || !tail) return false;
+    vocabulary ??= new Set(lines.join(' ').toLowerCase().match(WORDS));
+    if (vocabulary.has(`${head}-${tail}`)) return false;
     if (vocabulary.has(head + tail)) return true;
+    if (SYLLABLE_HEADS.has(head)) return true;
     if (head.length === 1 || COMPOUND_TAILS.has(tail)) return false;
-    if (SYLLABLE_HEADS.has(head) || SYLLABLE_TAIL.test(tail)) return true;
-    return isHyphenatedPage && !head.includes('-') && !COMPOUND_HEADS.has(head);
+    if (SYLLABLE_TAIL.test(tail)) return true;
+    if (head.includes('-') || COMPOUND_HEADS.has(head)) return false;
+    return usesHyphenation || Math.min(head.length, tail.length) < MIN_COMPOUND_PART_LENGTH;
   };
 }

@@ -4,9 +4,12 @@ import { hasRightToLeftLetter, isCjk } from './writing-systems';
 
 // Kerning stays below this, and the tightest justified word space is above it.
 const MIN_WORD_GAP_EM = 0.12;
+// Justified Chinese and Japanese text spreads its characters.
+const MIN_CJK_GAP_EM = 0.4;
 const MIN_SUPERSCRIPT_RISE_EM = 0.12;
 const MAX_SUPERSCRIPT_SIZE_RATIO = 0.85;
 
+const ARABIC_VOWEL_MARK = /[\u064b-\u0652]/;
 const NUMBER_END = /\d[.,]?$/;
 const EXPONENT = /^[-−]?\d+(?:,\d+)*$/;
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
@@ -35,6 +38,18 @@ function toSuperscript(text: string): string {
   return text.replace(/[-−]/, '⁻').replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS[Number(digit)]);
 }
 
+function hasSpaceBetween(previous: TextRun, run: TextRun, gapEm: number): boolean {
+  const boundary = previous.text.slice(-1) + run.text[0];
+  if (isCjk(boundary[0]) && isCjk(boundary[1])) return gapEm >= MIN_CJK_GAP_EM;
+  if (ARABIC_VOWEL_MARK.test(boundary[1])) return false;
+  // OCR lines and form values never end inside a word.
+  if (previous.fontName === '' || run.fontName === '') return true;
+  return (
+    gapEm >= MIN_WORD_GAP_EM ||
+    (hasRightToLeftLetter(boundary[1]) && LEFT_TO_RIGHT_CHARACTER.test(boundary[0]))
+  );
+}
+
 function appendRun(text: string, previous: TextRun, run: TextRun): string {
   const gapEm = Math.max(getGapEm(previous, run), getGapEm(run, previous));
   // An exponent or a footnote mark must not become a digit of the number before it.
@@ -45,11 +60,7 @@ function appendRun(text: string, previous: TextRun, run: TextRun): string {
   if (combiningMark && gapEm < -MIN_WORD_GAP_EM) {
     return text.slice(0, -1) + (run.text[0] + combiningMark).normalize() + run.text.slice(1);
   }
-  // OCR lines and form values never end inside a word.
-  const isWholeWord = previous.fontName === '' || run.fontName === '';
-  const isUnspacedScript = isCjk(text.slice(-1)) && isCjk(run.text[0]);
-  const hasSpace = (isWholeWord || gapEm >= MIN_WORD_GAP_EM) && !isUnspacedScript;
-  return hasSpace ? `${text} ${run.text}` : text + run.text;
+  return hasSpaceBetween(previous, run, gapEm) ? `${text} ${run.text}` : text + run.text;
 }
 
 /** Reverses each sequence of runs that is written against the direction of the page. */

@@ -6,7 +6,7 @@ import { composeLine } from './compose-line';
 import { findBodyStyle, isHeading } from './headings';
 import { createSoftHyphenTest } from './hyphenation';
 import { layOutBlocks } from './lay-out-blocks';
-import type { Row } from './row';
+import { isProseWidth, type Row } from './row';
 import { splitRunningRows, type PageContext } from './running-headers';
 
 /** Returns a page's logical lines in reading order. Text at other angles follows the main text. */
@@ -18,9 +18,9 @@ export async function layOutPage(
   if (layers.length === 0) return [];
   const [mainRows, ...rotatedLayers] = layers;
   const bodyStyle = findBodyStyle(mainRows);
-  const isSoftHyphen = createSoftHyphenTest(
-    mainRows.flatMap((row) => row.fragments.map(({ text }) => text)),
-  );
+  const nearbyRows = mainRows.concat(context.neighbors.flatMap((neighbor) => neighbor.rows));
+  const proseFragments = nearbyRows.flatMap((row) => row.fragments.filter(isProseWidth));
+  const isSoftHyphen = createSoftHyphenTest(proseFragments.map(({ text }) => text));
   const { headerRows, bodyRows, footerRows } = splitRunningRows(
     mainRows,
     bodyStyle.fontSize,

@@ -8,8 +8,9 @@ import { isNumericValue } from './text-patterns';
 
 // Chunking never splits a table row, so text beside a margin heading must not become one.
 const MAX_CELL_LENGTH = 600;
-const MAX_LONE_CELL_LENGTH = 80;
+
 const MAX_HEADER_ROW_COUNT = 3;
+const DIGIT = /\d/;
 const YEAR = /\b(?:19|20)\d\d\b/;
 
 function isFilled(cell: Cell): boolean {
@@ -43,7 +44,15 @@ function contrastsWithBody(cells: Cell[], bodyRows: Cell[][]): boolean {
   return cells.some(([name], columnIndex) => {
     if (!name || columnIndex === 0) return false;
     const bodyCells = bodyRows.map((row) => row[columnIndex]).filter(isFilled);
-    return getShare(bodyCells, (cell) => isValue(cell) || cell[0].fontName !== name.fontName) > 0.5;
+    return (
+      getShare(
+        bodyCells,
+        (cell) =>
+          cell[0].fontName !== name.fontName ||
+          isValue(cell) ||
+          (DIGIT.test(cell[0].text) && !DIGIT.test(name.text)),
+      ) > 0.5
+    );
   });
 }
 
@@ -55,18 +64,17 @@ function findHeaderIndex(rows: Cell[][]): number {
     if (!hasOnlyNames(cells)) break;
     // The column of row labels often has no name.
     const nameCount = 1 + cells.slice(1).filter(isFilled).length;
-    if (nameCount > maxNameCount && contrastsWithBody(cells, rows.slice(index + 1))) {
+    if (nameCount > maxNameCount && contrastsWithBody(cells, rows.slice(index + 1)))
       headerIndex = index;
-      maxNameCount = nameCount;
-    }
+    maxNameCount = Math.max(maxNameCount, nameCount);
   }
   return headerIndex;
 }
 
-function layOutBodyRow(cells: Cell[]): Block[] {
+function layOutBodyRow(cells: Cell[], hasHeader: boolean): Block[] {
   const filledCells = cells.filter(isFilled);
-  const maxLength = filledCells.length === 1 ? MAX_LONE_CELL_LENGTH : MAX_CELL_LENGTH;
-  if (filledCells.some((cell) => getCellLength(cell) > maxLength)) {
+  const isIndentedText = filledCells.length === 1 && !hasHeader;
+  if (isIndentedText || filledCells.some((cell) => getCellLength(cell) > MAX_CELL_LENGTH)) {
     return filledCells.map(groupIntoRows).flatMap(groupIntoParagraphs).map(createTextBlock);
   }
   if (cells.length === 2 && isFieldLabel(cells[0]))
@@ -85,6 +93,6 @@ export function layOutTable(printedRows: Row[]): Block[] {
   return rows.flatMap((cells, index): Block[] =>
     index === headerIndex
       ? [{ kind: 'tableHeader', cells: cells.map(groupIntoRows) }]
-      : layOutBodyRow(cells),
+      : layOutBodyRow(cells, headerIndex >= 0),
   );
 }

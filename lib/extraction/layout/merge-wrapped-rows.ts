@@ -1,15 +1,16 @@
 import type { Cell } from './assign-columns';
 import type { Fragment } from './build-fragments';
+import { isProseWidth } from './row';
 import { getQuantile } from './statistics';
-import { isNumericValue, startsInLowerCase } from './text-patterns';
+import { hasOpenEnding, isNumericValue, startsInLowerCase } from './text-patterns';
 import { getPitchEm } from './text-run';
 
 const MAX_WRAP_PITCH_EM = 1.75;
+const MAX_INTERLEAVED_PITCH_EM = 0.9;
 // Even minimal cell padding makes the step between rows this much larger than a line's height.
 const MIN_PADDING_RATIO = 1.14;
 // Fewer padded steps than this are gaps between groups of rows, not between the rows themselves.
 const MIN_PADDED_ROW_SHARE = 0.45;
-const OPEN_ENDING = /(?:[,&/]|[a-z]-)$/;
 
 interface Spacing {
   /** The largest step between two lines of one cell. */
@@ -64,27 +65,55 @@ function measureSpacing(grid: Cell[][]): Spacing {
 function readsAsWrap({ upper, lower }: StackedLines): boolean {
   const isPhrase = upper.text.includes(' ') || !startsInLowerCase(upper.text);
   return (
-    OPEN_ENDING.test(upper.text) ||
+    hasOpenEnding(upper.text) ||
     (startsInLowerCase(lower.text) && isPhrase) ||
     lower.text.startsWith('(')
   );
 }
 
-function continuesRow(rowCells: Cell[], cells: Cell[], spacing: Spacing): boolean {
+/** Two values in one column are two rows, except a number and a date in the margin of a sentence. */
+function hasStackedValues(stacks: StackedLines[]): boolean {
+  const isBesideSentence =
+    stacks.length === 2 &&
+    isProseWidth(stacks[1].upper) &&
+    !startsInLowerCase(stacks[1].upper.text) &&
+    startsInLowerCase(stacks[1].lower.text);
+  return (
+    !isBesideSentence &&
+    stacks.some(({ upper, lower }) => isNumericValue(upper.text) && isNumericValue(lower.text))
+  );
+}
+
+/** A vertically centered cell sits between the lines of its taller neighbor. */
+function isInterleaved(rowCells: Cell[], cells: Cell[]): boolean {
+  const [line] = cells.flat();
+  return rowCells.flat().some((upper) => getPitchEm(upper, line) < MAX_INTERLEAVED_PITCH_EM);
+}
+
+function continuesRow(
+  rowCells: Cell[],
+  cells: Cell[],
+  spacing: Spacing,
+  isFirstRow: boolean,
+): boolean {
   const stacks = listStackedLines(rowCells, cells);
-  if (stacks.length === 0) {
-    // A vertically centered cell sits between the lines of its taller neighbor.
-    const [line] = cells.flat();
-    return rowCells.flat().some((upper) => getPitchEm(upper, line) < 1);
-  }
-  if (stacks.some(({ upper, lower }) => isNumericValue(upper.text) && isNumericValue(lower.text)))
-    return false;
+  if (hasStackedValues(stacks)) return false;
   if (stacks.some(({ upper, lower }) => getPitchEm(upper, lower) > spacing.maxWrapPitchEm))
     return false;
+  if (isInterleaved(rowCells, cells)) return true;
+  if (stacks.length === 0) return false;
   if (spacing.hasPadding) return true;
 
-  const hasOwnKey = cells[0].length > 0 && rowCells[0].length > 0;
-  if (!hasOwnKey) return stacks.length === 1 || stacks.some(readsAsWrap);
+  // With even spacing, the first column decides: it holds the key of each row.
+  if (cells[0].length === 0) return stacks.length === 1 || stacks.some(readsAsWrap);
+  if (rowCells[0].length === 0) {
+    // The names in a header are often aligned at the bottom.
+    return (
+      isFirstRow &&
+      !cells.flat().some(({ text }) => isNumericValue(text)) &&
+      stacks.every(({ upper, lower }) => upper.fontName === lower.fontName)
+    );
+  }
   return readsAsWrap(stacks[0]) && !startsInLowerCase(rowCells[0][0].text);
 }
 
@@ -94,7 +123,7 @@ export function mergeWrappedRows(grid: Cell[][]): Cell[][] {
   const logicalRows: Cell[][] = [];
   for (const cells of grid) {
     const rowCells = logicalRows.at(-1);
-    if (rowCells && continuesRow(rowCells, cells, spacing)) {
+    if (rowCells && continuesRow(rowCells, cells, spacing, logicalRows.length === 1)) {
       cells.forEach((cell, columnIndex) => rowCells[columnIndex].push(...cell));
     } else {
       logicalRows.push(cells.map((cell) => [...cell]));

@@ -1,8 +1,8 @@
 import { getGapEm, type TextRun } from './text-run';
 import { hasRightToLeftLetter } from './writing-systems';
 
-// Dot leaders and the blanks of a form. Four dots can still be an ellipsis and a period.
-const LEADER = /( ?(?:[.·…] ?){5,}| ?_{3,} ?)/;
+// Dot leaders, the blanks of a form and typed rules. Four dots can still be an ellipsis and a period.
+const LEADER = /( ?(?:[.·…] ?){5,}| ?(?:_{3,}|[-=]{5,}) ?)/;
 // A dot or a space is about half as wide as a letter.
 const NARROW_CHARACTERS = /[.· ]/g;
 const MIN_DROP_CAP_SIZE_RATIO = 2;

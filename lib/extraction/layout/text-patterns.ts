@@ -8,6 +8,7 @@ const LONE_SECTION_NUMBER = new RegExp(`^${SECTION_NUMBER}$`);
 const LEADING_BULLET = new RegExp(`^(?:${BULLET} |•)`);
 const LEADING_ENUMERATOR = new RegExp(`^(?:${ENUMERATOR}|${SECTION_NUMBER}) `);
 const LEADING_LABEL = /^[^\s:]+(?: [^\s:]+){0,3}: /;
+const OPEN_ENDING = /(?:[,&/]|[a-z]-| (?:an?|and|by|for|in|of|on|or|per|the|to|with))$/;
 const SENTENCE_END = /[.!?:;。！？：；؟]["'”’)\]]*$/;
 const NUMERIC_VALUE = /^[-+−–(<>≤≥±~$€£¥ ]*\d[\d .,:/'–-]*(?:[%)$€£¥*° ]*| ?[a-zA-Zµμ°Ω]{1,3})$/;
 
@@ -44,4 +45,9 @@ export function endsSentence(text: string): boolean {
 /** A number, amount, date or range, with at most a short unit. */
 export function isNumericValue(text: string): boolean {
   return NUMERIC_VALUE.test(text);
+}
+
+/** True when no phrase can end as `text` does. */
+export function hasOpenEnding(text: string): boolean {
+  return OPEN_ENDING.test(text.slice(-5));
 }
