@@ -3,6 +3,7 @@ import { openSettings } from 'expo-linking';
 import { AppState } from 'react-native';
 
 import { subscribeToAbort } from '@/lib/async/abort';
+import { runWithTimeout } from '@/lib/async/run-with-timeout';
 import type { PlatformName } from '@/lib/services/interface-services';
 import type { GenerationResult, LocalModel, ModelStatus } from '@/lib/services/local-model';
 import { getLocalModelModule } from '@/modules/local-model';
