@@ -97,6 +97,10 @@ export async function updateAttemptCount(
   return (await executor.runStatement(sql, [attemptCount, jobId])) > 0;
 }
 
+export async function clearAttemptCounts(executor: SqlExecutor): Promise<void> {
+  await executor.runStatement('UPDATE index_jobs SET attempt_count = 0 WHERE attempt_count > 0');
+}
+
 /** Returns false when the job was replaced, or deleted with its document. */
 export async function deleteJob(transaction: SqlExecutor, jobId: number): Promise<boolean> {
   return (await transaction.runStatement('DELETE FROM index_jobs WHERE id = ?', [jobId])) > 0;

@@ -22,7 +22,7 @@ export type RestoreFailureReason =
 
 type RestoreResult = Result<RestoreReport, RestoreFailureReason>;
 
-/** The libraries that are in the drive and not on this phone. May show the directory picker. */
+/** The libraries of which the drive has more than this phone. May show the directory picker. */
 export async function listRestorableLibraries(
   context: AppContext,
 ): Promise<Result<RestorableLibrary[], 'driveUnavailable'>> {
@@ -88,10 +88,10 @@ async function addRestoringLibrary(
   if ((await countRows(transaction, 'documents')) + library.documentCount > maxDocumentCount) {
     return { kind: 'failure', reason: 'documentLimit' };
   }
-  const isPresent =
-    library.isOnPhone ||
-    (await addLibraryWithinLimit(transaction, { ...library, storageMode: 'cloudDrive' }));
-  if (!isPresent) return { kind: 'failure', reason: 'libraryLimit' };
+  if (library.isOnPhone) return { kind: 'success', value: null };
+  if (!(await addLibraryWithinLimit(transaction, { ...library, storageMode: 'cloudDrive' }))) {
+    return { kind: 'failure', reason: 'libraryLimit' };
+  }
   await setLibraryRestoring(transaction, library.id, true);
   return { kind: 'success', value: null };
 }

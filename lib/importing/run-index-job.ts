@@ -17,7 +17,7 @@ import { ImportError } from './import-error';
 export const MAX_ATTEMPT_COUNT = 3;
 
 /** The part of the progress bar that extraction fills, unless the pages are already stored. */
-const EXTRACTION_PROGRESS_SHARE = 0.8;
+export const EXTRACTION_PROGRESS_SHARE = 0.8;
 
 // An allowance for tokens, vectors and index entries, and for their second copy in the WAL.
 const INDEX_BYTES_PER_CHARACTER = 6;

@@ -1,5 +1,5 @@
 import type { BackgroundTask } from '@/lib/async/background-task';
-import { insertReindexJobs } from '@/lib/database/index-job-repository';
+import { clearAttemptCounts, insertReindexJobs } from '@/lib/database/index-job-repository';
 import { createDriveSync, type DriveSync } from '@/lib/drive/drive-sync';
 import { discardOrphanFiles } from '@/lib/importing/discard-files';
 import { createErasureTask } from '@/lib/importing/erasure-task';
@@ -43,6 +43,16 @@ export async function startRuntime(services: Services): Promise<Runtime> {
 export async function refreshRuntime(runtime: Runtime): Promise<void> {
   resumeBackgroundTasks(runtime);
   await refreshEntitlement(runtime).catch((error) => reportBackgroundError(runtime, error));
+}
+
+/**
+ * Call it when the app moves to the background. The system may end the process there, which must
+ * not count as a crash of the running import. Never rejects.
+ */
+export async function suspendRuntime(runtime: Runtime): Promise<void> {
+  await clearAttemptCounts(runtime.database).catch((error) =>
+    reportBackgroundError(runtime, error),
+  );
 }
 
 /** Idempotent. Unfinished imports stay queued for the next launch. */

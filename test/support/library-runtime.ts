@@ -45,3 +45,9 @@ export function createNumberedFiles(fileCount: number): TestFiles {
   const numbers = Array.from({ length: fileCount }, (_, index) => index + 1);
   return Object.fromEntries(numbers.map((number) => [`note-${number}.txt`, `Note ${number}.`]));
 }
+
+/** Closes the database first, so the runtime records nothing of its own shutdown. */
+export async function crashRuntime(runtime: Runtime) {
+  await runtime.database.closeConnection();
+  await stopRuntime(runtime);
+}
