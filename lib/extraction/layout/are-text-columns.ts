@@ -2,9 +2,8 @@ import { continuesSentence, groupIntoParagraphs } from './group-into-paragraphs'
 import { isProseWidth, type Row } from './row';
 import { splitWhere } from './split-where';
 import { getShare } from './statistics';
-import { startsWithBullet, startsWithEnumerator } from './text-patterns';
+import { isNumericValue, startsWithBullet, startsWithEnumerator } from './text-patterns';
 import { getPitchEm } from './text-run';
-import { hasRightToLeftLetter, isCjk } from './writing-systems';
 
 const ALIGNMENT_TOLERANCE_EM = 0.3;
 // Independent columns on one baseline grid align some paragraphs by chance, but not this many.
@@ -18,11 +17,8 @@ function isListItem(row: Row): boolean {
   return startsWithBullet(row.text) || startsWithEnumerator(row.text);
 }
 
-/** Without letter case, a full line is the only sign that a sentence wraps. */
 function isWrappedLine(paragraph: Row[], index: number): boolean {
-  if (index === 0 || !isProseWidth(paragraph[index - 1])) return false;
-  const initial = paragraph[index].text[0];
-  return continuesSentence(paragraph, index) || isCjk(initial) || hasRightToLeftLetter(initial);
+  return index > 0 && isProseWidth(paragraph[index - 1]) && continuesSentence(paragraph, index);
 }
 
 function isFlowingText(paragraphs: Row[][]): boolean {
@@ -65,6 +61,14 @@ function countTableRows(paragraphs: Row[][], others: Row[][]): number {
   ).length;
 }
 
+/** True when `lines` are numbers that each share a baseline with one of `labelLines`. */
+function areRowValues(lines: Row[], labelLines: Row[]): boolean {
+  const isRowValue = (line: Row): boolean =>
+    isNumericValue(line.fragments[0].text) &&
+    labelLines.some((label) => isNearZero(label.centerY - line.centerY, line));
+  return getShare(lines, isRowValue) >= MIN_TABLE_ALIGNED_SHARE;
+}
+
 /** True when each group of `lines`, such as a margin heading or a date, labels one of `paragraphs`. */
 function areMarginLabels(lines: Row[], paragraphs: Row[][]): boolean {
   const labels = splitWhere(
@@ -93,6 +97,7 @@ function countConflicts(paragraphs: Row[][], otherParagraphs: Row[][]): number {
  * In a table both sides start their paragraphs together. In columns they are independent.
  */
 export function areTextColumns(leftLines: Row[], rightLines: Row[]): boolean {
+  if (areRowValues(rightLines, leftLines)) return false;
   const [left, right] = [leftLines, rightLines].map(groupIntoParagraphs);
   const [isLeftFlowing, isRightFlowing] = [left, right].map(isFlowingText);
   if (!isLeftFlowing && (!isRightFlowing || areMarginLabels(leftLines, right))) return false;

@@ -1,7 +1,8 @@
 import type { Fragment } from './build-fragments';
 import { createRow, isCellGap, type Row } from './row';
+import { splitRun } from './split-run';
 import { splitWhere } from './split-where';
-import { findLargest, getShare } from './statistics';
+import { getShare } from './statistics';
 import { isListMarker, isNumericValue } from './text-patterns';
 
 const MAX_HEADER_LINE_COUNT = 4;
@@ -32,6 +33,20 @@ function addEntry(column: Column, entry: Entry): void {
   column.rowIndexes.add(entry.rowIndex);
 }
 
+/** Wide numbers in narrow columns arrive as one run. Anything else goes to its first column. */
+function addSpanningEntry(columns: Column[], entry: Entry): void {
+  const words = entry.line.fragments
+    .flatMap((fragment) => splitRun(fragment, fragment.text.split(/( )/)))
+    .filter(({ text }) => text !== ' ');
+  if (words.length === columns.length && words.every(({ text }) => isNumericValue(text))) {
+    columns.forEach((column, index) =>
+      addEntry(column, { ...entry, line: createRow([words[index]]) }),
+    );
+  } else {
+    addEntry(columns[0], entry);
+  }
+}
+
 /** Narrow cells go first, so that a cell that spans columns cannot fuse them. */
 function projectColumns(entries: Entry[]): Column[] {
   const getWidth = ({ line }: Entry): number => line.right - line.left;
@@ -48,8 +63,8 @@ function projectColumns(entries: Entry[]): Column[] {
       overlapped[0].right = Math.max(overlapped[0].right, right);
       addEntry(overlapped[0], entry);
     } else {
-      addEntry(
-        findLargest(overlapped, (column) => -column.left),
+      addSpanningEntry(
+        overlapped.sort((a, b) => a.left - b.left),
         entry,
       );
     }

@@ -6,6 +6,7 @@ import { getMinimum, getShare, sumValues } from './statistics';
 import { getPitchEm } from './text-run';
 
 const MIN_GUTTER_WIDTH_EM = 0.6;
+const EDGE_TOLERANCE_EM = 0.25;
 // Anything narrower to the left of a gap is an indent or a list marker.
 const MIN_COLUMN_WIDTH_EM = 2;
 // Empty space of this height across all columns separates two sections of the page.
@@ -42,7 +43,7 @@ function listColumnStarts(rows: Row[]): Fragment[] {
   const distinctStarts: Fragment[] = [];
   for (const start of starts) {
     const distance = start.left - (distinctStarts.at(-1)?.left ?? -Infinity);
-    if (distance > (MIN_GUTTER_WIDTH_EM / 4) * start.fontSize) distinctStarts.push(start);
+    if (distance > EDGE_TOLERANCE_EM * start.fontSize) distinctStarts.push(start);
   }
   return distinctStarts;
 }
@@ -85,8 +86,9 @@ function countForeignRows(rows: Row[], outerRow: Row | undefined): number {
   return band.length + countForeignRows(rows.slice(band.length), band.at(-1));
 }
 
-function listGutters(rows: Row[], { left: x, fontSize }: Fragment): Gutter[] {
-  const gutterLeft = x - MIN_GUTTER_WIDTH_EM * fontSize;
+function listGutters(rows: Row[], start: Fragment): Gutter[] {
+  const x = start.left - EDGE_TOLERANCE_EM * start.fontSize;
+  const gutterLeft = start.left - MIN_GUTTER_WIDTH_EM * start.fontSize;
   const isBlocked = rows.map((row) =>
     row.fragments.some(({ left, right }) => left < x && right > gutterLeft),
   );

@@ -1,76 +1,24 @@
 import type { Fragment } from './build-fragments';
 import { hasSameFontSize } from './group-into-paragraphs';
-import { isCellGap, isMarker, isProseWidth, type Row } from './row';
-import { getMaximum } from './statistics';
-import { isNumericValue, startsInLowerCase } from './text-patterns';
-import { getGapEm, getPitchEm } from './text-run';
+import { hasSameCells, hasValues, isTabular } from './is-tabular';
+import { isMarker, isProseWidth, type Row } from './row';
+import { startsInLowerCase } from './text-patterns';
+import { getPitchEm } from './text-run';
 
 const MAX_ROW_PITCH_EM = 4.5;
 // A gap this much larger than any other in a table separates it from the next one.
 const MAX_ROW_PITCH_RATIO = 2.1;
+const MIN_NEXT_TABLE_PITCH_RATIO = 1.4;
 const MAX_WRAP_PITCH_EM = 1.7;
-const MAX_JUSTIFIED_GAP_EM = 4;
-const MARGIN_TOLERANCE_EM = 0.2;
 
 export interface Section {
   isTable: boolean;
   rows: Row[];
 }
 
-function listGapsEm({ fragments }: Row): number[] {
-  return fragments.slice(1).map((fragment, index) => getGapEm(fragments[index], fragment));
-}
-
-/** A loosely justified line has equal gaps and ends at the margin of the prose around it. */
-function isJustifiedLine(row: Row, nearbyRows: Row[]): boolean {
-  const gapsEm = listGapsEm(row);
-  return (
-    gapsEm.every((gapEm) => gapEm < MAX_JUSTIFIED_GAP_EM) &&
-    row.fragments
-      .slice(1)
-      .some((fragment) => startsInLowerCase(fragment.text) || fragment.text.includes(' ')) &&
-    nearbyRows.some(
-      (other) =>
-        other.fragments.length === 1 &&
-        isProseWidth(other) &&
-        other.left < row.fragments[0].right &&
-        Math.abs(other.right - row.right) < MARGIN_TOLERANCE_EM * row.fontSize,
-    )
-  );
-}
-
 function overlapsSeveralCells(fragment: Fragment, { fragments }: Row): boolean {
   return (
     fragments.filter(({ left, right }) => left < fragment.right && right > fragment.left).length > 1
-  );
-}
-
-/** True when both rows have their gaps at the same positions. */
-function hasSameCells(row: Row, other: Row | undefined): boolean {
-  return (
-    other?.fragments.length === row.fragments.length &&
-    row.fragments.every(
-      ({ left, right }, index) =>
-        left < other.fragments[index].right && right > other.fragments[index].left,
-    )
-  );
-}
-
-function isTabular(rows: Row[], index: number): boolean {
-  const row = rows[index];
-  const { fragments } = row;
-  if (fragments.length === 1) return false;
-  if (
-    fragments.some(
-      (next, position) => position > 0 && isCellGap(fragments[position - 1], next, position),
-    )
-  ) {
-    return !isJustifiedLine(row, rows.slice(Math.max(index - 2, 0), index + 3));
-  }
-  // Narrow gaps count only between values that line up with the next row.
-  return (
-    fragments.slice(1).some(({ text }) => isNumericValue(text)) &&
-    hasSameCells(row, rows[index + 1])
   );
 }
 
@@ -97,40 +45,65 @@ function isCellOverflow(row: Row, edgeRow: Row, widestRow: Row): boolean {
   return pitchEm <= MAX_WRAP_PITCH_EM && hasSameFontSize(row, edgeRow) && isAttached;
 }
 
+/** True when `row` is further from `tableRows` than they are from each other. */
+function isDetached(row: Row, tableRows: Row[]): boolean {
+  const pitchEm = getPitchEm(tableRows[tableRows.length - 1], row);
+  if (pitchEm > MAX_ROW_PITCH_EM) return true;
+  if (tableRows.length < 3 || pitchEm <= MAX_ROW_PITCH_RATIO * MAX_WRAP_PITCH_EM) return false;
+  return tableRows
+    .slice(1)
+    .every((lower, index) => pitchEm > MAX_ROW_PITCH_RATIO * getPitchEm(tableRows[index], lower));
+}
+
+/** Names that follow values after some space are the header of the next table. */
+function startsNextTable(row: Row, tabularRows: Row[]): boolean {
+  const [beforeLast, last] = tabularRows.slice(-2);
+  return (
+    last !== undefined &&
+    getPitchEm(last, row) > MIN_NEXT_TABLE_PITCH_RATIO * getPitchEm(beforeLast, last) &&
+    [beforeLast, last].every(hasValues) &&
+    !hasValues(row) &&
+    !row.fragments.some(({ text }) => startsInLowerCase(text)) &&
+    !row.fragments.slice(1).some(isProseWidth)
+  );
+}
+
+function isLargerText(row: Row, tableRow: Row): boolean {
+  return row.fontSize > tableRow.fontSize && !hasSameFontSize(row, tableRow);
+}
+
 /** Returns the bounds of the table whose first tabular row is `rows[seedIndex]`. */
 function growTable(
   rows: Row[],
   seedIndex: number,
   minIndex: number,
 ): { startIndex: number; endIndex: number } {
+  const tabularRows = [rows[seedIndex]];
   let widestRow = rows[seedIndex];
   let endIndex = seedIndex + 1;
-  const pitchesEm: number[] = [];
   for (let index = endIndex; index < rows.length; index++) {
     const row = rows[index];
-    const pitchEm = getPitchEm(rows[index - 1], row);
-    const isDetached =
-      pitchesEm.length > 1 &&
-      pitchEm > MAX_ROW_PITCH_RATIO * Math.max(getMaximum(pitchesEm, Number), MAX_WRAP_PITCH_EM);
-    if (pitchEm > MAX_ROW_PITCH_EM || isDetached) break;
-    pitchesEm.push(pitchEm);
-
+    if (isDetached(row, rows.slice(seedIndex, index))) break;
     if (isTabular(rows, index)) {
+      if (startsNextTable(row, tabularRows)) break;
+      tabularRows.push(row);
       endIndex = index + 1;
       if (row.fragments.length >= widestRow.fragments.length) widestRow = row;
-    } else if (
-      crossesColumns(row, widestRow) ||
-      (row.fontSize > widestRow.fontSize && !hasSameFontSize(row, widestRow))
-    ) {
+    } else if (crossesColumns(row, widestRow) || isLargerText(row, widestRow)) {
       break;
     }
   }
 
   let startIndex = seedIndex;
-  while (startIndex > minIndex && isCellOverflow(rows[startIndex - 1], rows[startIndex], widestRow))
+  while (
+    startIndex > minIndex &&
+    isCellOverflow(rows[startIndex - 1], rows[startIndex], widestRow)
+  ) {
     startIndex--;
-  while (endIndex < rows.length && isCellOverflow(rows[endIndex], rows[endIndex - 1], widestRow))
+  }
+  while (endIndex < rows.length && isCellOverflow(rows[endIndex], rows[endIndex - 1], widestRow)) {
     endIndex++;
+  }
   return { startIndex, endIndex };
 }
 

@@ -2,6 +2,7 @@ import { isProseWidth, type Row } from './row';
 import { splitWhere } from './split-where';
 import { getMaximum, getMinimum, getQuantile } from './statistics';
 import {
+  endsLikeCode,
   endsSentence,
   hasOpenEnding,
   startsInLowerCase,
@@ -10,7 +11,7 @@ import {
   startsWithLabel,
 } from './text-patterns';
 import { getPitchEm } from './text-run';
-import { isCjk } from './writing-systems';
+import { isCaselessLetter, isCjk } from './writing-systems';
 
 // Double spacing is about 2.4 em.
 const MAX_LINE_PITCH_EM = 2.8;
@@ -43,16 +44,21 @@ function isFull(row: Row, next: Row, rightMargin: number): boolean {
   return row.right + wordWidth + WRAP_TOLERANCE_EM * row.fontSize > rightMargin;
 }
 
+/** In a script without letter case, a full line that ends no sentence is the only sign of a wrap. */
+function startsInsideSentence(previous: Row, { text }: Row): boolean {
+  if (startsInLowerCase(text)) return !startsWithEnumerator(text) && !endsLikeCode(previous.text);
+  return isCaselessLetter(text[0]) && isProseWidth(previous) && !endsSentence(previous.text);
+}
+
 /** True when a sentence visibly continues from `rows[index - 1]` into `rows[index]`. */
 export function continuesSentence(rows: Row[], index: number): boolean {
-  if (index === 0 || !startsInLowerCase(rows[index].text)) return false;
   const [previous, row] = [rows[index - 1], rows[index]];
+  if (!previous || !startsInsideSentence(previous, row)) return false;
   // Text beside a figure has its own margin, so only the nearest rows count.
   const localMargin = getRightMargin(rows.slice(Math.max(index - 2, 0), index + 1));
   return (
     getPitchEm(previous, row) <= MAX_LINE_PITCH_EM &&
     row.left < previous.right &&
-    !startsWithEnumerator(row.text) &&
     (isFull(previous, row, localMargin) || previous.text.endsWith('-'))
   );
 }
@@ -81,9 +87,10 @@ function splitIntoBlocks(rows: Row[]): Row[][] {
   const maxPitchEm = estimateLinePitchEm(rows) * MIN_PARAGRAPH_PITCH_RATIO;
   return splitWhere(rows, (previous, row, index) => {
     if (!hasSameFontSize(previous, row)) return true;
-    const isWrap =
-      isProseWidth(previous) && !endsSentence(previous.text) && continuesSentence(rows, index);
-    return !isWrap && getPitchEm(previous, row) > maxPitchEm;
+    if (getPitchEm(previous, row) <= maxPitchEm) return false;
+    const isMidSentence =
+      isProseWidth(previous) && !endsSentence(previous.text) && startsInLowerCase(row.text);
+    return !(isMidSentence && continuesSentence(rows, index));
   });
 }
 

@@ -84,11 +84,22 @@ function toLogicalOrder(runs: TextRun[], isRightToLeft: boolean): TextRun[] {
   ).flatMap((sequence) => sequence.reverse());
 }
 
+/** Some generators store the mirrored shape of a parenthesis in right-to-left text. */
+function orientParentheses(text: string): string {
+  const isMirrored =
+    text.indexOf(')') < text.indexOf('(') &&
+    text.includes(')') &&
+    text.lastIndexOf(')') < text.lastIndexOf('(');
+  if (!isMirrored || !hasRightToLeftLetter(text)) return text;
+  return text.replace(/[()]/g, (parenthesis) => (parenthesis === '(' ? ')' : '('));
+}
+
 /** Returns the text of adjacent `runs`, which are sorted in the direction of the page. */
 export function joinRuns(runs: TextRun[], isRightToLeft: boolean): string {
-  if (runs.length === 1) return runs[0].text;
-  const logicalRuns = toLogicalOrder(runs, isRightToLeft);
-  return logicalRuns
-    .slice(1)
-    .reduce((text, run, index) => appendRun(text, logicalRuns[index], run), logicalRuns[0].text);
+  const logicalRuns = runs.length === 1 ? runs : toLogicalOrder(runs, isRightToLeft);
+  return orientParentheses(
+    logicalRuns
+      .slice(1)
+      .reduce((text, run, index) => appendRun(text, logicalRuns[index], run), logicalRuns[0].text),
+  );
 }

@@ -1,5 +1,5 @@
 import { assertNotAborted } from '@/lib/async/abort';
-import { createTimeSlicer, type TimeSlicer } from '@/lib/async/time-slicer';
+import { createTimeSlicer } from '@/lib/async/time-slicer';
 import { ExtractionError } from '@/lib/extraction/extraction-error';
 import type { ExtractionRequest, ExtractionStep } from '@/lib/extraction/extractor';
 import { INPUT_LIMITS } from '@/lib/extraction/input-limits';
@@ -16,7 +16,7 @@ const NEIGHBOR_DISTANCES = [-2, -1, 1, 2];
 export interface PageSource {
   pageCount: number;
   hasPageNumbers: boolean;
-  readContent(pageIndex: number, slicer: TimeSlicer): Promise<PageContent>;
+  readContent(pageIndex: number): Promise<PageContent>;
 }
 
 /**
@@ -32,11 +32,15 @@ export async function* layOutPages(
   const geometryByIndex = new Map<number, PageGeometry>();
 
   async function getGeometry(pageIndex: number): Promise<PageGeometry> {
-    await slicer.yieldIfDue();
     assertNotAborted(signal);
-    const geometry =
-      geometryByIndex.get(pageIndex) ?? buildPageGeometry(await readContent(pageIndex, slicer));
+    const cachedGeometry = geometryByIndex.get(pageIndex);
+    if (cachedGeometry) return cachedGeometry;
+
+    const content = await readContent(pageIndex);
+    await slicer.yieldIfDue();
+    const geometry = buildPageGeometry(content);
     geometryByIndex.set(pageIndex, geometry);
+    await slicer.yieldIfDue();
     return geometry;
   }
 

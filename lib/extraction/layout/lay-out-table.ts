@@ -56,19 +56,20 @@ function contrastsWithBody(cells: Cell[], bodyRows: Cell[][]): boolean {
   });
 }
 
-/** Returns the row that names the most columns, below any spanning titles, or -1. */
-function findHeaderIndex(rows: Cell[][]): number {
-  let headerIndex = -1;
+/** The header ends at the row that names the most columns. Rows above it span several columns. */
+function countHeaderRows(rows: Cell[][]): number {
+  let headerRowCount = 0;
   let maxNameCount = 1;
   for (const [index, cells] of rows.slice(0, MAX_HEADER_ROW_COUNT).entries()) {
     if (!hasOnlyNames(cells)) break;
     // The column of row labels often has no name.
     const nameCount = 1 + cells.slice(1).filter(isFilled).length;
-    if (nameCount > maxNameCount && contrastsWithBody(cells, rows.slice(index + 1)))
-      headerIndex = index;
+    if (nameCount > maxNameCount && contrastsWithBody(cells, rows.slice(index + 1))) {
+      headerRowCount = index + 1;
+    }
     maxNameCount = Math.max(maxNameCount, nameCount);
   }
-  return headerIndex;
+  return headerRowCount;
 }
 
 function layOutBodyRow(cells: Cell[], hasHeader: boolean): Block[] {
@@ -86,13 +87,16 @@ export function layOutTable(printedRows: Row[]): Block[] {
   const grid = assignColumns(printedRows);
   // One gap in one line is a tab stop, not a table.
   const minColumnCount = grid.length === 1 ? 3 : 2;
-  if (grid[0].length < minColumnCount) return groupIntoParagraphs(printedRows).map(createTextBlock);
+  if (grid[0].length < minColumnCount) {
+    return groupIntoParagraphs(printedRows).map(createTextBlock);
+  }
 
   const rows = mergeWrappedRows(grid);
-  const headerIndex = findHeaderIndex(rows);
-  return rows.flatMap((cells, index): Block[] =>
-    index === headerIndex
-      ? [{ kind: 'tableHeader', cells: cells.map(groupIntoRows) }]
-      : layOutBodyRow(cells, headerIndex >= 0),
-  );
+  const headerRowCount = countHeaderRows(rows);
+  return [
+    ...rows
+      .slice(0, headerRowCount)
+      .map((cells): Block => ({ kind: 'tableHeader', cells: cells.map(groupIntoRows) })),
+    ...rows.slice(headerRowCount).flatMap((cells) => layOutBodyRow(cells, headerRowCount > 0)),
+  ];
 }

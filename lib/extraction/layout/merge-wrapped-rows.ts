@@ -17,6 +17,8 @@ interface Spacing {
   maxWrapPitchEm: number;
   /** True when rows are further apart than that, so that spacing alone delimits them. */
   hasPadding: boolean;
+  /** True when a key in lower case is unusual, so that it signals a wrapped line. */
+  hasCapitalizedKeys: boolean;
 }
 
 interface StackedLines {
@@ -58,11 +60,16 @@ function measureSpacing(grid: Cell[][]): Spacing {
     Math.min(keyRowPitchesEm.length, 2),
     1,
   );
-  return { maxWrapPitchEm, hasPadding: paddedCount >= minPaddedCount };
+  return {
+    maxWrapPitchEm,
+    hasPadding: paddedCount >= minPaddedCount,
+    hasCapitalizedKeys: keyRowPitchesEm.length > 0,
+  };
 }
 
 /** "Net income of" above "the group" wraps. "yes" above "no" does not. */
 function readsAsWrap({ upper, lower }: StackedLines): boolean {
+  if (upper.fontName !== lower.fontName) return false;
   const isPhrase = upper.text.includes(' ') || !startsInLowerCase(upper.text);
   return (
     hasOpenEnding(upper.text) ||
@@ -114,7 +121,8 @@ function continuesRow(
       stacks.every(({ upper, lower }) => upper.fontName === lower.fontName)
     );
   }
-  return readsAsWrap(stacks[0]) && !startsInLowerCase(rowCells[0][0].text);
+  const canWrap = spacing.hasCapitalizedKeys || cells.some((cell) => cell.length === 0);
+  return canWrap && readsAsWrap(stacks[0]) && !startsInLowerCase(rowCells[0][0].text);
 }
 
 /** Merges the printed rows of `grid` into logical rows, whose cells can have several lines. */

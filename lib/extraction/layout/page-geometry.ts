@@ -27,9 +27,9 @@ function buildLayer(runs: TextRun[]): Row[] {
 }
 
 export function buildPageGeometry({ runs, width, height }: PageContent): PageGeometry {
-  const layers = [...new Set(runs.map((run) => run.angle))]
-    .map((angle) => prepareRuns(runs.filter((run) => run.angle === angle)))
-    .filter((layerRuns) => layerRuns.length > 0)
+  const preparedRuns = prepareRuns(runs);
+  const layers = [...new Set(preparedRuns.map((run) => run.angle))]
+    .map((angle) => preparedRuns.filter((run) => run.angle === angle))
     .sort((a, b) => countCharacters(b) - countCharacters(a))
     .map(buildLayer);
   return { aspectRatio: width / height, layers };

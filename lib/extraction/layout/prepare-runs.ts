@@ -1,44 +1,22 @@
-import { getGapEm, type TextRun } from './text-run';
-import { hasRightToLeftLetter } from './writing-systems';
+import { mergeBoxes } from './boxes';
+import { splitRun } from './split-run';
+import { splitWhere } from './split-where';
+import { getGapEm, getPitchEm, type TextRun } from './text-run';
+import { hasRightToLeftLetter, isCjk } from './writing-systems';
 
-// Dot leaders, the blanks of a form and typed rules. Four dots can still be an ellipsis and a period.
+// Dot leaders, the blanks of a form and typed rules. Four dots can be an ellipsis and a period.
 const LEADER = /( ?(?:[.·…] ?){5,}| ?(?:_{3,}|[-=]{5,}) ?)/;
-// A dot or a space is about half as wide as a letter.
-const NARROW_CHARACTERS = /[.· ]/g;
 const MIN_DROP_CAP_SIZE_RATIO = 2;
+// Characters in a vertical line touch. The rows of a table are further apart.
+const MAX_STACK_OFFSET_EM = 0.14;
+const MIN_VERTICAL_LINE_LENGTH = 3;
 
-function estimateWidth(text: string): number {
-  return text.length - (text.match(NARROW_CHARACTERS)?.length ?? 0) / 2;
-}
-
-/** Replaces leaders by the empty space that they stand for. Positions inside a run are estimated. */
+/** Replaces leaders by the empty space that they stand for. */
 function splitAtLeaders(run: TextRun): TextRun[] {
+  if (!LEADER.test(run.text)) return [run];
   const parts = run.text.split(LEADER);
-  if (parts.length === 1) return [run];
   if (hasRightToLeftLetter(run.text)) parts.reverse();
-
-  let endFraction = 0;
-  return parts.flatMap((text, index) => {
-    const startFraction = endFraction;
-    const widthFraction = estimateWidth(text) / estimateWidth(run.text);
-    endFraction += widthFraction;
-    const isLeader = index % 2 === 1;
-    if (isLeader || text === '') return [];
-
-    const { left, right, box } = run;
-    const partBox = {
-      ...box,
-      x: box.x + box.width * startFraction,
-      width: box.width * widthFraction,
-    };
-    return {
-      ...run,
-      text,
-      left: left + (right - left) * startFraction,
-      right: left + (right - left) * endFraction,
-      box: run.angle === 0 ? partBox : box,
-    };
-  });
+  return splitRun(run, parts).filter(({ text }) => text !== '' && !LEADER.test(text));
 }
 
 /** Moves a drop cap to the line that holds the rest of its word. */
@@ -55,7 +33,36 @@ function alignDropCap(run: TextRun, next: TextRun | undefined): TextRun {
     : run;
 }
 
+function areStackedCharacters(upper: TextRun, lower: TextRun): boolean {
+  return (
+    upper.text.length + lower.text.length === 2 &&
+    isCjk(upper.text) &&
+    Math.abs(lower.left - upper.left) < MAX_STACK_OFFSET_EM * upper.fontSize &&
+    Math.abs(getPitchEm(upper, lower) - 1) < MAX_STACK_OFFSET_EM
+  );
+}
+
+/** Turns vertical Chinese or Japanese text that is drawn by character into one rotated run. */
+function mergeStack(runs: TextRun[]): TextRun[] {
+  if (runs.length < MIN_VERTICAL_LINE_LENGTH) return runs;
+  const [first, last] = [runs[0], runs[runs.length - 1]];
+  return [
+    {
+      ...first,
+      text: runs.map((run) => run.text).join(''),
+      angle: (first.angle + 90) % 360,
+      left: first.centerY - first.fontSize / 2,
+      right: last.centerY + last.fontSize / 2,
+      centerY: -(first.left + first.right) / 2,
+      box: mergeBoxes(runs.map((run) => run.box)),
+    },
+  ];
+}
+
 /** Undoes the typography that hides a page's structure. `runs` must be in drawing order. */
 export function prepareRuns(runs: TextRun[]): TextRun[] {
-  return runs.map((run, index) => alignDropCap(run, runs[index + 1])).flatMap(splitAtLeaders);
+  const alignedRuns = runs.map((run, index) => alignDropCap(run, runs[index + 1]));
+  return splitWhere(alignedRuns, (previous, run) => !areStackedCharacters(previous, run))
+    .flatMap(mergeStack)
+    .flatMap(splitAtLeaders);
 }

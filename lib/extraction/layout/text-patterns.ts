@@ -9,6 +9,7 @@ const LEADING_BULLET = new RegExp(`^(?:${BULLET} |•)`);
 const LEADING_ENUMERATOR = new RegExp(`^(?:${ENUMERATOR}|${SECTION_NUMBER}) `);
 const LEADING_LABEL = /^[^\s:]+(?: [^\s:]+){0,3}: /;
 const OPEN_ENDING = /(?:[,&/]|[a-z]-| (?:an?|and|by|for|in|of|on|or|per|the|to|with))$/;
+const CODE_ENDING = /(?:[{}]|\w\([^()]*\)[;:])$/;
 const SENTENCE_END = /[.!?:;。！？：；؟]["'”’)\]]*$/;
 const NUMERIC_VALUE = /^[-+−–(<>≤≥±~$€£¥ ]*\d[\d .,:/'–-]*(?:[%)$€£¥*° ]*| ?[a-zA-Zµμ°Ω]{1,3})$/;
 
@@ -50,4 +51,9 @@ export function isNumericValue(text: string): boolean {
 /** True when no phrase can end as `text` does. */
 export function hasOpenEnding(text: string): boolean {
   return OPEN_ENDING.test(text.slice(-5));
+}
+
+/** Matches a brace, "run();" and "def run():". */
+export function endsLikeCode(text: string): boolean {
+  return '{};:'.includes(text.slice(-1)) && CODE_ENDING.test(text);
 }

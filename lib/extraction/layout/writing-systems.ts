@@ -6,6 +6,13 @@ const CJK_CHARACTERS = new RegExp(`[${CJK_RANGES}]`, 'g');
 // Hebrew and Arabic letters. Arabic-Indic digits run left to right.
 const RIGHT_TO_LEFT_LETTER = /[\u05d0-\u05f2\u0620-\u065f\u066e-\u06ef\u06fa-\u07bf]/;
 
+// Hebrew, Arabic, the Indic scripts, Thai, Japanese, Chinese and Korean.
+const CASELESS_LETTER = /[\u05d0-\u109f\u3040-\u9fff\uac00-\ud7af]/;
+
+export function isCaselessLetter(character: string): boolean {
+  return CASELESS_LETTER.test(character);
+}
+
 export function isCjk(character: string): boolean {
   return CJK_CHARACTER.test(character);
 }

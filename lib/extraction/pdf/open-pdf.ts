@@ -49,25 +49,26 @@ export async function openPdf(fileStore: FileStore, filePath: string): Promise<O
   if (byteCount === 0) throw new ExtractionError('corrupted');
 
   const range = new PDFDataRangeTransport(byteCount, null);
-  // The transport has no error channel, so a failed read would leave pdf.js waiting forever.
-  const readErrorListeners = new Set<(error: unknown) => void>();
-  range.requestDataRange = (startByte, endByte) => {
-    fileStore
+  const readErrors: unknown[] = [];
+
+  /** The transport has no error channel, so a failed read delivers zeros and is rethrown later. */
+  async function deliverRange(startByte: number, endByte: number): Promise<void> {
+    const bytes = await fileStore
       .readBytes(filePath, { startByte, endByte })
-      .then((bytes) => range.onDataRange(startByte, bytes))
-      .catch((error: unknown) => readErrorListeners.forEach((listener) => listener(error)));
-  };
+      .catch((error: unknown) => {
+        readErrors.push(error);
+        return new Uint8Array(endByte - startByte);
+      });
+    if (!loadingTask.destroyed) range.onDataRange(startByte, bytes);
+  }
 
   function awaitParser<Value>(operation: Promise<Value>): Promise<Value> {
-    return new Promise((resolve, reject) => {
-      readErrorListeners.add(reject);
-      operation
-        .catch(throwExtractionError)
-        .then(resolve, reject)
-        .finally(() => readErrorListeners.delete(reject));
+    return operation.catch(throwExtractionError).finally(() => {
+      if (readErrors.length > 0) throw readErrors[0];
     });
   }
 
+  range.requestDataRange = deliverRange;
   const loadingTask = getDocument({ ...TEXT_ONLY_OPTIONS, range });
   try {
     const pdf = await awaitParser(loadingTask.promise);

@@ -6,8 +6,8 @@ import { hasUnreadContent } from './has-unread-content';
 import type { PDFPageProxy } from './pdfjs';
 import { readAnnotationRuns } from './read-annotation-runs';
 import { readTextRuns } from './read-text-runs';
-import { repairLigatures } from './repair-ligatures';
 import { restoreSoftHyphens } from './restore-soft-hyphens';
+import { restoreSpelling } from './restore-spelling';
 
 // Body text covers 20% to 50% of a page. A stamp with a five-line disclaimer covers under 4%.
 const MIN_BODY_COVERAGE = 0.05;
@@ -50,7 +50,7 @@ function listGarbledFonts(runs: TextRun[]): string[] {
 /** Reads a page's usable digital text and decides whether OCR could find more. */
 export async function readTextLayer(page: PDFPageProxy): Promise<TextLayer> {
   const viewport = page.getViewport({ scale: 1 });
-  const allRuns = await repairLigatures(
+  const allRuns = await restoreSpelling(
     page,
     restoreSoftHyphens(await readTextRuns(page, viewport)),
   );
