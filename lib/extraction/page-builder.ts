@@ -19,10 +19,10 @@ type PageProperties = Partial<Pick<ExtractedPage, 'pageNumber' | 'aspectRatio'>>
 // SQLite truncates text at NUL, and a line cannot contain a line terminator. Tab is allowed.
 const CONTROL_CHARACTERS = /[\0-\x08\n-\x1f\x7f-\x9f\u2028\u2029]/g;
 const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
-// Soft hyphen, zero-width space and byte order mark: invisible, but they split a token.
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b\ufeff]/g;
+// Soft hyphens, zero-width spaces, byte order marks and the color codes of terminal output.
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\ufeff]|\x1b\[[\d;]*m/g;
 // A single space does not match, which avoids one replacement per word.
-const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
+const IRREGULAR_WHITESPACE = /[\s\0]{2,}|[^\S ]|\0/g;
 const SEPARATOR_IN_CELL = /(^| )\|(?= |$)/g;
 
 export function normalizeWhitespace(text: string): string {
@@ -74,8 +74,9 @@ export function buildPage(
   const texts: string[] = [];
   const lines: Line[] = [];
   const boxes: TextBox[] = [];
+  const endIndex = drafts.findLastIndex(({ text }) => text !== '') + 1;
   let startOffset = 0;
-  for (const { text: rawText, boxes: lineBoxes = [], ...properties } of drafts) {
+  for (const { text: rawText, boxes: lineBoxes = [], ...properties } of drafts.slice(0, endIndex)) {
     const text = replaceUnstorableCharacters(rawText);
     const isInCodeBlock = properties.kind === 'code' && lines.at(-1)?.kind === 'code';
     if (text.trim() === '' && !isInCodeBlock) continue;

@@ -9,3 +9,11 @@ export function sliceBytes(view: DataView, offset: number, byteCount: number): U
   }
   return new Uint8Array(view.buffer, view.byteOffset + offset, byteCount);
 }
+
+export function sliceView(
+  view: DataView,
+  offset: number,
+  byteCount = view.byteLength - offset,
+): DataView {
+  return createDataView(sliceBytes(view, offset, byteCount));
+}

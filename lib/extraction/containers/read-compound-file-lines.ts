@@ -1,24 +1,23 @@
-import { CFB } from '@e965/xlsx';
-
+import { openCompoundFile } from '@/lib/extraction/archive/open-compound-file';
 import type { LineBatch } from '@/lib/extraction/build-segments';
 import { readDocLines } from '@/lib/extraction/doc/read-doc-lines';
 import { openWordBinary } from '@/lib/extraction/doc/word-binary';
 import { ExtractionError } from '@/lib/extraction/extraction-error';
 import type { SourceFile } from '@/lib/extraction/source-file';
-import { readLegacyWorkbookLines } from '@/lib/extraction/spreadsheet/read-legacy-workbook-lines';
 
 /** Reads the container of DOC, XLS and encrypted Office files, which its stream names identify. */
 export async function* readCompoundFileLines(file: SourceFile): AsyncGenerator<LineBatch> {
-  const bytes = await file.readBytes();
-  const container = CFB.parse(bytes);
-
-  /** The leading slash excludes the streams of embedded documents. */
-  function findStream(name: string): Uint8Array | undefined {
-    const content = CFB.find(container, `/${name}`)?.content;
-    return content && new Uint8Array(content);
-  }
-
+  const findStream = openCompoundFile(await file.readBytes());
   if (findStream('EncryptedPackage')) throw new ExtractionError('passwordProtected');
-  if (findStream('WordDocument')) yield* readDocLines(file, openWordBinary(findStream));
-  else yield* readLegacyWorkbookLines(file, bytes);
+
+  const documentStream = findStream('WordDocument');
+  const workbookStream = findStream('Workbook') ?? findStream('Book');
+  if (documentStream) {
+    yield* readDocLines(file, openWordBinary(documentStream, findStream));
+  } else if (workbookStream) {
+    const { readXlsLines } = await import('@/lib/extraction/xls/read-xls-lines');
+    yield* readXlsLines(file, workbookStream);
+  } else {
+    throw new Error('The compound file has no WordDocument or Workbook stream');
+  }
 }

@@ -18,9 +18,9 @@ export async function* readContainerPages(file: SourceFile): AsyncGenerator<Extr
     const { readCompoundFileLines } = await import('./read-compound-file-lines');
     yield* buildSegments(readCompoundFileLines(file));
   } else if (XML_WORKBOOK_SIGNATURE.test(head)) {
-    const { readLegacyWorkbookLines } =
-      await import('@/lib/extraction/spreadsheet/read-legacy-workbook-lines');
-    yield* buildSegments(readLegacyWorkbookLines(file, await file.readBytes()));
+    const { readXmlWorkbookLines } =
+      await import('@/lib/extraction/spreadsheet/read-xml-workbook-lines');
+    yield* buildSegments(readXmlWorkbookLines(file));
   } else {
     const { readZipPages } = await import('./read-zip-pages');
     yield* readZipPages(file);

@@ -16,6 +16,8 @@ import type { SourceFile } from '@/lib/extraction/source-file';
 import { listXmlElements } from '@/lib/extraction/xml/read-xml-elements';
 import { findChild, getAttribute, type XmlElement } from '@/lib/extraction/xml/xml-element';
 
+const EPUB_PACKAGE_TYPE = 'application/oebps-package+xml';
+
 type Steps = AsyncGenerator<ExtractionStep>;
 
 /** The XLSX reader loads on demand, because it depends on a large library. */
@@ -46,7 +48,10 @@ function readOpenDocument(archive: ZipArchive, manifestEntries: XmlElement[]): S
 export async function* readZipPages(file: SourceFile): Steps {
   const archive = await openZipArchive(file);
   const mainPath = findPartPath(await readRelationships(archive, ''), 'officeDocument');
-  const [epubRoot] = await listXmlElements(archive, 'META-INF/container.xml', ['rootfile']);
+  const rootFiles = await listXmlElements(archive, 'META-INF/container.xml', ['rootfile']);
+  const epubRoot = rootFiles.find(
+    ({ attributes }) => attributes['media-type'] === EPUB_PACKAGE_TYPE,
+  );
   if (mainPath) {
     yield* readOfficeOpenXml(archive, mainPath);
   } else if (epubRoot) {

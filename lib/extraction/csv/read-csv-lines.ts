@@ -10,6 +10,9 @@ import { parseCsvRows } from './parse-csv-rows';
 // Excel's convention for a first line that names the delimiter.
 const DELIMITER_DECLARATION = /^"?sep=([^"\n])"?\n/i;
 
+// Surrounds a table that was pasted from a chat or from Markdown.
+const CODE_FENCE = /^```\w*$/;
+
 export async function* readCsvLines(file: SourceFile): AsyncGenerator<LineBatch> {
   const table = createTableBuilder();
   const countCells = createCellCounter();
@@ -24,8 +27,9 @@ export async function* readCsvLines(file: SourceFile): AsyncGenerator<LineBatch>
     }
     const { rows, remainder } = parseCsvRows(unparsedText, delimiter, isLastChunk);
     unparsedText = remainder;
-    rows.forEach(countCells);
-    yield { lines: rows.flatMap((cells) => table.addRow(cells)), progress };
+    const tableRows = rows.filter((cells) => cells.length > 1 || !CODE_FENCE.test(cells[0]));
+    tableRows.forEach(countCells);
+    yield { lines: tableRows.flatMap((cells) => table.addRow(cells)), progress };
   }
   yield { lines: table.finishTable(), progress: 1 };
 }

@@ -1,4 +1,4 @@
-import { createDataView } from '@/lib/extraction/archive/data-view';
+import type { StreamFinder } from '@/lib/extraction/archive/open-compound-file';
 import { ExtractionError } from '@/lib/extraction/extraction-error';
 
 // Structure names and offsets in this directory are those of Microsoft's [MS-DOC] specification.
@@ -24,8 +24,7 @@ export interface WordBinary {
   table: DataView;
 }
 
-export function openWordBinary(findStream: (name: string) => Uint8Array | undefined): WordBinary {
-  const document = createDataView(findStream('WordDocument') ?? new Uint8Array());
+export function openWordBinary(document: DataView, findStream: StreamFinder): WordBinary {
   const identifier = document.getUint16(0, true);
   if (identifier !== WORD_97_IDENTIFIER)
     throw new Error(`Unsupported Word identifier ${identifier}`);
@@ -33,7 +32,8 @@ export function openWordBinary(findStream: (name: string) => Uint8Array | undefi
   const flags = document.getUint16(FLAGS_OFFSET, true);
   if (flags & ENCRYPTED_FLAG) throw new ExtractionError('passwordProtected');
   const table = findStream(flags & SECOND_TABLE_STREAM_FLAG ? '1Table' : '0Table');
-  return { document, table: createDataView(table ?? new Uint8Array()) };
+  if (!table) throw new Error('The Word file has no table stream');
+  return { document, table };
 }
 
 /** Returns the position of a structure in the table stream. */

@@ -63,7 +63,8 @@ export async function* readMarkdownLines(file: SourceFile): AsyncGenerator<LineB
         await file.yieldIfDue();
         section = createNextSection(section, openFence);
       }
-      section.textLines.push(textLine.trim() === '' ? '' : textLine);
+      // Text pasted from a web page has no-break spaces, which the lexer rejects after a marker.
+      section.textLines.push(textLine.trim() === '' ? '' : textLine.replaceAll('\u00a0', ' '));
       section.length += textLine.length + 1;
       openFence = updateOpenFence(openFence, textLine);
     }

@@ -32,6 +32,16 @@ export function hasOnlyColumnNames(cells: string[]): boolean {
   return numericCells.length === 0 || isPeriodSeries;
 }
 
+/** A label that spans columns leaves empty cells to its right, which the row below names. */
+function isGroupLabelRow([labelRow, nameRow, dataRow]: TableRow[]): boolean {
+  if (!dataRow || !hasNumericCell(dataRow.cells) || !hasOnlyColumnNames(nameRow.cells))
+    return false;
+  return nameRow.cells.some(
+    (name, index) =>
+      name.trim() && !labelRow.cells[index]?.trim() && labelRow.cells[index - 1]?.trim(),
+  );
+}
+
 /** Returns the index of the header among the first rows of a table, or -1 if it has none. */
 export function findHeaderRow(rows: TableRow[]): number {
   const filledCounts = rows.map(({ cells }) => listFilledCells(cells).length);
@@ -43,6 +53,7 @@ export function findHeaderRow(rows: TableRow[]): number {
   );
   if (firstWideIndex === rows.length - 1) return -1;
 
+  if (isGroupLabelRow(rows.slice(firstWideIndex))) return firstWideIndex + 1;
   const { cells, isMarkedHeader } = rows[firstWideIndex];
   return isMarkedHeader || hasOnlyColumnNames(cells) ? firstWideIndex : -1;
 }

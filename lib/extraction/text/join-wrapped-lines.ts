@@ -8,7 +8,7 @@ const LIST_MARKER =
   /^([-*+•◦▪–—]|\d{1,3}(\.\d{1,3})*[.)]|\(?([a-z]|[ivx]{1,4})\)|[a-z]\.|\(\d\))\s/i;
 const FIELD_LABEL = /^[*_]*([A-Z][^\s:]*( [^\s:]+){0,2}|[^\s:]+):[*_]*\s/;
 const TIMESTAMP = /^\[?(\d{4}-\d\d-\d\d|\d\d:\d\d:\d\d)/;
-const ENDS_WITH_CJK = /[\u3000-\u30ff\u3400-\u9fff\uff00-\uff60]$/;
+
 const CJK_CHARACTERS = /[\u3000-\u30ff\u3400-\u9fff\uff00-\uff60]/g;
 const SENTENCE_END = /[.!?:;。！？：]["'”’)」]?$/;
 
@@ -26,13 +26,19 @@ function startsInLowerCase(line: string): boolean {
 }
 
 function isCjkBoundary(line: string, nextLine: string): boolean {
-  return ENDS_WITH_CJK.test(line.slice(-1)) && ENDS_WITH_CJK.test(nextLine.charAt(0));
+  return (line.slice(-1) + nextLine.charAt(0)).match(CJK_CHARACTERS)?.length === 2;
 }
 
 /** A CJK character occupies two columns. */
 function measureWidth(line: string): number {
   if (line.length > MAX_WRAP_WIDTH) return line.length;
   return line.length + (line.match(CJK_CHARACTERS)?.length ?? 0);
+}
+
+/** Disregards the widest line, which may hold a long URL or a later edit. */
+function estimateWrapWidth(widths: number[]): number {
+  const [widest = 0, secondWidest = 0] = widths.slice().sort((first, second) => second - first);
+  return secondWidest >= MIN_WRAP_WIDTH ? secondWidest : widest;
 }
 
 function breaksInsideSentence(line: string, nextLine: string): boolean {
@@ -59,12 +65,12 @@ function joinLines(lines: string[], isContinuation: (index: number) => boolean):
  */
 export function joinWrappedLines(lines: string[]): string[] {
   const widths = lines.map(measureWidth);
-  const wrapWidth = Math.max(...widths.filter((_, index) => !lines[index].includes('://')), 0);
+  const wrapWidth = estimateWrapWidth(widths);
   if (wrapWidth < MIN_WRAP_WIDTH || wrapWidth > MAX_WRAP_WIDTH) return lines;
 
   function followsFullLine(index: number): boolean {
     const line = lines[index];
-    if (index === 0 || startsNewItem(line)) return false;
+    if (index === 0 || widths[index - 1] > MAX_WRAP_WIDTH || startsNewItem(line)) return false;
     const firstWordWidth = isCjkBoundary(lines[index - 1], line) ? 2 : line.split(' ', 1)[0].length;
     return widths[index - 1] + 1 + firstWordWidth > wrapWidth * MIN_FULL_LINE_SHARE;
   }
