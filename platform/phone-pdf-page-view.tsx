@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Pdf from 'react-native-pdf';
@@ -9,11 +10,14 @@ const FIT_WIDTH_POLICY = 0;
 /** Draws one page. It takes no touches, so the caller zooms it and links in the PDF stay inert. */
 export function PhonePdfPageView(props: PdfPageViewProps): ReactElement {
   const { fileUri, pageNumber, width, height, onError } = props;
+  const isFocused = useIsFocused();
+  // In singlePage mode, Android draws page 1 whenever the native view reloads: after a prop change,
+  // or when its screen is uncovered. A new key replaces the view in both cases.
+  const viewKey = [fileUri, pageNumber, width, height, isFocused].join();
   return (
     <View pointerEvents="none">
       <Pdf
-        // In singlePage mode the native view reads its page and size only when it loads.
-        key={`${fileUri} ${pageNumber} ${width}`}
+        key={viewKey}
         source={{ uri: fileUri }}
         page={pageNumber}
         singlePage
