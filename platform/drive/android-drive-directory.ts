@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { Directory, File } from 'expo-file-system';
 
+import { getNameKey } from '@/lib/drive/drive-names';
 import type { DriveDirectory, DriveEntry, DriveStatus } from '@/lib/services/drive-directory';
 import type { KeyValueStore } from '@/lib/services/key-value-store';
 import {
@@ -48,7 +49,8 @@ export function createAndroidDriveDirectory(
       const root = await describeRoot();
       if (!root) throw new Error(`${TREE_URI_KEY} is not set: connectDrive has not succeeded`);
       // On a new phone, the user may pick either the Ibid directory or its parent.
-      const prefix = root.name === APP_DIRECTORY_NAME ? '' : `${APP_DIRECTORY_NAME}/`;
+      const isAppDirectory = getNameKey(root.name) === getNameKey(APP_DIRECTORY_NAME);
+      const prefix = isAppDirectory ? '' : `${APP_DIRECTORY_NAME}/`;
       return operation(new DocumentTree(root.uri, clock), prefix + drivePath);
     });
   }

@@ -1,3 +1,4 @@
+import { getNameKey } from '@/lib/drive/drive-names';
 import {
   DIRECTORY_MIME_TYPE,
   getContentResolverModule,
@@ -27,7 +28,7 @@ export class DocumentTree {
   async listDocuments(path: string): Promise<ContentDescription[]> {
     let children = await this.listChildren(this.rootUri);
     for (const name of listSegments(path)) {
-      const directory = children.find((child) => child.name === name);
+      const directory = findDirectory(children, name);
       if (!directory) return [];
       children = await this.listChildren(directory.uri);
     }
@@ -77,7 +78,7 @@ export class DocumentTree {
   private async createDirectories(path: string): Promise<string> {
     let uri = this.rootUri;
     for (const name of listSegments(path)) {
-      const directory = (await this.listChildren(uri)).find((child) => child.name === name);
+      const directory = findDirectory(await this.listChildren(uri), name);
       uri = directory?.uri ?? (await this.resolver.createDocument(uri, name, DIRECTORY_MIME_TYPE));
     }
     return uri;
@@ -100,6 +101,18 @@ export class DocumentTree {
     if (listing.isComplete) return listing.children;
     throw new Error(`The directory listing was incomplete after ${LISTING_TIMEOUT_MS} ms`);
   }
+}
+
+/** A provider that ignores case would create `Ibid (1)` beside an existing `ibid`. */
+function findDirectory(
+  children: ContentDescription[],
+  name: string,
+): ContentDescription | undefined {
+  const candidates = children.filter(
+    (child) =>
+      child.mimeType === DIRECTORY_MIME_TYPE && getNameKey(child.name) === getNameKey(name),
+  );
+  return candidates.find((child) => child.name === name) ?? candidates[0];
 }
 
 function listSegments(path: string): string[] {

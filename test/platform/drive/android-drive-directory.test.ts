@@ -1,6 +1,7 @@
 import { phone } from '@/test/platform/mocks/mock-phone';
 
 import { createMemoryKeyValueStore } from '@/dev/stand-ins/memory-key-value-store';
+import { DIRECTORY_MIME_TYPE } from '@/modules/content-resolver';
 import { createAndroidDriveDirectory } from '@/platform/drive/android-drive-directory';
 import { POLL_INTERVAL_MS } from '@/platform/polling';
 import { FakeClock } from '@/test/fakes/fake-clock';
@@ -31,6 +32,15 @@ test('finds the same files when a new phone picks the Ibid directory itself', as
   const newPhone = await connectAndroidDrive(ibidDirectory.uri);
 
   expect(await newPhone.drive.readText('Home/a.txt')).toBe('Rent');
+});
+
+test('uses an existing directory whose name differs in case', async () => {
+  const { drive, treeUri } = await connectAndroidDrive();
+  phone.contentResolver.addDocument('ibid', DIRECTORY_MIME_TYPE, treeUri);
+
+  await drive.writeText('a.txt', 'Rent');
+
+  expect(phone.contentResolver.listAllNames()).toEqual(['My Drive', 'ibid', 'a.txt']);
 });
 
 test('creates one parent directory for concurrent writes', async () => {
