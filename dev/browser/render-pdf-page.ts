@@ -18,18 +18,20 @@ export function countPdfPages(fileUri: string): Promise<number> {
   return readPdf(fileUri, async (pdf) => pdf.numPages);
 }
 
-export function renderPdfPage(
+export async function renderPdfPage(
   fileUri: string,
   pageNumber: number,
   pixelWidth: number,
 ): Promise<HTMLCanvasElement> {
-  return readPdf(fileUri, async (pdf) => {
-    const page = await pdf.getPage(pageNumber);
-    const viewport = page.getViewport({ scale: pixelWidth / page.getViewport({ scale: 1 }).width });
-    const canvas = document.createElement('canvas');
-    canvas.width = Math.round(viewport.width);
-    canvas.height = Math.round(viewport.height);
-    await page.render({ canvas, viewport }).promise;
-    return canvas;
-  });
+  // Only unpdf's own renderer registers the fax, JBIG2 and JPEG 2000 decoders that scans need.
+  const { renderPageAsImage } = await import('unpdf');
+  const png = await readPdf(fileUri, (pdf) =>
+    renderPageAsImage(pdf, pageNumber, { width: pixelWidth }),
+  );
+  const bitmap = await createImageBitmap(new Blob([new Uint8Array(png)]));
+  const canvas = document.createElement('canvas');
+  canvas.width = bitmap.width;
+  canvas.height = bitmap.height;
+  canvas.getContext('2d')?.drawImage(bitmap, 0, 0);
+  return canvas;
 }

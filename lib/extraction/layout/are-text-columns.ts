@@ -2,7 +2,12 @@ import { continuesSentence, groupIntoParagraphs } from './group-into-paragraphs'
 import { isProseWidth, type Row } from './row';
 import { splitWhere } from './split-where';
 import { getShare } from './statistics';
-import { isNumericValue, startsWithBullet, startsWithEnumerator } from './text-patterns';
+import {
+  isNumericValue,
+  startsInLowerCase,
+  startsWithBullet,
+  startsWithEnumerator,
+} from './text-patterns';
 import { getPitchEm } from './text-run';
 
 const ALIGNMENT_TOLERANCE_EM = 0.3;
@@ -61,6 +66,11 @@ function countTableRows(paragraphs: Row[][], others: Row[][]): number {
   ).length;
 }
 
+/** True when only the first of `paragraphs` starts in lower case. */
+function startsInsideSentence(paragraphs: Row[][]): boolean {
+  return paragraphs.every(([row], index) => startsInLowerCase(row.text) === (index === 0));
+}
+
 /** True when `lines` are numbers that each share a baseline with one of `labelLines`. */
 function areRowValues(lines: Row[], labelLines: Row[]): boolean {
   const isRowValue = (line: Row): boolean =>
@@ -103,7 +113,9 @@ export function areTextColumns(leftLines: Row[], rightLines: Row[]): boolean {
   if (!isLeftFlowing && (!isRightFlowing || areMarginLabels(leftLines, right))) return false;
 
   const [fewer, more] = left.length <= right.length ? [left, right] : [right, left];
-  if (isLeftFlowing && isRightFlowing && fewer.length === 1) return true;
+  if (isLeftFlowing && isRightFlowing && (fewer.length === 1 || startsInsideSentence(right))) {
+    return true;
+  }
   const tableRowCount = countTableRows(fewer, more);
   if (tableRowCount < MIN_TABLE_ALIGNED_SHARE * fewer.length) return true;
   const conflictCount = countConflicts(left, right) + countConflicts(right, left);

@@ -1,7 +1,8 @@
-import { AnnotationMode, OPS, type PDFPageProxy } from './pdfjs';
+import { AnnotationMode, OPS, type PDFOperatorList, type PDFPageProxy } from './pdfjs';
 
-// Above a logo, and below a receipt scanned onto a full page.
-const MIN_IMAGE_PAGE_SHARE = 0.08;
+// Beside digital text, a smaller image is a logo or a figure. Alone, it can be a scanned receipt.
+const MIN_SCAN_PAGE_SHARE = 0.35;
+const MIN_LONE_SCAN_PAGE_SHARE = 0.02;
 // Drawing code works in points, millimeters or inches. Only images scale one unit to a larger area.
 const MIN_IMAGE_AREA = 80 * 80;
 // A glyph outline takes about 60 numbers and a table rule 13, so this is roughly ten glyphs.
@@ -10,56 +11,58 @@ const MAX_RULE_NUMBER_COUNT = 20;
 
 const FILL_OPERATORS = new Set<number>([OPS.fill, OPS.eoFill, OPS.fillStroke, OPS.eoFillStroke]);
 
-function getAreaScale([a, b, c, d]: number[]): number {
+function getAreaScale(matrix: number[] | null): number {
+  const [a, b, c, d] = matrix ?? [1, 0, 0, 1];
   return Math.abs(a * d - b * c);
 }
 
-/**
- * True when the page draws something that could be text and that has no text content: a large
- * image, glyph outlines, or text in a font that pdf.js cannot decode.
- */
-export async function hasUnreadContent(page: PDFPageProxy): Promise<boolean> {
-  const { fnArray, argsArray } = await page.getOperatorList({
-    annotationMode: AnnotationMode.DISABLE,
-  });
+/** `maxImageSize` removes images from the list, but not the transform that positions each one. */
+function measureImageArea({ fnArray, argsArray }: PDFOperatorList): number {
   const savedAreaScales: number[] = [];
   let areaScale = 1;
   let imageArea = 0;
-  let outlineNumberCount = 0;
-
-  for (const [index, operator] of fnArray.entries()) {
-    const operands = argsArray[index];
-    switch (operator) {
-      case OPS.save:
-        savedAreaScales.push(areaScale);
-        break;
-      case OPS.paintFormXObjectBegin:
-        savedAreaScales.push(areaScale);
-        if (operands[0]) areaScale *= getAreaScale(operands[0]);
-        break;
-      case OPS.restore:
-      case OPS.paintFormXObjectEnd:
-        areaScale = savedAreaScales.pop() ?? 1;
-        break;
-      case OPS.transform:
-        // `maxImageSize` removes images from the list, but not the transform that positions one.
-        areaScale *= getAreaScale(operands);
-        if (areaScale >= MIN_IMAGE_AREA && getAreaScale(operands) > 1) imageArea += areaScale;
-        break;
-      case OPS.constructPath: {
-        const [paintOperator, [path]] = operands;
-        if (FILL_OPERATORS.has(paintOperator) && path?.length > MAX_RULE_NUMBER_COUNT)
-          outlineNumberCount += path.length;
-        break;
-      }
-      case OPS.showText:
-        if (operands[0].length === 0) return true;
+  fnArray.forEach((operator, index) => {
+    if (operator === OPS.save) {
+      savedAreaScales.push(areaScale);
+    } else if (operator === OPS.paintFormXObjectBegin) {
+      savedAreaScales.push(areaScale);
+      areaScale *= getAreaScale(argsArray[index][0]);
+    } else if (operator === OPS.restore || operator === OPS.paintFormXObjectEnd) {
+      areaScale = savedAreaScales.pop() ?? 1;
+    } else if (operator === OPS.transform) {
+      const factor = getAreaScale(argsArray[index]);
+      areaScale *= factor;
+      if (factor > 1 && areaScale >= MIN_IMAGE_AREA) imageArea += areaScale;
     }
-  }
+  });
+  return imageArea;
+}
 
+/** Counts the coordinates of filled shapes that are more complex than a rectangle. */
+function countOutlineNumbers({ fnArray, argsArray }: PDFOperatorList): number {
+  return fnArray.reduce((numberCount, operator, index) => {
+    if (operator !== OPS.constructPath) return numberCount;
+    const [paintOperator, [path]] = argsArray[index];
+    const isOutline = FILL_OPERATORS.has(paintOperator) && path?.length > MAX_RULE_NUMBER_COUNT;
+    return isOutline ? numberCount + path.length : numberCount;
+  }, 0);
+}
+
+/** A font that fails to load, for example without its character map, yields no glyphs. */
+function hasUndecodableText({ fnArray, argsArray }: PDFOperatorList): boolean {
+  return fnArray.some(
+    (operator, index) => operator === OPS.showText && argsArray[index][0].length === 0,
+  );
+}
+
+/** True when the page draws something that could be text and that is not in its text content. */
+export async function hasUnreadContent(page: PDFPageProxy, hasText: boolean): Promise<boolean> {
+  const operators = await page.getOperatorList({ annotationMode: AnnotationMode.DISABLE });
   const [left, bottom, right, top] = page.view;
-  const pageArea = (right - left) * (top - bottom);
+  const imageShare = measureImageArea(operators) / ((right - left) * (top - bottom));
   return (
-    imageArea >= MIN_IMAGE_PAGE_SHARE * pageArea || outlineNumberCount >= MIN_OUTLINE_NUMBER_COUNT
+    imageShare >= (hasText ? MIN_SCAN_PAGE_SHARE : MIN_LONE_SCAN_PAGE_SHARE) ||
+    countOutlineNumbers(operators) >= MIN_OUTLINE_NUMBER_COUNT ||
+    hasUndecodableText(operators)
   );
 }

@@ -9,4 +9,4 @@ export {
   Util,
   VerbosityLevel,
 } from 'unpdf/pdfjs';
-export type { PageViewport, PDFPageProxy, TextItem } from 'unpdf/pdfjs';
+export type { PageViewport, PDFOperatorList, PDFPageProxy, TextItem } from 'unpdf/pdfjs';

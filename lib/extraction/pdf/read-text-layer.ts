@@ -63,6 +63,7 @@ export async function readTextLayer(page: PDFPageProxy): Promise<TextLayer> {
     width: viewport.width,
     height: viewport.height,
     needsOcr:
-      garbledFonts.length > 0 || (coverage < MIN_BODY_COVERAGE && (await hasUnreadContent(page))),
+      garbledFonts.length > 0 ||
+      (coverage < MIN_BODY_COVERAGE && (await hasUnreadContent(page, runs.length > 0))),
   };
 }

@@ -8,7 +8,7 @@ import type { Transcriber, TranscriptionRequest } from '@/lib/services/transcrib
 import { groupIntoSentences, joinWords } from './group-into-sentences';
 import { planWindows } from './plan-windows';
 import { splitIntoWords, type TimedWord } from './timed-word';
-import { findCarryIndex, joinWindows } from './window-overlap';
+import { joinWindows, splitWindow, type WindowTranscript } from './window-overlap';
 
 async function readDurationSec(transcriber: Transcriber, fileUri: string): Promise<number> {
   const result = await transcriber.getDurationSec(fileUri);
@@ -54,13 +54,13 @@ export async function* extractRecordingPages({
   const windows = planWindows(durationSec);
   if (startPageIndex >= windows.length) return;
 
-  let carriedWords: TimedWord[] = [];
+  let previous: WindowTranscript = { words: [], carryIndex: 0 };
   // A resumed import repeats one window to recover the words that it carried over.
   for (let index = Math.max(startPageIndex - 1, 0); index < windows.length; index++) {
     const words = await transcribeWords(transcriber, { ...windows[index], fileUri, signal });
-    const carryIndex = findCarryIndex(words, windows[index + 1]?.startSec ?? Infinity);
-    const sentences = groupIntoSentences(joinWindows(carriedWords, words, carryIndex));
-    carriedWords = words.slice(carryIndex);
+    const current = splitWindow(words, windows[index], windows[index + 1]);
+    const sentences = groupIntoSentences(joinWindows(previous, current));
+    previous = current;
     if (index < startPageIndex) continue;
 
     const page = buildPage(sentences.map(createTranscriptLine));

@@ -1,3 +1,4 @@
+import { splitWhere } from '@/lib/extraction/layout/split-where';
 import { findLargest } from '@/lib/extraction/layout/statistics';
 import { getWordSeparator } from '@/lib/extraction/layout/writing-systems';
 import { splitSentences } from '@/lib/text/split-sentences';
@@ -32,12 +33,10 @@ function splitLongSentence(words: TimedWord[]): TimedWord[][] {
 export function groupIntoSentences(words: TimedWord[]): TimedWord[][] {
   const { text, startOffsets } = joinWords(words);
   const sentenceOffsets = new Set(splitSentences(text).map((span) => span.startOffset));
-  const sentences: TimedWord[][] = [];
-  words.forEach((word, index) => {
-    const pauseSec = index === 0 ? Infinity : word.startSec - words[index - 1].endSec;
-    if (pauseSec >= SENTENCE_PAUSE_SEC || sentenceOffsets.has(startOffsets[index]))
-      sentences.push([]);
-    sentences[sentences.length - 1].push(word);
-  });
-  return sentences.flatMap(splitLongSentence);
+  return splitWhere(
+    words,
+    (previous, word, index) =>
+      word.startSec - previous.endSec >= SENTENCE_PAUSE_SEC ||
+      sentenceOffsets.has(startOffsets[index]),
+  ).flatMap(splitLongSentence);
 }

@@ -1,4 +1,5 @@
 import { groupIntoSentences } from './group-into-sentences';
+import type { TimeRange } from './plan-windows';
 import type { TimedWord } from './timed-word';
 
 // Six seconds of very fast speech. It bounds the search when a recognizer reports no word times.
@@ -6,17 +7,18 @@ const MAX_OVERLAP_WORD_COUNT = 40;
 // Two windows disagree about the words at their edges, but not about most of the overlap.
 const MIN_AGREEMENT = 1 / 3;
 const TIME_TOLERANCE_SEC = 0.5;
-const PUNCTUATION = /[.,;:!?"“”]/g;
 
-function normalizeWord(word: TimedWord): string {
-  return word.text.toLowerCase().replace(PUNCTUATION, '');
+export interface WindowTranscript {
+  words: TimedWord[];
+  /** The words from this index on belong to the next page. */
+  carryIndex: number;
 }
 
 function isSameWord(first: TimedWord, second: TimedWord): boolean {
   return (
     first.segment.startSec <= second.segment.endSec + TIME_TOLERANCE_SEC &&
     second.segment.startSec <= first.segment.endSec + TIME_TOLERANCE_SEC &&
-    normalizeWord(first) === normalizeWord(second)
+    first.comparisonKey === second.comparisonKey
   );
 }
 
@@ -36,44 +38,50 @@ function alignWindows(earlierWords: TimedWord[], laterWords: TimedWord[]): Align
       .slice(0, wordCount)
       .flatMap((word, index) => (isSameWord(tail[index], word) ? [index] : []));
     const isPlausible = matchIndexes.length >= wordCount * MIN_AGREEMENT;
-    if (isPlausible && matchIndexes.length > best.matchIndexes.length)
+    if (isPlausible && matchIndexes.length >= best.matchIndexes.length) {
       best = { wordCount, matchIndexes };
+    }
   }
   return best;
 }
 
-/**
- * Returns the index from which `words` are carried over to the next page: the start of the first
- * sentence that the next window may also have heard.
- */
-export function findCarryIndex(words: TimedWord[], nextStartSec: number): number {
-  const minIndex = words.length - MAX_OVERLAP_WORD_COUNT;
+/** Carries over from the start of the first sentence that `nextWindow` may also have heard. */
+export function splitWindow(
+  words: TimedWord[],
+  window: TimeRange,
+  nextWindow: TimeRange | undefined,
+): WindowTranscript {
+  if (!nextWindow) return { words, carryIndex: words.length };
   let carryIndex = 0;
   for (const sentence of groupIntoSentences(words)) {
-    const lastIndex = carryIndex + sentence.length - 1;
-    if (
-      lastIndex >= minIndex &&
-      words[lastIndex].segment.endSec >= nextStartSec - TIME_TOLERANCE_SEC
-    )
-      break;
-    carryIndex += sentence.length;
+    const endIndex = carryIndex + sentence.length;
+    const reachesOverlap =
+      words[endIndex - 1].segment.endSec >= nextWindow.startSec - TIME_TOLERANCE_SEC;
+    if (reachesOverlap && words.length - endIndex < MAX_OVERLAP_WORD_COUNT) break;
+    carryIndex = endIndex;
   }
-  return carryIndex;
+  // A first word that may be cut off stays, so that the previous window's version can replace it.
+  const isFirstWordAtEdge =
+    words.length > 0 && words[0].startSec < window.startSec + TIME_TOLERANCE_SEC;
+  const minCarryIndex = isFirstWordAtEdge && window.startSec > 0 ? 1 : 0;
+  return { words, carryIndex: Math.max(carryIndex, minCarryIndex) };
 }
 
 /**
- * Joins `carriedWords` and `words` up to `carryIndex`, with their shared words once. It switches
- * windows in the middle of the overlap, where neither is cut off. Unaligned words are all kept.
+ * Returns the words from the `carryIndex` of `earlier` to that of `later`, with their shared words
+ * once. It switches windows in the middle of the overlap, where neither is cut off. Words that
+ * cannot be aligned are all kept.
  */
-export function joinWindows(
-  carriedWords: TimedWord[],
-  words: TimedWord[],
-  carryIndex: number,
-): TimedWord[] {
-  const { wordCount, matchIndexes } = alignWindows(carriedWords, words);
-  const switchIndex = Math.min(matchIndexes[Math.floor(matchIndexes.length / 2)] ?? 0, carryIndex);
+export function joinWindows(earlier: WindowTranscript, later: WindowTranscript): TimedWord[] {
+  const { wordCount, matchIndexes } = alignWindows(earlier.words, later.words);
+  const overlapIndex = earlier.words.length - wordCount;
+  const middleIndex = matchIndexes[Math.floor(matchIndexes.length / 2)] ?? 0;
+  const switchIndex = Math.max(
+    Math.min(middleIndex, later.carryIndex),
+    earlier.carryIndex - overlapIndex,
+  );
   return [
-    ...carriedWords.slice(0, carriedWords.length - wordCount + switchIndex),
-    ...words.slice(switchIndex, carryIndex),
+    ...earlier.words.slice(earlier.carryIndex, overlapIndex + switchIndex),
+    ...later.words.slice(switchIndex, later.carryIndex),
   ];
 }
