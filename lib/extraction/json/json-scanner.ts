@@ -1,5 +1,3 @@
-import { findSplitOffset } from '@/lib/extraction/build-segments';
-
 // Bounds the length of a value's path.
 const MAX_DEPTH = 200;
 // A string or comment that is still open at this length is cut, which bounds memory and rescanning.
@@ -11,8 +9,6 @@ const TOKEN =
   /"[^"\\]*(?:\\[^]?[^"\\]*)*"?|\/\/.*|\/\*[^*]*(?:\*(?!\/)[^*]*)*(?:\*\/)?|[{}[\]:,]|[^\s"{}[\]:,]+/g;
 const ESCAPE_SEQUENCE = /\\(u[\dA-Fa-f]{4}|[^]?)|"$/g;
 const OPENING_DELIMITER = /^("|\/[/*])/;
-const TRAILING_ESCAPE_SEQUENCE = /\\+(u[\dA-Fa-f]{0,4})?$/;
-const ESCAPE_SEARCH_LENGTH = 16;
 
 export interface JsonValue {
   /** Object keys and array indexes, from the root down. */
@@ -31,13 +27,13 @@ function decodeToken(token: string): string {
   });
 }
 
-/** Returns an offset that is not inside a word or an escape sequence, where there is one. */
+/** Returns the offset of the last space or escape sequence before the limit, so neither is cut. */
 function findTokenSplitOffset(token: string): number {
-  const offset = findSplitOffset(token.slice(0, MAX_TOKEN_LENGTH));
-  const escapeMatch = TRAILING_ESCAPE_SEQUENCE.exec(
-    token.slice(offset - ESCAPE_SEARCH_LENGTH, offset),
+  let offset = Math.max(
+    ...[' ', '\\'].map((boundary) => token.lastIndexOf(boundary, MAX_TOKEN_LENGTH)),
   );
-  return offset - (escapeMatch?.[0].length ?? 0);
+  while (token[offset - 1] === '\\') offset -= 1;
+  return offset > MAX_TOKEN_LENGTH / 2 ? offset : MAX_TOKEN_LENGTH;
 }
 
 /** Creates a function that takes consecutive chunks of JSON and returns their scalar values. */

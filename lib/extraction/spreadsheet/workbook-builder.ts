@@ -1,6 +1,10 @@
 import { createLine, type LineDraft } from '@/lib/extraction/page-builder';
 import { createCellCounter } from '@/lib/extraction/tables/create-cell-counter';
-import { createTableLines, type TableBuilder } from '@/lib/extraction/tables/table-builder';
+import {
+  createTableLines,
+  isBlankRow,
+  type TableBuilder,
+} from '@/lib/extraction/tables/table-builder';
 
 import { splitAdjacentTables } from './split-adjacent-tables';
 import { createStackedTablesBuilder } from './stacked-tables-builder';
@@ -23,14 +27,17 @@ export function createWorkbookBuilder(): WorkbookBuilder {
   const bufferedRows: string[][] = [];
   let bufferedCellCount = 0;
   let streamingBuilder: TableBuilder | null = null;
+  /** Held until the sheet has a value, so that an empty workbook has no text. */
+  let headingLines: LineDraft[] = [];
 
   function addRow(cells: string[]): LineDraft[] {
     countCells(cells);
+    const lines = isBlankRow(cells) ? [] : headingLines.splice(0);
     bufferedRows.push(cells);
     bufferedCellCount += cells.length + 1;
-    if (bufferedCellCount <= MAX_BUFFERED_CELL_COUNT) return [];
+    if (bufferedCellCount <= MAX_BUFFERED_CELL_COUNT) return lines;
     const builder = (streamingBuilder ??= createStackedTablesBuilder());
-    return bufferedRows.splice(0).flatMap((row) => builder.addRow(row));
+    return lines.concat(bufferedRows.splice(0).flatMap((row) => builder.addRow(row)));
   }
 
   function finishSheet(): LineDraft[] {
@@ -44,9 +51,10 @@ export function createWorkbookBuilder(): WorkbookBuilder {
     return lines;
   }
 
-  return {
-    startSheet: (sheetName) => finishSheet().concat(createLine('heading', sheetName)),
-    addRow,
-    finishWorkbook: finishSheet,
-  };
+  function startSheet(sheetName: string): LineDraft[] {
+    headingLines = [createLine('heading', sheetName)];
+    return finishSheet();
+  }
+
+  return { startSheet, addRow, finishWorkbook: finishSheet };
 }

@@ -1,0 +1,4 @@
+import { runHermesEntry } from './run-hermes-entry';
+import { runParityWorkload } from './run-parity-workload';
+
+runHermesEntry(runParityWorkload);
