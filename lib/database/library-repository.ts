@@ -6,11 +6,6 @@ import { hasRows } from './database';
 
 export type NewLibrary = Pick<Library, 'id' | 'name' | 'storageMode' | 'createdAt'>;
 
-export interface PendingErasure {
-  libraryId: string;
-  documentCount: number;
-}
-
 /** In creation order. */
 export function listLibraryRows(executor: SqlExecutor): Promise<Library[]> {
   return selectLibraries(executor, 'TRUE', []);
@@ -73,24 +68,20 @@ export async function deleteLibraryRow(transaction: SqlExecutor, libraryId: stri
   await transaction.runStatement('DELETE FROM libraries WHERE id = ?', [libraryId]);
 }
 
-export function listPendingErasures(executor: SqlExecutor): Promise<PendingErasure[]> {
-  return executor.selectRows(
-    `SELECT id AS libraryId, unerased_document_count AS documentCount FROM libraries
-     WHERE unerased_document_count > 0`,
-  );
+export async function listUnerasedLibraryIds(executor: SqlExecutor): Promise<string[]> {
+  const sql = 'SELECT id FROM libraries WHERE is_erasure_pending';
+  return (await executor.selectRows<{ id: string }>(sql)).map((row) => row.id);
 }
 
-/** A count and not a flag, so a deletion that commits during an erasure stays pending. */
-export async function adjustUnerasedCount(
+export async function setErasurePending(
   executor: SqlExecutor,
   libraryId: string,
-  delta: number,
+  isErasurePending: boolean,
 ): Promise<void> {
-  await executor.runStatement(
-    `UPDATE libraries SET unerased_document_count = unerased_document_count + CAST(? AS INTEGER)
-     WHERE id = ?`,
-    [delta, libraryId],
-  );
+  await executor.runStatement('UPDATE libraries SET is_erasure_pending = ? WHERE id = ?', [
+    Number(isErasurePending),
+    libraryId,
+  ]);
 }
 
 async function selectLibraries(

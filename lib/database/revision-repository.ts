@@ -25,15 +25,19 @@ export async function markRevisionExtracted(
   );
 }
 
-/** From here on citations can refer to the revision, so its pages last as long as the document. */
+/**
+ * Citations can refer to a citable revision, so its pages last as long as its document. Returns
+ * false when it was citable already.
+ */
 export async function markRevisionCitable(
   executor: SqlExecutor,
   { documentId, sha256 }: DocumentRevision,
-): Promise<void> {
-  await executor.runStatement(
-    'UPDATE revisions SET is_citable = 1 WHERE document_id = ? AND sha256 = ?',
+): Promise<boolean> {
+  const rowCount = await executor.runStatement(
+    'UPDATE revisions SET is_citable = 1 WHERE document_id = ? AND sha256 = ? AND NOT is_citable',
     [documentId, sha256],
   );
+  return rowCount > 0;
 }
 
 export async function getRevisionDuration(

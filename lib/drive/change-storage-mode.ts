@@ -18,5 +18,6 @@ export async function changeStorageMode(
   await updateStorageMode(context.database, libraryId, storageMode);
   context.events.emit('dataChanged', 'libraries');
   context.events.emit('dataChanged', 'drive');
+  context.events.emit('driveSourceChanged');
   return { kind: 'success', value: null };
 }

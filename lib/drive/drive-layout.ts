@@ -3,13 +3,7 @@ import type { ImportQueue } from '@/lib/importing/import-queue';
 import type { AppContext } from '@/lib/runtime/app-context';
 import type { DriveEntry } from '@/lib/services/drive-directory';
 
-/*
- * <directory>/<original file>
- * <directory>/Ibid data/<libraryId>/library/<libraryId>.<copyId>.json
- *                                   documents/<documentId>.json
- *                                   pages/<documentId>.<sha256>/<partIndex>.json
- *                                   threads/<threadId>.<copyId>.json
- */
+// docs/storage.md shows the resulting directory tree.
 export const DATA_DIRECTORY_NAME = 'Ibid data';
 export const RECORD_DIRECTORY = 'documents';
 export const COPY_DIRECTORIES: Record<DriveCopyKind, string> = {

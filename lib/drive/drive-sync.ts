@@ -2,7 +2,6 @@ import { Mutex } from 'async-mutex';
 
 import { createBackgroundTask, type BackgroundTask } from '@/lib/async/background-task';
 import { listSyncedLibraryIds } from '@/lib/database/drive-copy-repository';
-import type { DataTopic } from '@/lib/runtime/app-context';
 import { reportBackgroundError } from '@/lib/runtime/report-background-error';
 
 import { syncLibrary, type SyncContext } from './sync-library';
@@ -15,8 +14,6 @@ export interface DriveSync extends BackgroundTask {
   /** Runs `operation` while no sync is running. Its signal aborts when the runtime stops. */
   runExclusive<Value>(operation: (stopSignal: AbortSignal) => Promise<Value>): Promise<Value>;
 }
-
-const SYNCED_TOPICS: readonly DataTopic[] = ['libraries', 'documents', 'threads', 'plan'];
 
 export function createDriveSync(context: SyncContext): DriveSync {
   const mutex = new Mutex();
@@ -45,8 +42,10 @@ export function createDriveSync(context: SyncContext): DriveSync {
     () => mutex.runExclusive(syncAllLibraries),
     (error) => reportBackgroundError(context, error),
   );
+  // The `documents` topic would start a sync for each of a rebuild's thousands of status changes.
+  context.events.on('driveSourceChanged', task.requestRun);
   context.events.on('dataChanged', (topic) => {
-    if (SYNCED_TOPICS.includes(topic)) task.requestRun();
+    if (topic === 'threads' || topic === 'plan') task.requestRun();
   });
 
   return {

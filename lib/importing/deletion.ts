@@ -2,10 +2,10 @@ import { deleteCloudRequests } from '@/lib/database/cloud-request-repository';
 import { deleteDocumentRow, getDocument, listFilePaths } from '@/lib/database/document-repository';
 import type { IndexJob } from '@/lib/database/index-job-repository';
 import {
-  adjustUnerasedCount,
   deleteLibraryRow,
   getLibraryRow,
   listLibraryRows,
+  setErasurePending,
 } from '@/lib/database/library-repository';
 import { dropLibraryIndex, removeDocumentFromIndex } from '@/lib/indexing/library-index';
 import type { Runtime } from '@/lib/runtime/runtime';
@@ -53,7 +53,7 @@ async function deleteDocumentRows(transaction: SqlExecutor, documentId: string):
   const filePaths = await listFilePaths(transaction, { documentId });
   await removeDocumentFromIndex(transaction, { libraryId: document.libraryId, documentId });
   await deleteDocumentRow(transaction, documentId);
-  await adjustUnerasedCount(transaction, document.libraryId, 1);
+  await setErasurePending(transaction, document.libraryId, true);
   return filePaths;
 }
 
@@ -75,6 +75,7 @@ async function finishDeletion(
   emitDocumentChange(runtime);
   runtime.events.emit('dataChanged', 'threads');
   runtime.events.emit('dataChanged', 'cloudRequests');
+  runtime.events.emit('driveSourceChanged');
 
   await runtime.importQueue.abortRunningJob(isJobDeleted);
   await discardFiles(runtime, filePaths);

@@ -1,7 +1,7 @@
 import { createBackgroundTask, type BackgroundTask } from '@/lib/async/background-task';
-import { adjustUnerasedCount, listPendingErasures } from '@/lib/database/library-repository';
+import { listUnerasedLibraryIds, setErasurePending } from '@/lib/database/library-repository';
 import { truncateWal } from '@/lib/database/truncate-wal';
-import { eraseDeletedTerms } from '@/lib/indexing/library-index';
+import { eraseDeletedTerms } from '@/lib/indexing/erase-deleted-terms';
 import type { AppContext } from '@/lib/runtime/app-context';
 import { reportBackgroundError } from '@/lib/runtime/report-background-error';
 
@@ -13,10 +13,12 @@ export function createErasureTask(context: AppContext): BackgroundTask {
   const { database } = context;
   async function eraseDeletedData(): Promise<void> {
     try {
-      for (const { libraryId, documentCount } of await listPendingErasures(database)) {
-        await eraseDeletedTerms(database, libraryId);
-        await adjustUnerasedCount(database, libraryId, -documentCount);
-      }
+      await database.runTransaction(async (transaction) => {
+        for (const libraryId of await listUnerasedLibraryIds(transaction)) {
+          await eraseDeletedTerms(transaction, libraryId);
+          await setErasurePending(transaction, libraryId, false);
+        }
+      });
     } finally {
       await truncateWal(database);
     }

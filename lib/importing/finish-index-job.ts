@@ -28,16 +28,16 @@ const RESUMABLE_REASONS: readonly ImportFailureReason[] = [
 /** The one transaction that makes a revision searchable. */
 export async function completeJob(context: AppContext, job: IndexJob): Promise<void> {
   const { libraryId, documentId } = job;
-  const isJobCurrent = await context.database.runTransaction(async (transaction) => {
-    if (!(await deleteJob(transaction, job.id))) return false;
+  const completion = await context.database.runTransaction(async (transaction) => {
+    if (!(await deleteJob(transaction, job.id))) return null;
     await publishStagedChunks(transaction, { libraryId, documentId });
-    await markRevisionCitable(transaction, job);
     await markDocumentReady(transaction, documentId, job, INDEX_VERSION);
-    return true;
+    return { isNewRevision: await markRevisionCitable(transaction, job) };
   });
-  if (!isJobCurrent) return;
+  if (!completion) return;
 
   emitDocumentChange(context);
+  if (completion.isNewRevision) context.events.emit('driveSourceChanged');
   if (job.filePath !== job.documentFilePath) await discardFiles(context, [job.documentFilePath]);
 }
 

@@ -51,6 +51,7 @@ async function importFile(
   );
   if (outcome.kind === 'queued') {
     emitDocumentChange(runtime);
+    runtime.events.emit('driveSourceChanged');
     runtime.importQueue.requestRun();
   } else {
     await discardFiles(runtime, [filePath]);

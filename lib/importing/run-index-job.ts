@@ -8,7 +8,6 @@ import { stageChunks } from '@/lib/indexing/stage-chunks';
 import type { AppContext } from '@/lib/runtime/app-context';
 
 import { assertFreeSpace } from './disk-space';
-import { emitDocumentChange } from './emit-document-change';
 import { extractRevision } from './extract-revision';
 import { completeJob, failJob } from './finish-index-job';
 import { ImportError } from './import-error';
@@ -96,7 +95,7 @@ async function showStatus(
 ): Promise<void> {
   if (isSilentJob(job)) return;
   await updateDocumentStatus(context.database, job.documentId, status);
-  emitDocumentChange(context);
+  context.events.emit('dataChanged', 'documents');
 }
 
 function showProgress(context: AppContext, job: IndexJob, progress: number): void {

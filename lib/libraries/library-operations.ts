@@ -54,6 +54,7 @@ export async function createLibrary(
   if (!isAdded) return { kind: 'failure', reason: 'libraryLimit' };
 
   context.events.emit('dataChanged', 'libraries');
+  context.events.emit('driveSourceChanged');
   return { kind: 'success', value: { ...library, ...EMPTY_LIBRARY_STATE } };
 }
 
@@ -76,5 +77,6 @@ export async function renameLibrary(
   if (!isValidLibraryName(name)) return { kind: 'failure', reason: 'invalidName' };
   await updateLibraryName(context.database, libraryId, normalizeLibraryName(name));
   context.events.emit('dataChanged', 'libraries');
+  context.events.emit('driveSourceChanged');
   return { kind: 'success', value: null };
 }

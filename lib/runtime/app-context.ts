@@ -20,6 +20,8 @@ export type AppEvents = {
   dataChanged: DataTopic;
   /** `progress` covers extraction and indexing together, from 0 to 1. */
   importProgressed: { documentId: string; progress: number };
+  /** A library or document changed in a way that its drive copies must follow. */
+  driveSourceChanged: undefined;
   /** An exception that no caller receives. `error` may quote user data, so it is never logged. */
   backgroundTaskFailed: { error: unknown; isDiskFull: boolean };
 };

@@ -87,6 +87,17 @@ describe('a cloud drive library', () => {
     expect(spies.flatMap((spy) => spy.mock.calls)).toEqual([]);
   });
 
+  it('starts no sync for the status changes of a rebuild', async () => {
+    const { runtime, library } = await createDriveRuntime();
+    const changedTopics: string[] = [];
+    runtime.events.on('dataChanged', (topic) => changedTopics.push(topic));
+
+    await rebuildIndex(runtime, library.id);
+    await waitUntilRuntimeIdle(runtime);
+
+    expect(new Set(changedTopics)).toEqual(new Set(['documents', 'libraries']));
+  });
+
   it("does not overwrite the user's own file of the same name", async () => {
     const { runtime, library, writeOriginal, readOriginal } = await createDriveRuntime();
     writeOriginal('Rules.txt', 'My own notes.');

@@ -1,8 +1,10 @@
 import { getDocument, listDocuments } from '@/lib/database/document-repository';
+import { importFiles } from '@/lib/importing/import-files';
 import { retryImport } from '@/lib/importing/retry-import';
-import { createPdf } from '@/test/fixtures/create-pdf';
+import { refreshRuntime } from '@/lib/runtime/runtime';
+import { createPasswordProtectedPdf, createPdf } from '@/test/fixtures/create-pdf';
 import { expectConsistentStorage } from '@/test/support/expect-consistent-storage';
-import { importTestFiles } from '@/test/support/import-test-files';
+import { createIncomingTestFile, importTestFiles } from '@/test/support/import-test-files';
 import { createLibraryRuntime } from '@/test/support/library-runtime';
 
 const createLease = () => createPdf([['The rent is due.'], ['No animals.'], ['Give notice.']]);
@@ -52,6 +54,14 @@ it.each([
   await expectConsistentStorage(runtime);
 });
 
+it('fails a password-protected PDF with its reason', async () => {
+  const files = { 'locked.pdf': await createPasswordProtectedPdf() };
+
+  const { documents } = await createLibraryRuntime({ files });
+
+  expect(documents).toMatchObject([{ status: 'failed', error: 'passwordProtected' }]);
+});
+
 describe('a database that cannot grow', () => {
   async function importIntoFullDatabase() {
     const { runtime, library } = await createLibraryRuntime();
@@ -82,4 +92,22 @@ describe('a database that cannot grow', () => {
     expect(await getDocument(runtime.database, document.id)).toMatchObject({ status: 'ready' });
     await expectConsistentStorage(runtime);
   });
+});
+
+it('reports a disk too full to record a failure, and resumes in the foreground', async () => {
+  const { runtime, library } = await createLibraryRuntime();
+  const onFailure = jest.fn();
+  runtime.events.on('backgroundTaskFailed', onFailure);
+  await importFiles(runtime, library.id, [createIncomingTestFile('a.txt', 'A note.')]);
+  const transactionSpy = jest
+    .spyOn(runtime.database, 'runTransaction')
+    .mockRejectedValue(new Error('database or disk is full'));
+  await runtime.importQueue.waitUntilIdle();
+
+  transactionSpy.mockRestore();
+  await refreshRuntime(runtime);
+  await runtime.importQueue.waitUntilIdle();
+
+  expect(onFailure.mock.calls).toMatchObject([[{ isDiskFull: true }]]);
+  expect(await listDocuments(runtime.database, library.id)).toMatchObject([{ status: 'ready' }]);
 });

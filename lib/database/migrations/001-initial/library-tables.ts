@@ -6,8 +6,8 @@ export const LIBRARY_TABLES = `
     created_at TEXT NOT NULL,
     -- 1 until every document and thread has been read from the drive.
     is_restoring INTEGER NOT NULL DEFAULT 0,
-    -- Deleted documents whose terms the full-text index may still hold.
-    unerased_document_count INTEGER NOT NULL DEFAULT 0
+    -- 1 while the full-text index may still hold the terms of a deleted document.
+    is_erasure_pending INTEGER NOT NULL DEFAULT 0
   );
 
   CREATE TABLE documents (
