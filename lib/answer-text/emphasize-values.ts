@@ -8,7 +8,7 @@ import type { AnswerSentence } from './text-block';
 const IDENTIFIER_CONTEXT_PATTERN = /(?:\b[A-Z][\w-]*|\b(?:page|slide|section|in|the)) $/;
 
 function isKeyValue(value: Value, text: string): boolean {
-  if (value.kind === 'time') return true;
+  if (value.kind === 'time' || value.kind === 'weekday') return true;
   if (value.kind === 'date') return value.day !== null || value.year !== null;
   if (value.unit !== null) return true;
   return (

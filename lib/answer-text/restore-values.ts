@@ -92,7 +92,8 @@ export function restoreValues(
   passages: LabeledPassage[],
 ): AnswerSentence {
   const { text, citations } = sentence;
-  const values = findValues(text);
+  // "Monday" and "Mondays" differ in grammar, not in formatting.
+  const values = findValues(text).filter((value) => value.kind !== 'weekday');
   if (values.length === 0) return sentence;
 
   const sources = passages

@@ -10,7 +10,7 @@ const MIN_FRAGMENT_WORD_COUNT = 5;
 const LABEL_PATTERN = /\[S\d+\]/g;
 const LEADING_LABEL_PATTERN = /^\[S\d+\]/;
 const FIELD_NAME_PATTERN =
-  /^(?:\*\*)?(?:(?:final |short )?answer|question|response|instructions?):(?:\*\*)? */i;
+  /^(?:\*\*)?(?:(?:final |short |earlier )?answer|question|response|instructions?):(?:\*\*)? */i;
 const SOURCE_LIST_PATTERN =
   /^[*(]*(?:sources?|passages?|references?|citations?)(?:[:*]+(?:[\s,.)]|\[S[S\d, ]*\]?)*)?$/i;
 
@@ -35,7 +35,7 @@ function stripHeader(line: string, header: string): string {
   }
   if (line.startsWith(header))
     return `${label} ${line.slice(header.length).replace(/^[\s:>]+/, '')}`;
-  return line.endsWith(header) ? line.slice(0, -header.length) + label : line;
+  return line.split(header).join(label);
 }
 
 export function createScaffoldFilter(

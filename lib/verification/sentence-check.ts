@@ -16,6 +16,10 @@ export type UnsupportedReason =
   | 'antonymMismatch'
   | 'wordReplaced'
   | 'addedClaim'
+  | 'roleReversed'
+  | 'sourceMismatch'
+  | 'questionMismatch'
+  | 'answerMismatch'
   | 'modelRejected';
 
 export interface Finding {

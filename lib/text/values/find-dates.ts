@@ -1,6 +1,6 @@
 import { getMatchSpan } from '@/lib/text/text-span';
 
-import type { DateValue } from './value';
+import type { DateValue, WeekdayValue } from './value';
 
 const MONTH_NAMES = `January February March April May June July August September October November
   December`.split(/\s+/);
@@ -15,6 +15,8 @@ const DAY_AFTER_PATTERN = /^\.? (?:the )?([0-3]?\d)(?:st|nd|rd|th)?(?![\w%]|[.,:
 const YEAR_PATTERN = /^(?:[.,]? |-| of )([12]\d{3})(?!\d)/;
 const MONTH_PREPOSITION_PATTERN = /\b(?:in|of|by|until|from|to|and|through|since|for|each) $/i;
 const NUMERIC_DATE_PATTERN = /\b(?:(\d{4})-(\d\d)-(\d\d)|(\d\d?)([./])(\d\d?)\5(\d{4}))(?!\d)/g;
+
+const WEEKDAY_PATTERN = /\b((?:mon|tues|wednes|thurs|fri|satur|sun)day)s?\b/gi;
 
 // Longer than the day or year next to a month name.
 const CONTEXT_LENGTH = 16;
@@ -66,6 +68,14 @@ function readNumericDate(match: RegExpExecArray): DateValue {
   const [month, day] = isDayFirst ? [second, first] : [first, second];
   const isAmbiguous = !isDayFirst && day <= MONTH_COUNT && day !== month;
   return { kind: 'date', year, month, day, isAmbiguous, ...span };
+}
+
+export function findWeekdays(text: string): WeekdayValue[] {
+  return Array.from(text.matchAll(WEEKDAY_PATTERN), (match) => ({
+    kind: 'weekday',
+    name: match[1].toLowerCase(),
+    ...getMatchSpan(match),
+  }));
 }
 
 /** Finds dates with an English month name, and numeric dates with a four-digit year. */

@@ -30,7 +30,7 @@ const BELOW_HUNDRED = `(?:(?:${TENS.join('|')})[- ](?:${DIGIT_WORDS})|${[...AMOU
 
 /** Matches number words up to 999 at the start of a text. */
 export const NUMBER_WORDS_PATTERN = new RegExp(
-  `^${BELOW_HUNDRED}(?: hundred(?: (?:and )?${BELOW_HUNDRED})?)?`,
+  `^${BELOW_HUNDRED}(?:[- ]hundred(?:[- ](?:and )?${BELOW_HUNDRED})?)?`,
   'i',
 );
 

@@ -96,6 +96,7 @@ const UNITS_BY_SYMBOL = new Map([
 const DIMENSIONS = {
   duration: 'ms second minute hour day week month year decade century',
   money: '$ € £ ¥ ₹ chf cad aud cent',
+  temperature: '°C °F',
   mass: 'ug mg g kg lb oz ton',
   length: 'mm cm m km inch ft yd mile',
 };

@@ -30,7 +30,13 @@ export interface DateValue extends TextSpan {
   isAmbiguous: boolean;
 }
 
-export type Value = NumberValue | TimeValue | DateValue;
+export interface WeekdayValue extends TextSpan {
+  kind: 'weekday';
+  /** In lower case. */
+  name: string;
+}
+
+export type Value = NumberValue | TimeValue | DateValue | WeekdayValue;
 
 // Enough for any written amount, and few enough to absorb the rounding error of 1.1 × 1e6.
 const SIGNIFICANT_DIGIT_COUNT = 15;
@@ -46,6 +52,8 @@ export function getValueKey(value: Value): string {
       return `number ${scaleAmount(value.amount, value.scale)} ${value.unit}`;
     case 'time':
       return `time ${value.dialSeconds} ${value.isAfternoon}`;
+    case 'weekday':
+      return value.name;
     case 'date':
       return `date ${value.year} ${value.month} ${value.day} ${value.isAmbiguous}`;
   }

@@ -1,0 +1,90 @@
+import type { Alignment } from '@/lib/verification/alignment/align-claim';
+import { getShare } from '@/lib/verification/alignment/align-clauses';
+import {
+  listSpecificTerms,
+  type Clause,
+  type Statement,
+  type Term,
+} from '@/lib/verification/parsing/statement';
+import { getWordKey, PARTY_PRONOUNS } from '@/lib/verification/parsing/word-relations';
+import type { Finding } from '@/lib/verification/sentence-check';
+
+const MIN_CONDITION_SHARE = 0.5;
+const APPROVAL_KEY = getWordKey('approval');
+const PAST_TENSE_PATTERN = /\b(?:was|were|had|did|when (?:he|she))\b|, when\b/i;
+const COPULAS = ['is', 'are'];
+
+/** Returns the restrictions within a clause: "only in winter", "with approval", "for orders over $50". */
+function listRestrictions({ terms }: Clause): Term[][] {
+  return terms.flatMap((term, index) => {
+    const phrase = terms.filter(({ phraseIndex }) => phraseIndex === term.phraseIndex);
+    if (term.key === 'only') {
+      const restrictedIndex = (terms[index + 1] ?? term).phraseIndex;
+      return [terms.filter(({ phraseIndex }) => phraseIndex === restrictedIndex)];
+    }
+    if (term.key === APPROVAL_KEY && ['with', 'upon', 'after'].includes(phrase[0].lead))
+      return [[term]];
+    const isThreshold =
+      term.bound?.kind === 'exclusive' && ['for', 'on'].includes(terms[index - 1]?.lead);
+    return isThreshold ||
+      (term.lead === 'after' && term.value?.kind === 'number' && term.value.unit)
+      ? [[term]]
+      : [];
+  });
+}
+
+/** Returns the conditions next to `clause` in its sentence, and those that open the sentence. */
+function listConditions(statement: Statement, clause: Clause): Term[][] {
+  const clauseIndex = statement.clauses.indexOf(clause);
+  const isNarrative = PAST_TENSE_PATTERN.test(statement.text);
+  const conditions = statement.clauses
+    .filter(
+      ({ conditionWord }, index) =>
+        conditionWord &&
+        index !== clauseIndex &&
+        (index === 0 || Math.abs(index - clauseIndex) <= 2),
+    )
+    .filter(({ conditionWord }) => {
+      if (conditionWord === 'without') return clause.isNegated;
+      return conditionWord === 'when'
+        ? !isNarrative
+        : !['rather than', 'instead of'].includes(conditionWord ?? '');
+    })
+    .map(({ terms }) => terms.filter(({ key }) => !clause.terms.some((term) => term.key === key)));
+  return [...conditions, ...(isNarrative ? [] : listRestrictions(clause))]
+    .map((terms) =>
+      terms.every((term) => term.isGeneric)
+        ? terms.filter(({ key }) => key !== 'only' && !PARTY_PRONOUNS.has(key))
+        : listSpecificTerms(terms),
+    )
+    .filter((terms) => terms.length > 0);
+}
+
+function definesValue({ terms }: Clause): boolean {
+  return terms.slice(1).some((term) => term.value && COPULAS.includes(term.lead));
+}
+
+/** Finds a claim that states without a condition what the source states with one. */
+export function checkConditions({ claim, clausePairs, vocabulary }: Alignment): Finding | null {
+  const claimKeys = new Set(
+    claim.terms.flatMap((term) => [term.key, ...vocabulary.listRelatedKeys(term)]),
+  );
+  const hasCondition = claim.clauses.some((clause) => clause.conditionWord);
+
+  function isDropped(condition: Term[]): boolean {
+    const share = getShare(condition, ({ key }) =>
+      (hasCondition ? claimKeys : claim.keys).has(key),
+    );
+    return hasCondition ? share === 0 : share < MIN_CONDITION_SHARE;
+  }
+
+  const dropsCondition = clausePairs.some(({ claimClause, sources }) =>
+    sources.every(({ statement, clause }) => {
+      // "The late fee is $75" names an amount without saying that it is owed.
+      if (clause.conditionWord || (definesValue(claimClause) && !definesValue(clause)))
+        return false;
+      return listConditions(statement, clause).some(isDropped);
+    }),
+  );
+  return dropsCondition ? { reason: 'conditionDropped', excerpt: null } : null;
+}

@@ -1,0 +1,38 @@
+import type { Alignment } from '@/lib/verification/alignment/align-claim';
+import { findConflict } from '@/lib/verification/alignment/align-clauses';
+import type { Modality } from '@/lib/verification/parsing/statement';
+import type { Finding } from '@/lib/verification/sentence-check';
+
+import { createFinding } from './create-finding';
+
+/** The modalities that a claim may have, by the modality of its source. */
+const COMPATIBLE_MODALITIES: Record<Modality | 'none', (Modality | null)[]> = {
+  none: [null, 'required', 'advised', 'permitted', 'possible'],
+  required: [null, 'required'],
+  advised: [null, 'advised'],
+  permitted: ['permitted', 'possible', 'optional'],
+  possible: [null, 'permitted', 'possible', 'optional'],
+  optional: ['permitted', 'possible', 'optional'],
+};
+
+/** Finds "must" for "may", or the reverse, in a restated clause. */
+export function checkModality({ claim, clausePairs }: Alignment): Finding | null {
+  // Of equally similar clauses, the one with a modal verb is the source of the claim's modal verb.
+  const modalPairs = clausePairs.map(({ claimClause, sources }) => {
+    const modalSources = sources.filter(({ clause }) => claimClause.modality && clause.modality);
+    return { claimClause, sources: modalSources.length > 0 ? modalSources : sources };
+  });
+  const pair = findConflict(modalPairs, (claimClause, { clause, statement }) => {
+    if (claimClause.conditionWord || clause.conditionWord) return false;
+    if (claimClause.isNegated || clause.isNegated)
+      return clause.modality === 'advised' && claimClause.modality === 'required';
+    // "may only pay by check" is an obligation.
+    if (
+      claim.keys.has('only') !== statement.keys.has('only') &&
+      [claimClause, clause].some(({ modality }) => modality === 'required')
+    )
+      return false;
+    return !COMPATIBLE_MODALITIES[clause.modality ?? 'none'].includes(claimClause.modality);
+  });
+  return createFinding('modalityMismatch', claim, pair?.claimClause.terms);
+}

@@ -1,0 +1,68 @@
+import type { Alignment } from '@/lib/verification/alignment/align-claim';
+import type { Finding } from '@/lib/verification/sentence-check';
+
+import { checkAntonyms } from './antonym-checks';
+import { checkBounds, checkDirection } from './bound-checks';
+import { checkConditions } from './condition-checks';
+import { checkCrossedClauses } from './crossed-clause-checks';
+import { checkModality } from './modality-checks';
+import {
+  checkEditedModals,
+  checkEditedNegation,
+  checkEditedTerms,
+  checkInsertedItems,
+} from './near-copy-checks';
+import { checkAddedNegation, checkDeniedEvidence, checkNegation } from './negation-checks';
+import {
+  checkAddedClaim,
+  checkAddedComparison,
+  checkAddedListItem,
+  checkAddressesExist,
+  checkCoverage,
+  checkNamesExist,
+  checkQuantitiesExist,
+} from './presence-checks';
+import { checkQuantityContext } from './quantity-checks';
+import { checkRoles } from './role-checks';
+import { checkSmallNumbers } from './small-number-checks';
+import { checkSubstitutions } from './substitution-checks';
+import { checkTableCells, checkYesNoCells } from './table-checks';
+
+/** The most specific first, because Chat shows the first finding. */
+const CHECKS = [
+  checkQuantitiesExist,
+  checkSmallNumbers,
+  checkAddressesExist,
+  checkNamesExist,
+  checkTableCells,
+  checkYesNoCells,
+  checkQuantityContext,
+  checkNegation,
+  checkAddedNegation,
+  checkDeniedEvidence,
+  checkEditedNegation,
+  checkBounds,
+  checkModality,
+  checkEditedModals,
+  checkRoles,
+  checkEditedTerms,
+  checkCrossedClauses,
+  checkDirection,
+  checkAntonyms,
+  checkSubstitutions,
+  checkConditions,
+  checkAddedClaim,
+  checkAddedListItem,
+  checkInsertedItems,
+  checkAddedComparison,
+  checkCoverage,
+];
+
+/** Returns at most one finding per reason. No finding means that the claim is supported. */
+export function runChecks(alignment: Alignment): Finding[] {
+  if (alignment.evidence.length === 0) return [{ reason: 'noEvidence', excerpt: null }];
+  return CHECKS.flatMap((runCheck) => runCheck(alignment) ?? []).filter(
+    (finding, index, findings) =>
+      findings.findIndex(({ reason }) => reason === finding.reason) === index,
+  );
+}

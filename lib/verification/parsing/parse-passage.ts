@@ -1,0 +1,129 @@
+import type { LabeledPassage } from '@/lib/answer-text/labeled-passage';
+import { isTableRow, LIST_MARKER_PATTERN } from '@/lib/text/split-lines';
+import { splitSentences } from '@/lib/text/split-sentences';
+import { sliceSpan, type TextSpan } from '@/lib/text/text-span';
+
+import { parseSentence } from './parse-sentence';
+import { parseTable } from './parse-table';
+import { collectKeys, type ParsedSentence, type Statement, type Term } from './statement';
+
+const MAX_TITLE_WORD_COUNT = 6;
+const MAX_RUN_IN_TITLE_WORD_COUNT = 2;
+
+const REPLY_PATTERN = /^\s*(?:A: )?(yes|no)[.,!]/i;
+
+// An answer's sentences cite the same passage objects, so each is parsed once per answer.
+const statementsByPassage = new WeakMap<LabeledPassage, Statement[]>();
+
+/** Returns "Lease agreement" for "Lease_agreement.pdf". */
+export function getFileTitle(fileName: string): string {
+  return fileName.replace(/\.\w+$/, '').replaceAll('_', ' ');
+}
+
+/** True for a short line without a period, and for a run-in heading such as "4. Rent." */
+function isTitle(text: string): boolean {
+  const maxWordCount = /[.!?]$/.test(text) ? MAX_RUN_IN_TITLE_WORD_COUNT : MAX_TITLE_WORD_COUNT;
+  return text.split(' ').length <= maxWordCount && !/: \W?\d/.test(text);
+}
+
+/** An item under "Tenant shall not:" is negated and required like its introduction. */
+function applyIntroduction(item: ParsedSentence, introduction: ParsedSentence): ParsedSentence {
+  const mainClause = introduction.clauses.filter((clause) => !clause.conditionWord).pop();
+  const clauses = item.clauses.map((clause) =>
+    !mainClause || clause.conditionWord || clause.isNegated || clause.modality
+      ? clause
+      : { ...clause, isNegated: mainClause.isNegated, modality: mainClause.modality },
+  );
+  return {
+    ...item,
+    clauses: [...clauses, ...introduction.clauses.filter((clause) => clause.conditionWord)],
+  };
+}
+
+/** A title such as "Not covered" introduces its list even without a colon. "No pets" is a rule itself. */
+function selectNegated(title: ParsedSentence): ParsedSentence | null {
+  return title.clauses[0]?.isNegated && !/^no\b/i.test(title.text) ? title : null;
+}
+
+/** A question states nothing, unless `textAfter` opens with its Yes or No. */
+function applyReply(question: ParsedSentence, textAfter: string): ParsedSentence | null {
+  const reply = REPLY_PATTERN.exec(textAfter)?.[1].toLowerCase();
+  if (!reply) return null;
+  const clauses = question.clauses.map((clause) =>
+    clause.conditionWord ? clause : { ...clause, isNegated: reply === 'no' },
+  );
+  return { ...question, clauses };
+}
+
+function readStatements(passage: LabeledPassage): Statement[] {
+  const sourceTerms = [getFileTitle(passage.fileName), passage.heading ?? ''].flatMap(
+    (text) => parseSentence(text).terms,
+  );
+  const statements: Statement[] = [];
+  let titleTerms: Term[] = [];
+  let introduction = selectNegated(parseSentence(passage.heading ?? ''));
+  let rowSpans: TextSpan[] = [];
+
+  function addTable(): void {
+    if (rowSpans.length === 0) return;
+    const tableHeader = statements.some(({ cell }) => cell) ? null : passage.tableHeader;
+    const cells = parseTable(passage, rowSpans, tableHeader, [...sourceTerms, ...titleTerms]);
+    cells.forEach((cell) => statements.push(cell));
+    rowSpans = [];
+  }
+
+  function addSentence(span: TextSpan): void {
+    const rawText = sliceSpan(passage.text, span);
+    const text = rawText.replace(LIST_MARKER_PATTERN, '');
+    // After a colon, an item needs no marker.
+    const isListItem =
+      text !== rawText || (Boolean(introduction?.text.endsWith(':')) && !/[.!?]$/.test(text));
+    if (!isListItem || text.endsWith(':')) introduction = null;
+
+    const parsedSentence = parseSentence(text);
+    const isQuestion = text.endsWith('?');
+    const startsSection =
+      isQuestion || (!introduction && !rawText.startsWith('•') && isTitle(text));
+    if (startsSection) titleTerms = parsedSentence.terms;
+    const sentence = isQuestion
+      ? applyReply(parsedSentence, passage.text.slice(span.endOffset))
+      : parsedSentence;
+    if (!sentence) return;
+
+    const labelTerms = [
+      ...sourceTerms,
+      ...(startsSection ? [] : titleTerms),
+      ...(introduction?.terms ?? []),
+    ];
+    statements.push({
+      ...(introduction ? applyIntroduction(sentence, introduction) : sentence),
+      passage,
+      span,
+      labelTerms,
+      labelKeys: collectKeys(labelTerms),
+      introduction: introduction?.text ?? null,
+      cell: null,
+    });
+    if (/[:：]$/.test(text)) introduction = sentence;
+    else if (startsSection && !isQuestion && text === rawText)
+      introduction = selectNegated(sentence);
+  }
+
+  for (const span of splitSentences(passage.text)) {
+    if (isTableRow(sliceSpan(passage.text, span))) {
+      rowSpans.push(span);
+    } else {
+      addTable();
+      addSentence(span);
+    }
+  }
+  addTable();
+  return statements;
+}
+
+/** Returns the sentences and table cells of `passage`, in order. */
+export function parsePassage(passage: LabeledPassage): Statement[] {
+  const statements = statementsByPassage.get(passage) ?? readStatements(passage);
+  statementsByPassage.set(passage, statements);
+  return statements;
+}
