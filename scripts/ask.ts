@@ -1,16 +1,14 @@
 import { parseArgs } from 'node:util';
 
-import { createIncomingFile } from '@/dev/node/node-file-store';
 import { askQuestion } from '@/lib/answering/ask-question';
 import type { QuestionRequest } from '@/lib/answering/question-request';
-import { listDocuments } from '@/lib/database/document-repository';
-import { importFiles } from '@/lib/importing/import-files';
-import { createLibrary } from '@/lib/libraries/library-operations';
+import { listSearchableDocumentIds } from '@/lib/database/chunk-repository';
 import type { Runtime } from '@/lib/runtime/runtime';
 import { formatAnswerWithSources } from '@/lib/threads/format-markdown';
 import { getRunDetail } from '@/lib/threads/get-run-detail';
 import { ANSWER_MODES, type AnswerMessage, type RunDetail } from '@/lib/threads/message';
 
+import { importLibrary } from './support/import-library';
 import { runScript, UsageError } from './support/run-script';
 import { runWithTemporaryRuntime } from './support/run-with-temporary-runtime';
 
@@ -19,26 +17,6 @@ const USAGE = `Usage: npm run -s ask -- [--json] [--mode ${ANSWER_MODES.join('|'
 interface AnsweredQuestion {
   answer: AnswerMessage;
   detail: RunDetail;
-}
-
-/** Reports each file that could not be imported on stderr. Returns the library's identifier. */
-async function importLibrary(runtime: Runtime, filePaths: string[]): Promise<string> {
-  const library = await createLibrary(runtime, { name: 'Temporary', storageMode: 'local' });
-  if (library.kind === 'failure') throw new Error(`createLibrary failed: ${library.reason}`);
-
-  const files = filePaths.map((filePath) => createIncomingFile(filePath));
-  for (const { fileName, ...result } of await importFiles(runtime, library.value.id, files)) {
-    const reason = result.kind === 'refused' ? result.reason : result.kind;
-    if (reason !== 'queued') console.error(`${fileName} was not imported: ${reason}`);
-  }
-  await runtime.importQueue.waitUntilIdle();
-
-  const documents = await listDocuments(runtime.database, library.value.id);
-  for (const { fileName, error } of documents) {
-    if (error) console.error(`${fileName} was not imported: ${error}`);
-  }
-  if (documents.every(({ error }) => error)) throw new UsageError('No FILE could be imported');
-  return library.value.id;
 }
 
 async function answerQuestion(
@@ -92,6 +70,9 @@ runScript(async () => {
 
   await runWithTemporaryRuntime(async (runtime) => {
     const libraryId = await importLibrary(runtime, filePaths);
+    const documentIds = await listSearchableDocumentIds(runtime.database, libraryId);
+    if (documentIds.length === 0) throw new UsageError('No FILE could be imported');
+
     const threadId = runtime.services.createUuid();
     for (const question of values.question) {
       const answered = await answerQuestion(runtime, { libraryId, threadId, question, mode });

@@ -17,7 +17,7 @@ import type { PendingTurn } from './run/answer-run';
 import { runExclusively } from './run/run-exclusively';
 import { finishTurn, getTimestampNotBefore, runTurn, saveAnswer } from './run/run-turn';
 
-/** Saves the question at once, then its answer. Rejects only when nothing can be saved. */
+/** Saves the question at once, then its answer. Throws only when storage itself fails. */
 export async function askQuestion(
   context: AppContext,
   request: QuestionRequest,

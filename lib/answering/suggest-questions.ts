@@ -1,24 +1,17 @@
-import { listChunkOutlines, listSearchableDocumentIds } from '@/lib/database/chunk-repository';
+import { listSearchableDocumentIds } from '@/lib/database/chunk-repository';
 import { listDocuments } from '@/lib/database/document-repository';
 import type { LibraryDocument } from '@/lib/documents/document';
 import { retrievePassages } from '@/lib/retrieval/retrieve-passages';
 import type { AppContext } from '@/lib/runtime/app-context';
 
+import { listTopics } from './evidence/list-topics';
 import { interleaveLists } from './evidence/order-items';
-import { isApparatusHeading } from './evidence/sample-passages';
 import { classifyRequest } from './requests/classify-request';
 import { getBaseName } from './requests/find-named-documents';
 
 const SUGGESTION_COUNT = 3;
 // Each candidate costs one search.
 const MAX_CANDIDATES_PER_DOCUMENT = 5;
-
-const HEADING_NUMBER =
-  /^(?:(?:chapter|section|article|part|appendix) [\w.]+\W*|[\d.)]+\s+|[A-Z]{1,4}[.)]\s+)/i;
-/** One to four words without digits or punctuation. */
-const TOPIC = /^[^\s\d.,:;!?()|_]{3,}(?: [^\s\d.,:;!?()|_]+){0,3}$/;
-const GENERIC_HEADING =
-  /^(?:abstract|introduction|background|overview|summary|conclusions?|general|miscellaneous|other|notes?|preface|recitals|definitions|sheet|title)$|^(?:how|what|why|when|where|who) /i;
 
 /**
  * Suggests questions about the documents' own headings. Each is searched first and kept only with
@@ -42,30 +35,15 @@ export async function suggestQuestions(
 
 async function listQuestions(context: AppContext, document: LibraryDocument): Promise<string[]> {
   const questions: string[] = [];
-  for (const topic of await listTopics(context, document)) {
+  const topics = await listTopics(context.database, document);
+  // A topic of several words, such as "security deposit", makes a more specific question.
+  topics.sort((first, second) => Number(second.includes(' ')) - Number(first.includes(' ')));
+  for (const topic of topics.slice(0, MAX_CANDIDATES_PER_DOCUMENT)) {
     const question = `What does “${getBaseName(document.fileName)}” say about ${topic}?`;
     if (await hasStrongSupport(context, document, question)) questions.push(question);
     if (questions.length === SUGGESTION_COUNT) break;
   }
   return questions;
-}
-
-async function listTopics(context: AppContext, document: LibraryDocument): Promise<string[]> {
-  const outlines = await listChunkOutlines(context.database, document.id);
-  // The first heading is the document's title.
-  const headings = [...new Set(outlines.flatMap(({ heading }) => heading ?? []))].slice(1);
-  return headings
-    .map((heading) => heading.replace(HEADING_NUMBER, '').replace(/[.:]$/, ''))
-    .filter((topic) => TOPIC.test(topic) && !GENERIC_HEADING.test(topic))
-    .filter((topic) => !isApparatusHeading(topic))
-    .slice(0, MAX_CANDIDATES_PER_DOCUMENT)
-    .map(toRunningCase);
-}
-
-/** Lowers title case and all capitals, and keeps an acronym among other words. */
-function toRunningCase(heading: string): string {
-  if (heading === heading.toUpperCase()) return heading.toLowerCase();
-  return heading.replace(/\b[A-Z][a-z]+\b/g, (word) => word.toLowerCase());
 }
 
 async function hasStrongSupport(

@@ -1,19 +1,21 @@
 import { classifyFollowUp } from '@/lib/answering/requests/classify-follow-up';
+import { listQuestionParts } from '@/lib/answering/requests/list-question-parts';
 import { listSubjectTerms } from '@/lib/answering/requests/request-words';
 
+import { hasRequestedValue } from './has-requested-value';
 import type { Candidate } from './list-candidates';
-import { coversTerm, hasRequestedValue, matchCandidates, type Match } from './match-candidates';
+import { coversTerm, matchCandidates, type Match } from './match-candidates';
 import type { ParsedPrompt } from './parse-prompt';
 
-const MIN_COVERAGE = 0.25;
+const MIN_COVERAGE = 0.3;
 const MAX_SENTENCE_COUNT = 3;
 // The share of the best score that a further sentence needs, from the same file or from another.
 const SAME_FILE_SCORE_SHARE = 0.92;
 const OTHER_FILE_SCORE_SHARE = 0.8;
 
-/** "What is the pet deposit?": a question that ends in one short noun phrase. */
-const FINAL_NOUN_PHRASE =
-  /^(?:what|how much|is there)\S*(?: is| are)? (?:the|an?|my|our) (\w+ \w+)\W*$/i;
+/** "What is the pet deposit?" or "the quiet hours": a subject that is one short noun phrase. */
+const SHORT_NOUN_PHRASE =
+  /^\W*(?:(?:what|how much|is there)\S*(?: is| are)? )?(?:the|an?|my|our) (\w+ (?:of (?:the |an? )?)?\w+)\W*$/i;
 const SIMPLER_REQUEST = /simpl|short|plain|again|rephrase|repeat|mean|sure|five|5/i;
 
 /** Returns no candidates when the passages do not answer the question. */
@@ -22,45 +24,47 @@ export function chooseAnswer(prompt: ParsedPrompt, candidates: Candidate[]): Can
     prompt.earlierQuestions.length > 0 ? classifyFollowUp(prompt.question) : 'standalone';
   if (kind === 'continuation') return continueAnswer(prompt, candidates);
   if (kind === 'reference') return answerReference(prompt, candidates);
-  const partAnswers = prompt.subQuestions.flatMap((subQuestion) =>
-    answerQuestion(subQuestion, candidates).slice(0, 1),
-  );
+  const parts = [...listQuestionParts(prompt.question), ...prompt.subQuestions];
+  const partAnswers = parts.flatMap((part) => answerQuestion(part, candidates).slice(0, 1));
   return [...new Set([...partAnswers, ...answerQuestion(prompt.question, candidates)])];
 }
 
 export function answerQuestion(question: string, candidates: Candidate[]): Candidate[] {
   // Both words of such a phrase are required: the security deposit is not the pet deposit.
-  const requiredTerms = listSubjectTerms(FINAL_NOUN_PHRASE.exec(question)?.[1] ?? '');
+  const requiredTerms = listSubjectTerms(SHORT_NOUN_PHRASE.exec(question)?.[1] ?? '');
   const matches = matchCandidates(question, candidates).filter(
     (match) =>
       match.coverage >= MIN_COVERAGE && requiredTerms.every((term) => coversTerm(match, term)),
   );
-  return matches
-    .filter((match) => isCloseToBest(match, matches[0]))
-    .slice(0, MAX_SENTENCE_COUNT)
-    .map(({ candidate }) => candidate);
+  return takeBestMatches(matches);
 }
 
-function isCloseToBest({ candidate, score }: Match, best: Match): boolean {
-  const isSameFile = candidate.passage.fileName === best.candidate.passage.fileName;
-  return score >= best.score * (isSameFile ? SAME_FILE_SCORE_SHARE : OTHER_FILE_SCORE_SHARE);
+/** Takes the best match, a close second from its file, and the best close match of other files. */
+function takeBestMatches([best, ...others]: Match[]): Candidate[] {
+  if (!best) return [];
+  const getFileName = ({ candidate }: Match): string => candidate.passage.fileName;
+  const additions = others.filter((match, index) => {
+    const isSameFile = getFileName(match) === getFileName(best);
+    const isFirstOfFile =
+      others.findIndex((other) => getFileName(other) === getFileName(match)) === index;
+    const minShare = isSameFile ? SAME_FILE_SCORE_SHARE : OTHER_FILE_SCORE_SHARE;
+    return isFirstOfFile && match.score >= best.score * minShare;
+  });
+  return [best, ...additions].slice(0, MAX_SENTENCE_COUNT).map(({ candidate }) => candidate);
 }
 
-/** "When does it start?": the sentence on the earlier subject that has what is now asked for. */
+/** "When does it start?": a sentence on the earlier subject that has what is now asked for. */
 function answerReference(prompt: ParsedPrompt, candidates: Candidate[]): Candidate[] {
   const { question, earlierQuestions } = prompt;
   const ownMatches = matchCandidates(question, candidates).filter(
     ({ coverage }) => coverage > MIN_COVERAGE,
   );
-  const subject = listSubjectTerms(earlierQuestions[0]).join(' ');
-  return matchCandidates(`${question.replace(/\?$/, '')} ${subject} it`, candidates)
-    .map(({ candidate }) => candidate)
-    .filter(
-      (candidate) =>
-        hasRequestedValue(question, candidate.text) ||
-        ownMatches.some((match) => match.candidate === candidate),
-    )
-    .slice(0, 1);
+  const matches = matchCandidates(earlierQuestions.join(' '), candidates).flatMap((match) => {
+    const ownMatch = ownMatches.find(({ candidate }) => candidate === match.candidate);
+    if (!ownMatch && !hasRequestedValue(question, match.candidate.text)) return [];
+    return { ...match, score: match.coverage + (ownMatch?.score ?? 0) * Math.sqrt(match.coverage) };
+  });
+  return takeBestMatches(matches.sort((first, second) => second.score - first.score));
 }
 
 /** "Why?" and "Tell me more" get the text around the earlier answer; "More simply" gets its core. */

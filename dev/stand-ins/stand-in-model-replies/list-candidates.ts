@@ -21,9 +21,9 @@ export interface Candidate {
 }
 
 const LIST_MARKER =
-  /^(?:[-*•◦▪–]|\d+(?:\.\d+)+\.?(?= [A-Z][a-z])|\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)])\s+/;
-const HEADING = /^(?:\d+(?:\.\d+)*\.? )?[^a-z•\d][^:$%]{0,60}[^.!?:;,。！？)"”\d]$/;
-const VALUE_CELL = /^[-+(]?[$€£]? ?(?!(?:19|20)\d\d\b)\d/;
+  /^(?:[-*•◦▪–]|\d+(?:\.\d+)+\.?(?= (?:[A-Z]|A )[a-z])|\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)])\s+/;
+const HEADING = /^(?:\d+(?:\.\d+)*\.? )?[^a-z•\d][^:$%]{0,60}[^.!?:;,。！？"”\d]$/;
+const VALUE_CELL = /^[-+(]?[$€£]? ?(?!(?:19|20)\d\d\b|\d+ [A-Z][a-z]{2})\d/;
 
 /** Lists each sentence and row once, in prompt order. Headings and table headers are left out. */
 export function listCandidates(passages: PromptPassage[]): Candidate[] {
@@ -46,9 +46,11 @@ function readPassage(passage: PromptPassage): Candidate[] {
     const text = sentence.replace(/\s+/g, ' ').replace(LIST_MARKER, '');
     const candidate = { passage, startOffset: span.startOffset, text, heading, cells: [] };
     const values = isTableRow(line) ? line.split(CELL_SEPARATOR) : null;
-    const isHeader: boolean = headers === null && values !== null && isHeaderRow(values);
+    // A header can have several rows, whose first cell is then empty.
+    const isHeader: boolean =
+      values !== null && (headers === null || values[0].trim() === '') && isHeaderRow(values);
     const isHeading = values === null && sentence === line.trim() && HEADING.test(sentence);
-    headers = values && (headers ?? (isHeader ? values : []));
+    headers = values && (isHeader ? mergeHeaders(headers ?? [], values) : (headers ?? []));
     if (isHeading) heading = sentence;
     if (isHeader || isHeading) labels.push(candidate);
     else candidates.push({ ...candidate, cells: pairCells(headers ?? [], values ?? []) });
@@ -63,7 +65,15 @@ function getLine(text: string, span: TextSpan): string {
 }
 
 function isHeaderRow(values: string[]): boolean {
-  return values[0].trim() === '' || !values.some((value) => VALUE_CELL.test(value));
+  return !values.some((value) => VALUE_CELL.test(value));
+}
+
+/** The lower row is the more specific, unless it only gives a unit such as "in millions". */
+function mergeHeaders(upperRow: string[], lowerRow: string[]): string[] {
+  const length = Math.max(upperRow.length, lowerRow.length);
+  const isUnitRow = new Set(lowerRow.filter((cell) => cell.trim())).size === 1 && length > 2;
+  if (isUnitRow && upperRow.length > 0) return upperRow;
+  return Array.from({ length }, (_, index) => lowerRow[index]?.trim() || (upperRow[index] ?? ''));
 }
 
 function pairCells(headers: string[], values: string[]): Cell[] {

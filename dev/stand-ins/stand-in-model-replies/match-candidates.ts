@@ -3,6 +3,7 @@ import { listDerivedTokens } from '@/lib/indexing/derived-tokens';
 import { tokenizeText } from '@/lib/indexing/tokenize';
 import { listSynonyms } from '@/lib/lexicon/synonyms';
 
+import { hasRequestedValue } from './has-requested-value';
 import type { Candidate } from './list-candidates';
 
 export interface Match {
@@ -21,37 +22,23 @@ const FILE_NAME_STRENGTH = 0.5;
 const PASSAGE_STRENGTH = 0.25;
 const GENERIC_TERM_WEIGHT = 0.2;
 const PHRASE_BONUS = 0.15;
+// For a term among the first two of its sentence.
+const SUBJECT_BONUS = 0.15;
 const HEADING_BONUS = 0.15;
 const VALUE_BONUS = 0.35;
+const NAMED_VALUE_BONUS = 0.35;
 const RANK_PENALTY = 0.03;
 // Equal prefixes stand in for a stemmer in other languages.
 const PREFIX_LENGTH = 7;
 
+/** "rent of $1,850", "rent is $1,850", "Rent: $1,850". */
+const NAMED_VALUES = /(\w+)(?::| is| of| are| was| will be| \w+s to) [$€£¥]?\d/g;
+
 const GENERIC_TERMS = new Set(
   tokenizeText(`able according allowed amount call compare date differ difference each get got happen
-    keep kind know let long mention name number often overview period policy put rule someone stuff
+    keep kind know let long mention name number often overview period policy put reason respective rule schedule see someone stuff
     summarize summary supposed take term time type use used`),
 );
-
-const NUMBER = String.raw`(?:\d|\b(?:one|two|three|four|five|six|seven|eight|nine|ten|twelve|\w+teen|\w{3,5}ty)\b)`;
-const DURATION = String.raw`${NUMBER}\S{0,3}[ -](?:\w+ )?(?:second|minute|hour|day|night|week|month|year)`;
-const VALUE_PATTERNS: [question: RegExp, value: RegExp][] = [
-  [
-    /\bhow (?:long|soon|much (?:notice|time))|\b(?:period|duration)s?\b/i,
-    new RegExp(DURATION, 'i'),
-  ],
-  [/\bhow much|\b(?:fees?|cost|price|rent|salary|deposit|charge)\W*$/i, /[$€£¥] ?\d|\d ?[€%]/],
-  [/\bhow (?:many|old|far|big)|\b(?:number|percent\w*)\b/i, new RegExp(NUMBER, 'i')],
-  [/\bhow often/i, /\b(?:every|each|per|once|twice)\b|(?:dai|week|month|year|annual)ly/i],
-  [
-    /^when|\bwhat (?:time|year|day|date)|\b(?:deadline|hours)\b/i,
-    new RegExp(
-      String.raw`\b\d{4}\b|\d:\d\d|\d(?:st|nd|rd|th)\b|[A-Z][a-z]+(?:day| \d{1,2}\b)|(?:st|th) day|${DURATION}`,
-    ),
-  ],
-  [/^who/i, /[A-Z][a-z]+ [A-Z]/],
-  [/^why/i, /\b(?:because|so that|in order to|due to|since|reason|to (?:prevent|avoid|keep))\b/i],
-];
 
 /** Returns the candidates that share a term with `question`, best first. */
 export function matchCandidates(question: string, candidates: Candidate[]): Match[] {
@@ -74,11 +61,6 @@ export function matchCandidates(question: string, candidates: Candidate[]): Matc
     })
     .filter(({ coverage }) => coverage > 0)
     .sort((first, second) => second.score - first.score);
-}
-
-/** True when `question` asks for a kind of value, such as a date, and `text` has one. */
-export function hasRequestedValue(question: string, text: string): boolean {
-  return VALUE_PATTERNS.find(([pattern]) => pattern.test(question))?.[1].test(text) ?? false;
 }
 
 /** True when the candidate or its heading holds `term`, or when `term` says little. */
@@ -134,7 +116,12 @@ function sumBonuses(question: string, terms: string[], { text, heading }: Candid
   const sequence = ` ${tokenizeText(text).join(' ')} `;
   const hasPhrase = terms.some((term, index) => sequence.includes(` ${term} ${terms[index + 1]} `));
   const isUnderHeading = tokenizeText(heading).some((term) => terms.includes(term));
+  const isSubject = terms.some((term) => sequence.split(' ', 3).includes(term));
+  const valueNames = Array.from(text.matchAll(NAMED_VALUES), ([, name]) => name);
+  const namesValue = tokenizeText(valueNames.join(' ')).some((term) => terms.includes(term));
   return (
+    (namesValue ? NAMED_VALUE_BONUS : 0) +
+    (isSubject ? SUBJECT_BONUS : 0) +
     (hasPhrase ? PHRASE_BONUS : 0) +
     (isUnderHeading ? HEADING_BONUS : 0) +
     (hasRequestedValue(question, text) ? VALUE_BONUS : 0)

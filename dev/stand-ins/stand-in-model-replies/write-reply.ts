@@ -1,22 +1,23 @@
 import type { StandInOptions } from '@/dev/stand-ins/stand-in-options';
 import { DECLINE_REPLY } from '@/lib/answering/prompts/instructions';
-import { classifyRequest } from '@/lib/answering/requests/classify-request';
+import { extractTopic } from '@/lib/answering/requests/classify-request';
+import { isQuestion } from '@/lib/answering/requests/list-question-parts';
 import { hasTopic } from '@/lib/answering/requests/request-words';
 import type { Prompt } from '@/lib/services/local-model';
 
 import { answerQuestion, chooseAnswer } from './choose-answer';
 import { chooseSummary } from './choose-summary';
 import { formatReply } from './format-reply';
+import { hasRequestedValue, REASON_REQUEST } from './has-requested-value';
 import { listCandidates, type Candidate } from './list-candidates';
 import { matchCandidates } from './match-candidates';
 import { parsePrompt, type ParsedPrompt } from './parse-prompt';
 
 const INVENTED_SENTENCE = 'This applies for up to 973 hours.';
 const MAX_SELECTED_PASSAGE_COUNT = 4;
-const MAX_COMPARISON_SENTENCE_COUNT = 2;
+const MAX_COMPARISON_SENTENCE_COUNT = 3;
 const MAX_LIST_ITEM_COUNT = 3;
 
-const QUESTION_START = /^(?:wh\w+|how|can|could|do|does|did|is|are|may|must|should|will)\b/i;
 const DEPENDENT_START = /^(?:It|They|He|She|This (?:is|was|means))\b/;
 
 /** Replies to any prompt but the entailment request. */
@@ -24,7 +25,7 @@ export function writeReply(rawPrompt: Prompt, options: StandInOptions): string {
   const prompt = parsePrompt(rawPrompt);
   if (prompt.kind === 'split') return splitQuestion(prompt.question).join('\n');
 
-  const question = extractTopic(prompt);
+  const question = getPromptTopic(prompt);
   const candidates = listCandidates(prompt.passages);
   if (candidates.length === 0) return DECLINE_REPLY;
   if (prompt.kind === 'selection') return selectLabels(question, candidates);
@@ -37,12 +38,12 @@ export function writeReply(rawPrompt: Prompt, options: StandInOptions): string {
 }
 
 /** Returns the question without file names, page numbers and phrases such as "Compare". */
-function extractTopic({ question, passages, earlierQuestions }: ParsedPrompt): string {
+function getPromptTopic(prompt: ParsedPrompt): string {
+  const { question, passages, earlierQuestions, subQuestions } = prompt;
   const fileNames = [...new Set(passages.map(({ fileName }) => fileName))];
   const documents = fileNames.map((id) => ({ id, fileName: id, format: 'text' as const }));
-  const request = classifyRequest(question, documents);
-  if (request.kind === 'search') return request.query;
-  return 'topic' in request ? (request.topic ?? earlierQuestions[0] ?? question) : question;
+  const topics = [question, ...earlierQuestions].map((text) => extractTopic(text, documents));
+  return topics.find((topic) => topic !== null) ?? (subQuestions.join(' ') || question);
 }
 
 function chooseCandidates(prompt: ParsedPrompt, candidates: Candidate[]): Candidate[] {
@@ -51,7 +52,9 @@ function chooseCandidates(prompt: ParsedPrompt, candidates: Candidate[]): Candid
     prompt.kind === 'comparison'
       ? chooseComparison(prompt.question, candidates)
       : chooseAnswer(prompt, candidates);
-  return [...new Set(chosen.flatMap((candidate) => addContext(candidate, candidates)))];
+  return [
+    ...new Set(chosen.flatMap((candidate) => addContext(candidate, candidates, prompt.question))),
+  ];
 }
 
 function chooseComparison(topic: string, candidates: Candidate[]): Candidate[] {
@@ -64,13 +67,20 @@ function chooseComparison(topic: string, candidates: Candidate[]): Candidate[] {
   });
 }
 
-/** Adds the sentence that a pronoun refers to, or the items that a colon announces. */
-function addContext(candidate: Candidate, candidates: Candidate[]): Candidate[] {
-  const siblings = candidates.filter(({ passage }) => passage === candidate.passage);
+/** Adds the sentence that a pronoun refers to, the items after a colon, or a requested reason. */
+function addContext(candidate: Candidate, candidates: Candidate[], question: string): Candidate[] {
+  const { passage, heading, text } = candidate;
+  const siblings = candidates.filter(
+    (other) => other.passage === passage && other.heading === heading,
+  );
   const index = siblings.indexOf(candidate);
-  const startIndex = DEPENDENT_START.test(candidate.text) ? Math.max(0, index - 1) : index;
-  const itemCount = candidate.text.endsWith(':') ? MAX_LIST_ITEM_COUNT : 0;
-  return siblings.slice(startIndex, index + 1 + itemCount);
+  const startIndex = DEPENDENT_START.test(text) ? Math.max(0, index - 1) : index;
+  if (text.endsWith(':')) return siblings.slice(startIndex, index + 1 + MAX_LIST_ITEM_COUNT);
+  const needsNextSentence =
+    REASON_REQUEST.test(question) &&
+    !hasRequestedValue(question, text) &&
+    hasRequestedValue(question, siblings[index + 1]?.text ?? '');
+  return siblings.slice(startIndex, index + (needsNextSentence ? 2 : 1));
 }
 
 function selectLabels(question: string, candidates: Candidate[]): string {
@@ -83,7 +93,7 @@ function selectLabels(question: string, candidates: Candidate[]): string {
 function splitQuestion(question: string): string[] {
   const subject = question.replace(/^(?:compare|summari[sz]e|explain|list|tell me about) /i, '');
   return splitAspects(subject.replace(/[?.!]+$/, '')).map((aspect) =>
-    QUESTION_START.test(aspect)
+    isQuestion(aspect)
       ? `${aspect[0].toUpperCase()}${aspect.slice(1)}?`
       : `What do the files say about ${aspect}?`,
   );

@@ -9,8 +9,7 @@ export async function gatherChosenEvidence(
   run: AnswerRun,
   span: DocumentSpan,
 ): Promise<Evidence | Abstention> {
-  const isInScope = run.searchableDocuments.some(({ id }) => id === span.documentId);
-  const passages = isInScope ? await findPassagesAtSpans(run, [span]) : [];
+  const passages = await findPassagesAtSpans(run, [span]);
   if (passages.length === 0) return createAbstention('noMatch');
   return createEvidence({
     task: 'answer',

@@ -1,118 +1,43 @@
 import { MODE_LIMITS } from '@/lib/answering/mode-limits';
 import { classifyFollowUp } from '@/lib/answering/requests/classify-follow-up';
-import type { ComparisonRequest } from '@/lib/answering/requests/classify-request';
-import { hasTopic } from '@/lib/answering/requests/request-words';
+import type { ComparisonRequest } from '@/lib/answering/requests/classified-request';
 import type { AnswerRun } from '@/lib/answering/run/answer-run';
-import type { LibraryDocument } from '@/lib/documents/document';
-import { gradeRetrieval } from '@/lib/retrieval/grade-retrieval';
-import type { Retrieval, ScoredPassage } from '@/lib/retrieval/passage';
 
-import {
-  createAbstention,
-  createDocumentHeading,
-  createEvidence,
-  type Abstention,
-  type Evidence,
-  type Section,
-} from './evidence';
+import { compareOnTopic, MAX_ASPECT_COUNT } from './compare-on-topic';
+import type { Abstention, Evidence } from './evidence';
 import { gatherSearchEvidence } from './gather-search-evidence';
 import { gatherSummaryEvidence } from './gather-summary-evidence';
-import { interleaveLists, mergeRankings } from './order-items';
-import { getThreadSubject } from './retrieve-in-thread';
-import { searchDocuments } from './search-documents';
+import { listSharedTopics } from './list-topics';
+import { getThreadTopic } from './retrieve-in-thread';
 import { splitQuestion } from './split-question';
 
-interface DocumentResults {
-  document: LibraryDocument;
-  /** One per query. */
-  retrievals: Retrieval[];
-}
-
-// Deep enough that a document with far more matching text does not hide the others.
-const DOCUMENT_SEARCH_DEPTH = 200;
-const MAX_ASPECT_COUNT = 3;
-
-/** Retrieves from each document separately. Without a topic, the documents are summarized. */
+/** Takes the topic from the request, else from the thread, else from the documents' headings. */
 export async function gatherComparisonEvidence(
   run: AnswerRun,
   request: ComparisonRequest,
 ): Promise<Evidence | Abstention> {
-  const history = classifyFollowUp(run.question) === 'standalone' ? [] : run.history;
-  const topic = request.topic ?? (history.length > 0 ? getThreadSubject(history) : null);
-  if (topic === null) return gatherSummaryEvidence(run, run.searchableDocuments);
+  const isFollowUp = request.topic === null && classifyFollowUp(run.question) !== 'standalone';
+  const history = isFollowUp ? run.history : [];
+  const topic = isFollowUp ? getThreadTopic(run) : request.topic;
+  if (topic === null) return compareWholeDocuments(run);
   if (run.searchableDocuments.length === 1) return gatherSearchEvidence(run, topic);
-
-  const documents = await selectDocuments(run, topic);
-  const results: DocumentResults[] = documents.map((document) => ({ document, retrievals: [] }));
-  await addRetrievals(run, results, listQueries(topic));
-  const passages = results
-    .flatMap(({ retrievals }) => retrievals.flatMap((retrieval) => retrieval.passages))
-    .sort((first, second) => second.score - first.score);
-  const quality = gradeRetrieval(passages[0]?.score ?? 0);
-  if (quality === 'none') return createAbstention('noMatch', mergeRankings([passages]));
-
-  const subQuestions = await splitQuestion(run, history);
-  await addRetrievals(run, results, subQuestions);
-  const totalCount = run.searchableDocuments.length;
-  return createEvidence({
-    task: 'comparison',
-    sections: limitPassages(results.map(createSection), MODE_LIMITS[run.mode].passageCount),
-    isRankedByScore: true,
-    query: topic,
-    quality,
-    history,
-    subQuestions,
-    measureCoverage: () =>
-      documents.length < totalCount
-        ? { unit: 'document', readCount: documents.length, totalCount, isComplete: false }
-        : null,
-  });
+  return compareOnTopic(run, { topic, history }, () => splitQuestion(run, history));
 }
 
-/** Keeps the best-matching documents when there are more than the mode has passages. */
-async function selectDocuments(run: AnswerRun, topic: string): Promise<LibraryDocument[]> {
+/** Documents that share no heading are summarized side by side. */
+async function compareWholeDocuments(run: AnswerRun): Promise<Evidence> {
   const { passageCount } = MODE_LIMITS[run.mode];
-  if (run.searchableDocuments.length <= passageCount) return run.searchableDocuments;
-  const { passages } = await searchDocuments(run, topic, { limit: DOCUMENT_SEARCH_DEPTH });
-  const bestIds = [...new Set(passages.map(({ documentId }) => documentId))].slice(0, passageCount);
-  return run.searchableDocuments.filter(({ id }) => bestIds.includes(id));
-}
-
-/** A document that covers one aspect of "warranty and service" can fail the whole topic. */
-function listQueries(topic: string): string[] {
-  const aspects = topic.split(/,|\band\b/i).filter(hasTopic);
-  return aspects.length > 1 ? [...aspects.slice(0, MAX_ASPECT_COUNT), topic] : [topic];
-}
-
-async function addRetrievals(
-  run: AnswerRun,
-  results: DocumentResults[],
-  queries: string[],
-): Promise<void> {
-  for (const { document, retrievals } of results) {
-    for (const query of queries) {
-      retrievals.push(await searchDocuments(run, query, { documentIds: [document.id] }));
-    }
+  const documents = run.searchableDocuments;
+  const sharedTopics = await listSharedTopics(
+    run.context.database,
+    documents.slice(0, passageCount),
+  );
+  const aspects = sharedTopics.slice(0, MAX_ASPECT_COUNT);
+  if (documents.length > 1 && aspects.length > 0) {
+    const subQuestions = aspects.map((aspect) => `What does each file say about ${aspect}?`);
+    const subject = { topic: aspects.join(', '), history: [] };
+    const evidence = await compareOnTopic(run, subject, async () => subQuestions);
+    if (evidence.kind === 'evidence') return evidence;
   }
-}
-
-function createSection({ document, retrievals }: DocumentResults): Section<ScoredPassage> {
-  const matches = retrievals.filter(({ quality }) => quality !== 'none');
-  return {
-    heading: createDocumentHeading(document),
-    passages: mergeRankings(matches.map(({ passages }) => passages)),
-    isDoubtful: matches.every(({ quality }) => quality === 'weak'),
-  };
-}
-
-/** Shares `passageCount` passages equally among the sections. */
-function limitPassages(
-  sections: Section<ScoredPassage>[],
-  passageCount: number,
-): Section<ScoredPassage>[] {
-  const kept = interleaveLists(sections.map(({ passages }) => passages)).slice(0, passageCount);
-  return sections.map((section) => ({
-    ...section,
-    passages: section.passages.filter((passage) => kept.includes(passage)),
-  }));
+  return gatherSummaryEvidence(run, documents, passageCount);
 }

@@ -1,8 +1,7 @@
-import type { ClassifiedRequest } from '@/lib/answering/requests/classify-request';
+import type { ClassifiedRequest } from '@/lib/answering/requests/classified-request';
 import type { AnswerRun } from '@/lib/answering/run/answer-run';
-import { isTableRow } from '@/lib/text/split-lines';
 
-import { listPassages, type Abstention, type Evidence } from './evidence';
+import type { Abstention, Evidence } from './evidence';
 import { gatherComparisonEvidence } from './gather-comparison-evidence';
 import { gatherLocationEvidence } from './gather-location-evidence';
 import { gatherSearchEvidence } from './gather-search-evidence';
@@ -25,12 +24,6 @@ export async function gatherEvidence(
         (await gatherLocationEvidence(run, request)) ?? gatherSearchEvidence(run, run.question)
       );
     case 'rowCount':
-      return preventCounting(await gatherSearchEvidence(run, run.question));
+      return gatherSearchEvidence(run, run.question);
   }
-}
-
-/** A model that sees some rows of a table counts those, so matching rows are quoted instead. */
-function preventCounting(evidence: Evidence | Abstention): Evidence | Abstention {
-  if (evidence.kind === 'abstention') return evidence;
-  return { ...evidence, isQuoteOnly: isTableRow(listPassages(evidence)[0].text) };
 }

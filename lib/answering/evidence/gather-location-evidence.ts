@@ -1,5 +1,5 @@
 import { MODE_LIMITS } from '@/lib/answering/mode-limits';
-import type { LocationRequest } from '@/lib/answering/requests/classify-request';
+import type { LocationRequest } from '@/lib/answering/requests/classified-request';
 import { findDocumentIdsByFormat } from '@/lib/answering/requests/find-named-documents';
 import type { Location } from '@/lib/answering/requests/parse-location';
 import type { AnswerRun } from '@/lib/answering/run/answer-run';
@@ -68,7 +68,7 @@ async function summarizeRanges(run: AnswerRun, ranges: DocumentRange[]): Promise
   const totalCount = ranges.reduce((sum, { outlines }) => sum + outlines.length, 0);
   return createEvidence({
     task: 'summary',
-    sections: await createSummarySections(run, ranges),
+    sections: await createSummarySections(run, ranges, MODE_LIMITS[run.mode].summary.passageCount),
     measureCoverage: ({ length: readCount }) =>
       readCount < totalCount ? { unit: 'passage', readCount, totalCount, isComplete: false } : null,
   });

@@ -12,10 +12,17 @@ export async function gatherSearchEvidence(
   run: AnswerRun,
   ownQuery: string,
 ): Promise<Evidence | Abstention> {
-  const { passages, quality, query, history } = await retrieveInThread(run, ownQuery);
-  if (quality === 'none') return createAbstention('noMatch', passages);
+  const { query, history, ...wholeRetrieval } = await retrieveInThread(run, ownQuery);
+  // No passage matches all of a message that asks several things, so each is also graded alone.
+  const partRetrievals = await Promise.all(
+    listQuestionParts(ownQuery).map((part) =>
+      searchDocuments(run, part, { previousQuestions: [query] }),
+    ),
+  );
+  const matches = [...partRetrievals, wholeRetrieval].filter(({ quality }) => quality !== 'none');
+  if (matches.length === 0) return createAbstention('noMatch', wholeRetrieval.passages);
 
-  const rankings = [passages];
+  const rankings = matches.map(({ passages }) => passages);
   const subQuestions = await splitQuestion(run, history);
   for (const subQuestion of subQuestions) {
     const retrieval = await searchDocuments(run, subQuestion, { previousQuestions: [query] });
@@ -27,7 +34,7 @@ export async function gatherSearchEvidence(
     sections: [{ heading: null, passages: bestPassages }],
     isRankedByScore: true,
     query,
-    quality,
+    quality: matches.some(({ quality }) => quality === 'strong') ? 'strong' : 'weak',
     history,
     subQuestions,
   });

@@ -1,5 +1,5 @@
 import { MODE_LIMITS } from '@/lib/answering/mode-limits';
-import type { SummaryRequest } from '@/lib/answering/requests/classify-request';
+import type { SummaryRequest } from '@/lib/answering/requests/classified-request';
 import type { AnswerRun } from '@/lib/answering/run/answer-run';
 import { listChunkOutlines } from '@/lib/database/chunk-repository';
 import type { LibraryDocument } from '@/lib/documents/document';
@@ -37,15 +37,16 @@ export async function selectSummaryDocuments(
 export async function gatherSummaryEvidence(
   run: AnswerRun,
   documents: LibraryDocument[],
+  maxPassageCount = MODE_LIMITS[run.mode].summary.passageCount,
 ): Promise<Evidence> {
   const ranges: DocumentRange[] = [];
-  for (const document of documents.slice(0, MODE_LIMITS[run.mode].summary.passageCount)) {
+  for (const document of documents.slice(0, maxPassageCount)) {
     ranges.push({ document, outlines: await listChunkOutlines(run.context.database, document.id) });
   }
   const passageCount = ranges.reduce((sum, { outlines }) => sum + outlines.length, 0);
   return createEvidence({
     task: 'summary',
-    sections: await createSummarySections(run, ranges),
+    sections: await createSummarySections(run, ranges, maxPassageCount),
     measureCoverage(readPassages) {
       const isComplete = ranges.length === documents.length && readPassages.length === passageCount;
       const { unit, readCount, totalCount } = countUnits(documents, readPassages, passageCount);

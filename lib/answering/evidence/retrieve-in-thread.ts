@@ -24,7 +24,7 @@ const MAX_DEPENDENT_TERM_COUNT = 2;
 /** Retrieves for `query`, and keeps the subject and sources of the thread if it is a follow-up. */
 export async function retrieveInThread(run: AnswerRun, query: string): Promise<ThreadRetrieval> {
   const lastTurn = run.history.at(-1);
-  const kind = classifyFollowUp(run.question);
+  const kind = classifyFollowUp(query);
   if (lastTurn && kind === 'continuation') return retrieveContinuation(run, lastTurn);
 
   const retrieval = await searchDocuments(run, query, {
@@ -39,17 +39,16 @@ export async function retrieveInThread(run: AnswerRun, query: string): Promise<T
   return { ...retrieval, query, history: kind === 'ellipsis' ? run.history : [] };
 }
 
-/** Returns the latest question that named a subject of its own. */
-export function getThreadSubject(history: Turn[]): string {
-  const questions = history.map(({ question }) => question);
-  const subjectIndex = questions.findLastIndex(
-    (question) => classifyFollowUp(question) === 'ellipsis',
-  );
-  return questions[Math.max(0, subjectIndex)];
+/** Returns the topic of the latest question that named one of its own. A summary has none. */
+export function getThreadTopic({ history, selectedDocuments }: AnswerRun): string | null {
+  const turn =
+    history.findLast(({ question }) => classifyFollowUp(question) === 'ellipsis') ?? history[0];
+  return turn ? extractTopic(turn.question, selectedDocuments) : null;
 }
 
 async function retrieveContinuation(run: AnswerRun, lastTurn: Turn): Promise<ThreadRetrieval> {
-  const query = [...new Set([getThreadSubject(run.history), lastTurn.question])].join(' ');
+  const topics = [getThreadTopic(run), extractTopic(lastTurn.question, run.selectedDocuments)];
+  const query = [...new Set(topics)].join(' ');
   const retrieval = await searchDocuments(run, query, { candidateSpans: lastTurn.sources });
   const citedPassages = await loadCitedPassages(run, lastTurn, retrieval);
   const otherPassages = retrieval.quality === 'none' ? [] : retrieval.passages;
@@ -67,7 +66,7 @@ async function retrieveReference(
   followUp: { lastTurn: Turn; query: string; ownRetrieval: Retrieval },
 ): Promise<ThreadRetrieval> {
   const { lastTurn, ownRetrieval } = followUp;
-  const query = `${getThreadSubject(run.history)} ${followUp.query}`;
+  const query = [getThreadTopic(run), followUp.query].join(' ');
   const retrieval = await searchDocuments(run, query, { candidateSpans: lastTurn.sources });
   const citedPassages = await loadCitedPassages(run, lastTurn, retrieval);
   return {

@@ -20,13 +20,17 @@ export function searchDocuments(
   });
 }
 
-/** Returns the passage that overlaps each span most. A rebuild can move passage boundaries. */
+/**
+ * Returns the passage that overlaps each span most, since a rebuild can move passage boundaries.
+ * Skips spans outside the run's documents.
+ */
 export async function findPassagesAtSpans(
   run: AnswerRun,
   spans: DocumentSpan[],
 ): Promise<Passage[]> {
   const passages: Passage[] = [];
-  for (const span of spans) {
+  const documentIds = listIds(run.searchableDocuments);
+  for (const span of spans.filter(({ documentId }) => documentIds.includes(documentId))) {
     const measureOverlap = (passage: Passage): number =>
       Math.min(passage.endOffset, span.endOffset) - Math.max(passage.startOffset, span.startOffset);
     const candidates = await listPassagesInSpan(run.context.database, span);

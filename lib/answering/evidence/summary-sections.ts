@@ -26,8 +26,9 @@ const MIN_PASSAGES_PER_SECTION = 3;
 export async function createSummarySections(
   run: AnswerRun,
   ranges: DocumentRange[],
+  passageCount: number,
 ): Promise<Section<Passage>[]> {
-  const { passageCount, sectionCount } = MODE_LIMITS[run.mode].summary;
+  const { sectionCount } = MODE_LIMITS[run.mode].summary;
   const sectionOutlines =
     ranges.length === 1
       ? divideRange(ranges[0], sectionCount)

@@ -70,11 +70,15 @@ export async function fitPrompts<Item extends LabeledPassage>(
     if (tokenCount <= fitted.freeTokenCount) tokenCounts.set(passage, tokenCount);
   }
 
-  const passages = [...tokenCounts.keys()];
-  for (; ; passages.pop()) {
-    const batches = packBatches(sortByLabel(passages), tokenCounts, fitted.freeTokenCount);
-    if (batches.length <= limits.maxBatchCount) return { ...fitted, batches };
+  const rankedPassages = [...tokenCounts.keys()];
+  let keptPassages = sortByLabel(rankedPassages);
+  let batches = packBatches(keptPassages, tokenCounts, fitted.freeTokenCount);
+  while (batches.length > limits.maxBatchCount) {
+    const droppedPassage = rankedPassages.pop();
+    keptPassages = keptPassages.filter((passage) => passage !== droppedPassage);
+    batches = packBatches(keptPassages, tokenCounts, fitted.freeTokenCount);
   }
+  return { ...fitted, batches };
 }
 
 /** The first turn names the subject and the last is the one referred to, so they go last. */

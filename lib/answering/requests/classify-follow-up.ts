@@ -10,10 +10,18 @@ import { isDocumentNoun, listSubjectTerms } from './request-words';
  */
 export type FollowUpKind = 'continuation' | 'reference' | 'ellipsis' | 'standalone';
 
-const PRONOUNS =
-  /\b(?:it|its|they|them|their|he|him|his|she|her|that|this|these|those)\b(?: (\w+))?/gi;
-const DEMONSTRATIVE = /^th(?:at|is|ese|ose) /i;
-const CLAUSE_BREAK = /[,;.?]|\b(?:and|or|but|if|when|because|unless|before|after)\s*$/i;
+const PRONOUNS = /\b(?:its?|they|them|their|he|him|his|she|her|that|this|these|those)\b/gi;
+const DEMONSTRATIVE_NOUN = /^th(?:at|is|ese|ose) (\w+)/i;
+/** "Is it allowed to smoke?": the pronoun stands for the infinitive that follows it. */
+const ANTICIPATORY_IT =
+  /^it (?:is |be )?(?:\w+(?:ed|ble|ary)|ok(?:ay)?|safe|legal|costs?|takes?) to \w/i;
+/** After a noun, these refer to that noun: "a rule that bans pets", "the landlord raise his fee". */
+const BOUND_PRONOUN = /^(?:that|its|their|his|her) \w/i;
+const NOUN_PHRASE = /\b(?:an?|the|my|our|any) \w|. [A-Z][a-z]/;
+const CLAUSE_BREAK = /[,;.?]|(?<!happens )\b(?:and|or|but|if|when|because|unless|before|after)\b/i;
+/** "Which one is cheaper?" and "Which lasts longer?" choose among things already named. */
+const CHOICE_REFERENCE =
+  /\bwhich (?:ones?\b|\w+ (?:\w+er|more|less|best)\W*$)|\bthe (?:other ones?|former|latter)\W*$/i;
 const ELLIPSIS_START =
   /^(?:(?:ok(?:ay)?|so|then),? )?(?:and|but|also|(?:what|how) about|(?:(?:is|are) there )?any \w+\W*$)/i;
 const OTHER_LANGUAGE_CONTINUATION =
@@ -23,25 +31,21 @@ export function classifyFollowUp(question: string): FollowUpKind {
   if (splitWords(question).length === 0) return 'standalone';
   if (OTHER_LANGUAGE_CONTINUATION.test(question)) return 'continuation';
   if (listSubjectTerms(question).length === 0) return 'continuation';
-  if ([...question.matchAll(PRONOUNS)].some((match) => lacksAntecedent(question, match))) {
+  if (CHOICE_REFERENCE.test(question)) return 'reference';
+  if ([...question.matchAll(PRONOUNS)].some(({ index }) => lacksAntecedent(question, index))) {
     return 'reference';
   }
   const start = ELLIPSIS_START.exec(question)?.[0];
   return start && !/\w/.test(question.charAt(start.length)) ? 'ellipsis' : 'standalone';
 }
 
-/** False when the question itself holds what the pronoun stands for. */
-function lacksAntecedent(question: string, pronoun: RegExpExecArray): boolean {
-  const [phrase, nextWord = ''] = pronoun;
-  const textBefore = question.slice(0, pronoun.index);
-  const termCountBefore = listSubjectTerms(textBefore).length;
-  if (DEMONSTRATIVE.test(phrase) && isDocumentNoun(nextWord)) return false;
-  if (termCountBefore === 0) return true;
-  // One term is the verb of "Can I send it", unless it is the noun of "a rule that bans pets".
-  const hasNounBefore = /\b(?:an?|the|my|our|any) \w+/i.test(textBefore);
-  return termCountBefore === 1 && !(hasNounBefore && isNewClause(textBefore, phrase));
-}
-
-function isNewClause(textBefore: string, phrase: string): boolean {
-  return /^that \w/i.test(phrase) || / and /i.test(textBefore) || CLAUSE_BREAK.test(textBefore);
+/** False when the question itself holds what the pronoun at `offset` stands for. */
+function lacksAntecedent(question: string, offset: number): boolean {
+  const textBefore = question.slice(0, offset);
+  const phrase = question.slice(offset);
+  if (isDocumentNoun(DEMONSTRATIVE_NOUN.exec(phrase)?.[1] ?? '')) return false;
+  if (ANTICIPATORY_IT.test(phrase)) return false;
+  if (BOUND_PRONOUN.test(phrase) && NOUN_PHRASE.test(textBefore)) return false;
+  const earlierClauses = textBefore.split(CLAUSE_BREAK).slice(0, -1);
+  return listSubjectTerms(earlierClauses.join(' ')).length === 0;
 }

@@ -2,7 +2,7 @@ import type { LibraryDocument } from '@/lib/documents/document';
 import type { FileFormat } from '@/lib/extraction/file-format';
 import { isStopWord, splitWords, tokenizeText } from '@/lib/indexing/tokenize';
 
-import { getSingular, isFileNoun, isGenreNoun } from './request-words';
+import { getSingular, isFileNoun, isGenreNoun, isStyleWord } from './request-words';
 
 export type DocumentName = Pick<LibraryDocument, 'id' | 'fileName' | 'format'>;
 
@@ -99,14 +99,14 @@ function findDocumentIdByPhrase(phrase: string, documents: DocumentName[]): stri
   return null;
 }
 
-/** Splits at punctuation and stop words. */
+/** Splits at punctuation, and at words that cannot be part of a name. */
 function splitPhrases(text: string): string[] {
+  const isSeparator = (word: string): boolean =>
+    isStopWord(word) || isStyleWord(word) || word === 'between';
   return text
-    .replace(/(?<![\w-])[a-z]+(?![\w-])/gi, (word) => {
-      return isStopWord(word.toLowerCase()) || /^(?:vs|versus|between|please)$/i.test(word)
-        ? ','
-        : word;
-    })
+    .replace(/(?<![\w-])[a-z]+(?![\w-])/gi, (word) =>
+      isSeparator(word.toLowerCase()) ? ',' : word,
+    )
     .split(/[,;:?!'’"“”]|\.(?!\d)/)
     .map((phrase) => phrase.trim())
     .filter(Boolean);

@@ -2,6 +2,7 @@ import { countRows } from '@/lib/answering/evidence/count-rows';
 import { listPassages } from '@/lib/answering/evidence/evidence';
 import { gatherChosenEvidence } from '@/lib/answering/evidence/gather-chosen-evidence';
 import { gatherEvidence } from '@/lib/answering/evidence/gather-evidence';
+import { preventAggregation } from '@/lib/answering/evidence/prevent-aggregation';
 import { classifyRequest } from '@/lib/answering/requests/classify-request';
 import { writeAnswer } from '@/lib/answering/writing/write-answer';
 
@@ -33,5 +34,5 @@ export async function draftAnswer(run: AnswerRun): Promise<AnswerDraft> {
 
   const sources = [...listPassages(evidence), ...evidence.history.flatMap((turn) => turn.sources)];
   run.promptDocumentIds = sources.map(({ documentId }) => documentId);
-  return writeAnswer(run, evidence);
+  return writeAnswer(run, preventAggregation(evidence, run.question));
 }

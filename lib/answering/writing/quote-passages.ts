@@ -1,12 +1,13 @@
 import type { EvidencePassage } from '@/lib/answering/evidence/evidence';
 import { rankKeySentences } from '@/lib/answering/evidence/key-sentences';
-import { listPagesInSpan } from '@/lib/database/page-repository';
 import type { Line } from '@/lib/documents/page';
 import { rankSentences, type RankedSentence } from '@/lib/retrieval/rank-sentences';
 import type { AppContext } from '@/lib/runtime/app-context';
 import { intersectSpans, shiftSpan, type TextSpan } from '@/lib/text/text-span';
 import type { AnswerBlock } from '@/lib/threads/message';
 import type { SentenceCheck } from '@/lib/verification/sentence-check';
+
+import { listLinesUpTo } from './source-lines';
 
 interface QuoteRequest {
   passages: EvidencePassage[];
@@ -56,7 +57,10 @@ async function selectQuotes(
     const minScore = (quotes[0]?.score ?? -Infinity) * MIN_RELATIVE_SCORE;
     if (quotes.length === maxQuoteCount || candidate.score < minScore) break;
     if (isQuoted(candidate, quotes)) continue;
-    const lines = await listLinesUpTo(context, candidate);
+    const lines = await listLinesUpTo(context.database, {
+      ...candidate.passage,
+      ...candidate.span,
+    });
     if (lines.at(-1)?.kind !== 'heading') quotes.push(candidate);
   }
   return quotes.length > 0 ? quotes : candidates.slice(0, 1);
@@ -66,7 +70,8 @@ async function selectQuotes(
 async function addTableHeaders(context: AppContext, quotes: Quote[]): Promise<Quote[]> {
   const allQuotes: Quote[] = [];
   for (const quote of quotes) {
-    const span = findTableHeader(await listLinesUpTo(context, quote));
+    const lines = await listLinesUpTo(context.database, { ...quote.passage, ...quote.span });
+    const span = findTableHeader(lines);
     const additions = span ? [{ passage: quote.passage, span }, quote] : [quote];
     allQuotes.push(...additions.filter((addition) => !isQuoted(addition, allQuotes)));
   }
@@ -78,16 +83,6 @@ function findTableHeader(lines: Line[]): TextSpan | null {
   const header = lines.findLast(({ kind }) => kind !== 'tableRow');
   if (lines.at(-1)?.kind !== 'tableRow' || header?.kind !== 'tableHeader') return null;
   return { startOffset: header.startOffset, endOffset: header.endOffset };
-}
-
-/** Returns the lines of the quote's page up to its own line, in document offsets. */
-async function listLinesUpTo(context: AppContext, { passage, span }: Quote): Promise<Line[]> {
-  const pages = await listPagesInSpan(context.database, { ...passage, ...span });
-  return pages
-    .flatMap((page) =>
-      page.lines.map((line) => ({ ...line, ...shiftSpan(line, page.startOffset) })),
-    )
-    .filter(({ startOffset }) => startOffset < span.endOffset);
 }
 
 function isQuoted({ passage, span }: Quote, quotes: Quote[]): boolean {

@@ -12,7 +12,7 @@ const OUTPUT_TOKEN_COUNT = 64;
 
 /**
  * Has the model read the passages in batches and moves those that it chooses to the front, behind
- * the best search result. A failed or empty reply leaves the search order in force.
+ * each section's best search result. A failed or empty reply leaves the search order in force.
  */
 export async function selectPassages(run: AnswerRun, job: WritingJob): Promise<EvidencePassage[]> {
   const { template, batches, maxOutputTokens } = await fitPrompts(
@@ -30,5 +30,6 @@ export async function selectPassages(run: AnswerRun, job: WritingJob): Promise<E
     const labels: string[] = result.value.toUpperCase().match(/\bS\d+\b/g) ?? [];
     choices.push(labels.flatMap((chosen) => batch.filter(({ label }) => label === chosen)));
   }
-  return mergeRankings([[job.passages[0], ...mergeRankings(choices), ...job.passages]]);
+  const bestResults = job.evidence.sections.flatMap(({ passages }) => passages.slice(0, 1));
+  return mergeRankings([[...bestResults, ...mergeRankings(choices), ...job.passages]]);
 }

@@ -7,6 +7,7 @@ import { verifyAnswer } from '@/lib/verification/verify-answer';
 
 import { completeSections } from './complete-sections';
 import { listWrittenSections } from './group-by-section';
+import { applyCitedLocations } from './source-lines';
 import { fitsOnDevice, writeOnDevice } from './write-on-device';
 import {
   createWritingJob,
@@ -26,7 +27,12 @@ export async function writeAnswer(run: AnswerRun, evidence: Evidence): Promise<A
     ? await concludeWriting(run, job, await writeText(run, job))
     : await quoteEvidence(run, job);
   const { quality, isRankedByScore } = evidence;
-  return createDraft({ passages: job.passages, quality, isRankedByScore, ...outcome });
+  const passages = await applyCitedLocations(
+    run.context.database,
+    job.passages,
+    outcome.blocks ?? [],
+  );
+  return createDraft({ passages, quality, isRankedByScore, ...outcome });
 }
 
 async function writeText(run: AnswerRun, job: WritingJob): Promise<WritingResult> {

@@ -24,6 +24,9 @@ interface Batch {
 
 type BatchResult = Omit<WritingResult, 'route'>;
 
+// The usual window holds at least one passage for each of this many sections.
+const SECTIONS_PER_BATCH = 6;
+
 /** These depend on one batch's text, so the next batch may still succeed. */
 const BATCH_SPECIFIC_FAILURES: WritingFailureReason[] = ['declined', 'refused', 'emptyOutput'];
 
@@ -34,19 +37,19 @@ export async function fitsOnDevice(run: AnswerRun, job: WritingJob): Promise<boo
 }
 
 /**
- * An answer is written in one call, from the passages that fit. The sections of a summary or a
- * comparison are independent, so outside Standard they are written in several.
+ * An answer is written in one call, from the passages that fit. Sections are independent, so outside
+ * Standard a summary, or a comparison of many documents, is written in several.
  */
 export async function writeOnDevice(
   run: AnswerRun,
   job: WritingJob,
   { isOverWindow }: { isOverWindow: boolean },
 ): Promise<WritingResult> {
-  const isAnswer = job.evidence.task === 'answer';
-  const shouldSelect = isAnswer && isOverWindow && run.mode !== 'standard';
+  const maxBatchCount = getMaxBatchCount(run, job);
+  const shouldSelect = isOverWindow && maxBatchCount === 1 && run.mode !== 'standard';
   const passages = shouldSelect ? await selectPassages(run, job) : job.passages;
   const rankedJob = { ...job, passages };
-  const prompts = await fitJob(run, rankedJob, getMaxBatchCount(run, job));
+  const prompts = await fitJob(run, rankedJob, maxBatchCount);
   if (prompts.batches.length === 0) {
     return { route: 'onDevice', blocks: [], readPassages: [], failureReason: 'overflow' };
   }
@@ -54,8 +57,10 @@ export async function writeOnDevice(
 }
 
 function getMaxBatchCount({ mode }: AnswerRun, { evidence }: WritingJob): number {
-  if (mode === 'standard' || evidence.task === 'answer') return 1;
-  return evidence.task === 'summary' ? Infinity : getWritingCallLimit(mode);
+  if (mode === 'standard') return 1;
+  if (evidence.task === 'summary') return Infinity;
+  const neededCount = Math.ceil(evidence.sections.length / SECTIONS_PER_BATCH);
+  return Math.min(neededCount, getWritingCallLimit(mode));
 }
 
 function fitJob(
