@@ -26,8 +26,9 @@ const nativeProject = {
   preset: 'jest-expo',
   testMatch: ['<rootDir>/test/**/*.test.tsx'],
   transform: { [`/node_modules/${ESM_PACKAGES}/.+\\.m?js$`]: swcTransform },
+  // @gorhom needs Babel's worklets plugin.
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
+    pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|@gorhom|`),
   ),
   moduleNameMapper: {
     ...aliasMapper,
@@ -42,4 +43,15 @@ const nativeProject = {
   ],
 };
 
-module.exports = { projects: [nodeProject, nativeProject], testTimeout: 120_000 };
+/** The tests whose behavior differs by platform run again with Android's preset. */
+const androidProject = {
+  ...nativeProject,
+  displayName: 'android',
+  preset: 'jest-expo/android',
+  testMatch: [
+    '<rootDir>/test/platform/production-entry.test.tsx',
+    '<rootDir>/test/phone-behavior/*.test.tsx',
+  ],
+};
+
+module.exports = { projects: [nodeProject, nativeProject, androidProject], testTimeout: 120_000 };

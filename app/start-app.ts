@@ -4,7 +4,13 @@ import { AppState } from 'react-native';
 import { showFailureToast } from '@/hooks/show-failure-toast';
 import { NewerDatabaseError } from '@/lib/database/open-database';
 import { isDiskFullError } from '@/lib/importing/disk-space';
-import { refreshRuntime, startRuntime, stopRuntime, type Runtime } from '@/lib/runtime/runtime';
+import {
+  refreshRuntime,
+  startRuntime,
+  stopRuntime,
+  suspendRuntime,
+  type Runtime,
+} from '@/lib/runtime/runtime';
 import type { Services } from '@/lib/services/services';
 import { reloadTopic } from '@/hooks/use-live-query';
 import { useImportProgressStore } from '@/stores/import-progress-store';
@@ -47,6 +53,7 @@ function connectRuntime(runtime: Runtime): StartupResult {
   });
 
   const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state === 'background') void suspendRuntime(runtime);
     if (state !== 'active') return;
     void refreshRuntime(runtime);
     // Timers do not run in the background, so local midnight may have passed unnoticed.

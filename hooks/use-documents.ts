@@ -4,11 +4,12 @@ import type { LibraryDocument } from '@/lib/documents/document';
 
 import { useLiveQuery, type LiveQuery } from './use-live-query';
 
+/** Newest first, so that a running import is at the top of the list. */
 export function useDocuments(libraryId: string): LiveQuery<LibraryDocument[]> {
   return useLiveQuery({
     key: ['documents', libraryId],
     topics: ['documents'],
-    load: ({ database }) => listDocuments(database, libraryId),
+    load: async ({ database }) => (await listDocuments(database, libraryId)).reverse(),
   });
 }
 

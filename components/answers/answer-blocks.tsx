@@ -11,7 +11,7 @@ import { SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import type { AnswerSentence } from '@/lib/answer-text/text-block';
 import { formatCount } from '@/lib/formatting/format-quantity';
-import { formatTimestamp } from '@/lib/threads/format-location';
+import { formatRangeHeading } from '@/lib/threads/format-answer-text';
 import type { AnswerBlock } from '@/lib/threads/message';
 
 import { SentenceText, type CitationProps } from './sentence-text';
@@ -126,11 +126,6 @@ function createRowCountSentence({ rowCount, label }: BlockOfKind<'rowCount'>): A
     citations: [{ label, supportSpan: null }],
     check: null,
   };
-}
-
-function formatRangeHeading({ unit, start, end }: BlockOfKind<'rangeHeading'>): string {
-  if (unit === 'second') return `${formatTimestamp(start)} to ${formatTimestamp(end)}`;
-  return start === end ? `${unit} ${start}` : `${unit}s ${start} to ${end}`;
 }
 
 const styles = StyleSheet.create({

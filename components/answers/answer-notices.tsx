@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { findSupportSpan, listSentences } from '@/components/sources/source-targets';
+import { findSupportSpan } from '@/components/sources/source-targets';
 import { useOpenCitation } from '@/components/sources/use-open-citation';
 import { Notice } from '@/components/ui/notice';
 import { formatCount, formatNumber } from '@/lib/formatting/format-quantity';
+import { listSentences } from '@/lib/threads/answer-blocks';
 import type { AnswerMessage, SummaryCoverage } from '@/lib/threads/message';
 
 import { describeFinding, NOT_CHECKED_MESSAGES } from './describe-check';
@@ -15,7 +16,7 @@ interface AnswerProps {
 
 /** Explains an Unverified or Not Checked badge. A Verified or quoted answer gets no notice. */
 export function VerificationNotice({ answer }: AnswerProps): ReactElement | null {
-  const checks = listSentences(answer).map((sentence) => sentence.check);
+  const checks = listSentences(answer.blocks).map((sentence) => sentence.check);
   const causes = checks.flatMap((check) =>
     check?.status === 'unsupported' ? [describeFinding(check.findings[0])] : [],
   );

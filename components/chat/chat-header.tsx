@@ -106,6 +106,7 @@ function ThreadMenu({ thread }: { thread: Thread }): ReactElement {
 }
 
 function describeScope(documents: LibraryDocument[], documentIds: string[] | null): string {
+  if (documents.length === 0) return 'No documents yet';
   const total = formatCount(documents.length, 'document');
   if (documentIds)
     return `${documents.filter(({ id }) => documentIds.includes(id)).length} of ${total}`;

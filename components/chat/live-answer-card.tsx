@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/card';
 import { layoutStyles, Row } from '@/components/ui/layout';
 import { useColors } from '@/hooks/use-colors';
 import { useOpenSources } from '@/hooks/use-open-sources';
+import { formatLabel } from '@/lib/threads/answer-blocks';
 import type { AnswerMessage } from '@/lib/threads/message';
 import { useAnswerRunStore } from '@/stores/answer-run-store';
 
@@ -23,7 +24,10 @@ export function LiveAnswerCard({ answer }: { answer: AnswerMessage }): ReactElem
   const hasText = progress?.blocks.some((block) => 'sentences' in block);
 
   if (progress && !hasText && answer.mode !== 'standard') {
-    const citations = progress.sources.map((source, index) => ({ label: `S${index + 1}`, source }));
+    const citations = progress.sources.map((source, index) => ({
+      label: formatLabel(index),
+      source,
+    }));
     const targets = citations.map(({ label, source }) => createSourceTarget(source, label));
     return (
       <Card aria-busy>

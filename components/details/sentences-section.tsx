@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { describeFinding, NOT_CHECKED_MESSAGES } from '@/components/answers/describe-check';
 import { SentenceText } from '@/components/answers/sentence-text';
-import { listSentences } from '@/components/sources/source-targets';
 import { useOpenCitation } from '@/components/sources/use-open-citation';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
@@ -11,6 +10,7 @@ import { Icon } from '@/components/ui/icon';
 import { Column, Divider, layoutStyles, Row } from '@/components/ui/layout';
 import { Section } from '@/components/ui/section';
 import type { AnswerSentence } from '@/lib/answer-text/text-block';
+import { listSentences } from '@/lib/threads/answer-blocks';
 import type { AnswerMessage } from '@/lib/threads/message';
 
 const CHECK_APPEARANCE = {
@@ -20,7 +20,7 @@ const CHECK_APPEARANCE = {
 } as const;
 
 export function SentencesSection({ answer }: { answer: AnswerMessage }): ReactElement | null {
-  const sentences = listSentences(answer).filter((sentence) => sentence.text !== '');
+  const sentences = listSentences(answer.blocks).filter((sentence) => sentence.text !== '');
   if (sentences.length === 0) return null;
   return (
     <Section label="Sentence by sentence">

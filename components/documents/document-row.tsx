@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
-import { layoutStyles, Row } from '@/components/ui/layout';
+import { Column, layoutStyles, Row } from '@/components/ui/layout';
 import { LinkButton } from '@/components/ui/link-button';
 import { IconTile } from '@/components/ui/icon-tile';
 import type { MenuAction } from '@/components/ui/overflow-menu';
@@ -80,17 +80,17 @@ export function DocumentRow({ document, onDelete }: DocumentRowProps): ReactElem
     >
       <Row gap="md">
         <IconTile icon={FORMAT_APPEARANCE[document.format].icon} />
-        <View style={layoutStyles.fill}>
+        <Column gap="xs" style={layoutStyles.fill}>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {fileName}
           </AppText>
-          <Row gap="xs" style={layoutStyles.spaceBetween}>
+          <Row style={styles.facts}>
+            <Badge {...DOCUMENT_STATUS_BADGES[status]} />
             <AppText variant="caption" color="textMuted">
               {formatDocumentFacts(document)}
             </AppText>
-            <Badge {...DOCUMENT_STATUS_BADGES[status]} />
           </Row>
-        </View>
+        </Column>
       </Row>
     </SwipeableRow>
   );
@@ -131,6 +131,7 @@ function ImportFailure({
 }
 
 const styles = StyleSheet.create({
+  facts: { flexWrap: 'wrap', rowGap: SPACING.xs },
   // The links' touch area replaces the card's bottom padding.
   failure: { marginBottom: -SPACING.md },
 });

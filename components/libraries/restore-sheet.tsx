@@ -100,13 +100,15 @@ function RestorableLibraryRow({
     showToast({ icon: 'cloud-done', title: `${library.name} is back`, message });
   }, 'The library wasn’t restored');
 
+  // For a library that is already on this phone, the counts cover only what it lacks.
+  const qualifier = library.isOnPhone ? 'new ' : '';
   return (
     <Card aria-busy={restoreAction.isPending} onPress={restoreAction.run}>
       <ListRow
         icon="folder"
         iconTone="cloud"
         title={library.name}
-        subtitle={`${formatCount(library.documentCount, 'document')} · ${formatCount(library.threadCount, 'thread')}`}
+        subtitle={`${formatCount(library.documentCount, `${qualifier}document`)} · ${formatCount(library.threadCount, `${qualifier}thread`)}`}
         trailing={
           restoreAction.isPending ? (
             <ActivityIndicator color={colors.cloud} />

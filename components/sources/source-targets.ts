@@ -1,6 +1,7 @@
 import type { SourceTarget } from '@/constants/routes';
-import type { AnswerSentence, SentenceCitation } from '@/lib/answer-text/text-block';
+import type { SentenceCitation } from '@/lib/answer-text/text-block';
 import type { DocumentSpan } from '@/lib/documents/document';
+import { listSentences } from '@/lib/threads/answer-blocks';
 import type { AnswerMessage } from '@/lib/threads/message';
 import type { TextSpan } from '@/lib/text/text-span';
 
@@ -13,13 +14,9 @@ export function createSourceTarget(
   return { documentId, sha256, label, passageSpan: { startOffset, endOffset }, supportSpan };
 }
 
-export function listSentences(answer: AnswerMessage): AnswerSentence[] {
-  return answer.blocks.flatMap((block) => ('sentences' in block ? block.sentences : []));
-}
-
 /** Returns the span behind the first sentence that cites `label`. */
 export function findSupportSpan(answer: AnswerMessage, label: string | null): TextSpan | null {
-  const citations = listSentences(answer).flatMap((sentence) => sentence.citations);
+  const citations = listSentences(answer.blocks).flatMap((sentence) => sentence.citations);
   return (
     citations.find((citation) => citation.label === label && citation.supportSpan)?.supportSpan ??
     null

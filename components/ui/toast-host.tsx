@@ -13,6 +13,8 @@ import { layoutStyles, Row } from './layout';
 import { ListRow } from './list-row';
 import { MAX_CONTENT_WIDTH } from './screen';
 
+const TWO_BUTTON_FOOTER_HEIGHT = 2 * (BUTTON_HEIGHT + SPACING.xl);
+
 const TOAST_CONFIG: ToastConfig = { message: (params) => <ToastCard {...params} /> };
 
 /** Shows `showToast` messages above the screen's main action. */
@@ -22,7 +24,7 @@ export function ToastHost(): ReactElement {
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={insets.bottom + BUTTON_HEIGHT + SPACING.xxl}
+      bottomOffset={insets.bottom + TWO_BUTTON_FOOTER_HEIGHT}
     />
   );
 }
@@ -34,8 +36,8 @@ function ToastCard({
   isVisible,
 }: ToastConfigParams<{ icon: IconName }>): ReactElement {
   return (
-    <View role="alert" aria-hidden={!isVisible} style={styles.container}>
-      <Card accent="text">
+    <View aria-hidden={!isVisible} style={styles.container}>
+      <Card accent="text" role="alert" onPress={Toast.hide}>
         <Row gap="md">
           <Icon name={props.icon} size={22} />
           <View style={layoutStyles.fill}>

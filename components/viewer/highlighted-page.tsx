@@ -114,7 +114,6 @@ function HighlightBoxes({
 
 const styles = StyleSheet.create({
   page: {
-    direction: 'ltr',
     pointerEvents: 'none',
     outlineStyle: 'solid',
     outlineWidth: BORDER_WIDTH.regular,

@@ -33,7 +33,7 @@ export function DevPanel(): ReactElement {
     [runtime],
   );
   useEffect(() => {
-    const logFailure = ({ error }: { error: unknown }): void => console.error(error);
+    const logFailure = ({ error }: { error: unknown }): void => console.warn(error);
     runtime.events.on('backgroundTaskFailed', logFailure);
     return () => runtime.events.off('backgroundTaskFailed', logFailure);
   }, [runtime]);

@@ -20,6 +20,8 @@ export class AppDriver {
       (json) => (localStorage['dev.standInOptions'] ??= json),
       JSON.stringify({ wordDelayMs: 0, ...options }),
     );
+    // Fast Refresh must not reload the app in the middle of a run.
+    await this.page.routeWebSocket(/\/hot/, () => {});
     await this.page.goto('/');
     await this.getControl('Dev panel').waitFor();
   }
@@ -63,8 +65,24 @@ export class AppDriver {
     await this.getControl(/^Index: (Ready|Needs attention)/, 'status').waitFor();
   }
 
-  /** From Libraries. Ends on the sample library's Documents tab, once it is indexed. */
-  async loadSampleLibrary(): Promise<void> {
+  /** From a fresh install to the Documents tab of a library that has indexed `files`. */
+  async launchWithFiles(
+    libraryName: string,
+    files: PickedFiles,
+    options?: Partial<StandInOptions>,
+  ): Promise<void> {
+    await this.launchApp(options);
+    await this.passGate();
+    await this.createLibrary(libraryName);
+    await this.pickFiles(files);
+    await this.getControl('Import').and(this.page.locator(':enabled')).waitFor();
+    await this.waitForIndex();
+  }
+
+  /** From a fresh install to the Documents tab of the indexed sample library. */
+  async launchWithSampleLibrary(options?: Partial<StandInOptions>): Promise<void> {
+    await this.launchApp(options);
+    await this.passGate();
     await this.pressControl('Dev panel');
     await this.pressControl('Load sample library');
     await this.getControl('Dev panel').waitFor();
@@ -78,6 +96,12 @@ export class AppDriver {
       .getByRole('radio', { name: choice, exact: true })
       .click();
     await this.pressControl('Close dev panel');
+  }
+
+  /** From a library. */
+  async searchLibrary(query: string): Promise<void> {
+    await this.pressControl('Search');
+    await this.getControl('Search this library', 'textbox').fill(query);
   }
 
   async sendQuestion(question: string): Promise<void> {

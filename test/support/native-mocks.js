@@ -11,4 +11,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// Metro bundles this package's source. Its CommonJS build has worklets that cannot run.
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
 jest.mock('expo-video', () => require('../fakes/fake-expo-video'));
+
+// Libraries that find Node's Buffer also expect Node's TextDecoder, which Expo's preset replaces.
+// The Hermes check covers the phone's own combination of globals.
+globalThis.TextDecoder = require('node:util').TextDecoder;

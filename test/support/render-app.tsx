@@ -7,12 +7,14 @@ import { refreshEntitlement } from '@/lib/plans/entitlement';
 import { stopRuntime, type Runtime } from '@/lib/runtime/runtime';
 import type { ExternalRequest, PlatformName } from '@/lib/services/interface-services';
 import { updateSettings } from '@/lib/settings/settings';
+import { stopAnswerRun, useAnswerRunStore } from '@/stores/answer-run-store';
 import { createFakeInterfaceServices } from '@/test/fakes/fake-interface-services';
 
 import { createTestServices, launchRuntime, type TestSetup } from './create-test-context';
 import { createTestLibrary, type TestFiles } from './import-test-files';
 import { waitUntilRuntimeIdle } from './library-runtime';
 import { registerCleanup } from './test-cleanup';
+import { waitUntil } from './wait-until';
 
 export interface AppSetup extends TestSetup {
   /** Starts at the capability gate with no data, instead of at Libraries. */
@@ -50,11 +52,17 @@ export async function renderApp(setup: AppSetup = {}) {
   );
   registerCleanup(async () => {
     await unmountAsync();
+    await stopAnswerRuns();
     await Promise.all([...runtimes].map(stopRuntime));
   });
   await screen.findAllByRole('button');
   const [runtime] = runtimes;
   return { ...environment, services, runtime };
+}
+
+async function stopAnswerRuns() {
+  Object.keys(useAnswerRunStore.getState()).forEach(stopAnswerRun);
+  await waitUntil(() => !Object.values(useAnswerRunStore.getState()).some(Boolean));
 }
 
 async function runEarlierLaunch(runtime: Runtime, { files, prepareData }: AppSetup) {

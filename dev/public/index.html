@@ -1,0 +1,24 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="light dark" />
+    <title>Ibid</title>
+    <style>
+      #root {
+        position: fixed;
+        inset: 0;
+        display: flex;
+      }
+      /* A browser scrolls `overflow: hidden` containers to reveal a focused control. A phone does not. */
+      #root,
+      [role='dialog'] > div {
+        overflow: clip !important;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

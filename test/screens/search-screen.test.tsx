@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+
+import { COLORS } from '@/constants/theme';
+import { createLeaseFiles } from '@/test/fixtures/lease';
+import { renderApp } from '@/test/support/render-app';
+import { enterText, openLibrary, pressButton } from '@/test/support/user-actions';
+
+async function searchLease(query: string) {
+  await renderApp({ files: await createLeaseFiles(), options: { modelStatus: 'notSupported' } });
+  await openLibrary();
+  await pressButton('Search');
+  await enterText('Search this library', query);
+}
+
+test('highlights the match of a partly typed word', async () => {
+  await searchLease('plumb');
+
+  expect(await screen.findByText('plumbing')).toHaveStyle({
+    backgroundColor: COLORS.light.highlight,
+  });
+});
+
+test('opens a result on its page', async () => {
+  await searchLease('animals');
+
+  await pressButton('Page 3');
+
+  expect(await screen.findByText('Page 3 of 3')).toBeOnTheScreen();
+});
+
+test('says when no passage matches', async () => {
+  await searchLease('zeppelin');
+
+  expect(await screen.findByText('No passages found')).toBeOnTheScreen();
+});
