@@ -1,4 +1,5 @@
 import { MODE_LIMITS } from '@/lib/answering/mode-limits';
+import { listQuestionParts } from '@/lib/answering/requests/list-question-parts';
 import type { AnswerRun } from '@/lib/answering/run/answer-run';
 
 import { createAbstention, createEvidence, type Abstention, type Evidence } from './evidence';

@@ -45,7 +45,8 @@ export async function listSharedTopics(
 function listSectionHeadings({ pageIndex, lines, text }: StoredPage): string[] {
   return lines
     .filter((line, index) => {
-      const isTitle = pageIndex === 0 && index === 0;
+      const isTitle =
+        pageIndex === 0 && lines.findIndex(({ kind }) => kind === 'heading') === index;
       const hasText = index + 1 < lines.length && lines[index + 1].kind !== 'heading';
       return line.kind === 'heading' && hasText && !isTitle;
     })

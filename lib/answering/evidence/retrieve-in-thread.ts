@@ -1,4 +1,5 @@
 import { classifyFollowUp } from '@/lib/answering/requests/classify-follow-up';
+import { extractTopic } from '@/lib/answering/requests/classify-request';
 import { listSubjectTerms } from '@/lib/answering/requests/request-words';
 import type { AnswerRun } from '@/lib/answering/run/answer-run';
 import type { Turn } from '@/lib/answering/run/load-history';

@@ -23,7 +23,7 @@ const SUMMARY_PHRASES = new RegExp(
   [
     String.raw`\bsumm[ae]ri[sz]e\b|\bsum (?:\w+ )?up\b|\btl;?dr\b|^(?:recap|outline)\b`,
     // Before another noun these are modifiers, as in "summary judgment".
-    String.raw`\b(?:(?:short|brief|quick|full|detailed|executive|general) )?(?:summary|overview|recap|gist|synopsis|rundown|highlights|takeaways|(?:key|main|important) (?:point|idea|topic|theme|takeaway)s?)(?=$|[^\w ]| (?:of|for|on|about|in|from|please)\b)`,
+    String.raw`\b(?:(?:short|brief|quick|full|detailed|executive|general|(?:top )?(?:\d+|three|five|ten)) )?(?:summary|overview|recap|gist|synopsis|rundown|highlights|takeaways|(?:key|main|important) (?:point|idea|topic|theme|takeaway)s?)(?=$|[^\w ]| (?:of|for|on|about|in|from|please)\b)`,
     String.raw`^what(?:['’]?s| is| are| was)(?= .+ about\W*$| in )|^what do(?:es)?(?= .+ say\W*$)`,
     String.raw`\bfasse?\b(?: d(?:as|en|ie\w*)\b)?(?=.+\bzusammen\b)|\bzusammen(?:fassung|fassen)?\W*$`,
     String.raw`^r[eé]sum(?:e[nrz]?|ir) (?:de )?(?:el|del|la|le|los|les|est[eao]s?|ces?)\b`,

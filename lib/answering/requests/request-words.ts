@@ -11,7 +11,7 @@ const STYLE_WORDS = createWordSet(`again anything brief briefly clarify clearer 
 
 const STYLE_PHRASES = new RegExp(
   [
-    String.raw`\b(?:\d+|an?|one|two|three|four|five|ten|few) (?:\w+ )?(?:sentence|word|bullet|point|paragraph|line)s?\b`,
+    String.raw`\b(?:in|as|under) (?:\d+|a few|a|one|two|three|four|five|ten) (?:short |single |bullet )?(?:sentence|word|bullet|point|paragraph|line)s?\b(?! (?!please)\w)`,
     String.raw`\b(?:simple|simpler|plain|other|lay\S*) (?:terms|words|language|english)\b`,
     String.raw`\bbullet(?:s| points?| list)\b|\bas a list\b|\bshow me\b|\bi don['’]?t(?: get)?\b`,
     String.raw`\blike i(?:['’]?m| am) (?:5|five)\b|\beli5\b|\bhigh.level\b|\ba bit\b`,
