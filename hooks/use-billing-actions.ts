@@ -23,7 +23,6 @@ export function useBillingActions(): BillingActions {
   const purchase = useAction(async (plan: PaidPlan) => {
     const result = await purchasePlan(runtime, plan);
     if (result.kind === 'pending') setPendingPlan(plan);
-    if (result.kind === 'purchased') setPendingPlan(null);
     showPurchaseToast(result);
   }, 'Your plan wasn’t updated');
 

@@ -15,6 +15,7 @@ import { PLAN_NAMES } from '@/constants/plan-names';
 import type { ScreenProps } from '@/constants/routes';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useBillingActions } from '@/hooks/use-billing-actions';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import { usePlanUsage } from '@/hooks/use-plan-usage';
 import { useProducts } from '@/hooks/use-products';
 import type { LimitReason } from '@/lib/plans/plan-limits';
@@ -28,7 +29,10 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactElement {
     <Screen>
       <Header title="Plans" dismissal="close" />
       <QueryView query={usageQuery}>
-        {(usage) => <PlansContent usage={usage} reason={route.params?.reason} />}
+        {(usage) => (
+          // A change of plan discards the selection and the pending notice.
+          <PlansContent key={usage.plan} usage={usage} reason={route.params?.reason} />
+        )}
       </QueryView>
     </Screen>
   );
@@ -36,6 +40,7 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactElement {
 
 function PlansContent({ usage, reason }: { usage: PlanUsage; reason?: LimitReason }): ReactElement {
   const navigation = useAppNavigation();
+  const isCompactLayout = useIsCompactLayout();
   const { data: catalog, isFetching, refetch } = useProducts();
   const { purchase, restore, pendingPlan } = useBillingActions();
   const [chosenPlan, setChosenPlan] = useState<PaidPlan | null>(null);
@@ -44,6 +49,15 @@ function PlansContent({ usage, reason }: { usage: PlanUsage; reason?: LimitReaso
     catalog?.kind === 'success' ? selectOfferedProducts(catalog.value, usage.plan) : [];
   const selectedPlan = getSelectedPlan(products, chosenPlan, usage.plan);
   const limitMessage = describeLimit(usage, reason);
+  const restoreButton = (
+    <Button
+      label="Restore purchases"
+      variant="text"
+      isBusy={restore.isPending}
+      isDisabled={purchase.isPending}
+      onPress={restore.run}
+    />
+  );
 
   function renderOffers(): ReactElement {
     if (usage.plan === 'lifetime') return <IncludedFeatures />;
@@ -63,7 +77,7 @@ function PlansContent({ usage, reason }: { usage: PlanUsage; reason?: LimitReaso
     <>
       <ScreenBody>
         {limitMessage !== null && <Notice tone="warning" message={limitMessage} />}
-        {pendingPlan !== null && pendingPlan !== usage.plan && (
+        {pendingPlan !== null && (
           <Notice
             icon="hourglass-top"
             message={`${PLAN_NAMES[pendingPlan]} starts once the store approves the payment. You don’t need to buy it again.`}
@@ -71,6 +85,7 @@ function PlansContent({ usage, reason }: { usage: PlanUsage; reason?: LimitReaso
         )}
         <CurrentPlanCard usage={usage} />
         {renderOffers()}
+        {isCompactLayout && restoreButton}
       </ScreenBody>
       <ScreenFooter>
         <Column gap="sm">
@@ -84,13 +99,7 @@ function PlansContent({ usage, reason }: { usage: PlanUsage; reason?: LimitReaso
               onPress={() => purchase.run(selectedPlan)}
             />
           )}
-          <Button
-            label="Restore purchases"
-            variant="text"
-            isBusy={restore.isPending}
-            isDisabled={purchase.isPending}
-            onPress={restore.run}
-          />
+          {!isCompactLayout && restoreButton}
         </Column>
       </ScreenFooter>
     </>

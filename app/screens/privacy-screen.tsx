@@ -33,7 +33,7 @@ export function PrivacyScreen(): ReactElement {
               ListHeaderComponent={PrivacyOverview}
               ListEmptyComponent={NoOutboundDataCard}
             />
-            <ScreenFooter>
+            <ScreenFooter hasDivider>
               <DeleteAllDataButton hasDriveCopies={driveLibraries.length > 0} />
             </ScreenFooter>
           </>

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 
 import { ScreenTitle } from '@/components/settings/screen-title';
-import { ShortcutCard } from '@/components/shortcuts/shortcut-card';
 import { SHORTCUT_CATALOG } from '@/components/shortcuts/shortcut-catalog';
+import { ShortcutRow } from '@/components/shortcuts/shortcut-row';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Header } from '@/components/ui/header';
@@ -24,6 +24,8 @@ const PLATFORM_TEXT: Record<PlatformName, { subtitle: string; listLabel: string 
   },
 };
 
+const EXAMPLE_URLS = ['ibid://ask?library=Home&q=Rent+amount', 'ibid://summarize?document=Lease'];
+
 export function ShortcutsScreen(): ReactElement {
   const { subtitle, listLabel } = PLATFORM_TEXT[useServices().appInfo.platform];
   return (
@@ -32,24 +34,27 @@ export function ShortcutsScreen(): ReactElement {
       <ScreenBody>
         <ScreenTitle title="Shortcuts" subtitle={subtitle} />
         <Section label={listLabel}>
-          {SHORTCUT_CATALOG.map((shortcut) => (
-            <ShortcutCard key={shortcut.url} shortcut={shortcut} />
-          ))}
+          <Card accent="brand">
+            {SHORTCUT_CATALOG.map((shortcut, index) => (
+              <Fragment key={shortcut.url}>
+                {index > 0 && <Divider />}
+                <ShortcutRow shortcut={shortcut} />
+              </Fragment>
+            ))}
+          </Card>
         </Section>
-        <Card accent="brand">
-          <Section label="Make your own">
-            <AppText>
-              Each shortcut is also a link. Add a library, a question or a document:
+        <Section label="Make your own">
+          <Card>
+            <AppText variant="caption" color="textMuted">
+              Copy a link, then add a question or a name.
             </AppText>
-            <Divider />
-            <AppText selectable variant="code" color="primary">
-              ibid://ask?library=Home&q=When+is+rent+due
-            </AppText>
-            <AppText selectable variant="code" color="primary">
-              ibid://summarize?document=Lease
-            </AppText>
-          </Section>
-        </Card>
+            {EXAMPLE_URLS.map((url) => (
+              <AppText key={url} selectable variant="code">
+                {url}
+              </AppText>
+            ))}
+          </Card>
+        </Section>
         <Notice
           icon="lock-outline"
           message="A shortcut never deletes or buys anything, spends a Maximum use or uses the private cloud."

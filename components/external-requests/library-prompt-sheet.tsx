@@ -17,7 +17,7 @@ import { quoteReference } from '@/lib/links/quote-reference';
 const PROMPT_TITLES: Record<LinkAction, string> = {
   ask: 'Ask which library?',
   search: 'Search which library?',
-  summarize: 'Summarize from which library?',
+  summarize: 'Summarize which library?',
   import: 'Add to which library?',
   library: 'Open which library?',
 };
@@ -35,7 +35,10 @@ export function LibraryPromptSheet({ prompt }: { prompt: LibraryPrompt }): React
     );
   }
   return (
-    <Sheet title={PROMPT_TITLES[link.action]} onClose={cancelPrompt}>
+    <Sheet
+      title={link.documentReference === null ? PROMPT_TITLES[link.action] : 'From which library?'}
+      onClose={cancelPrompt}
+    >
       {link.queryText !== null && (
         <AppText color="textMuted" numberOfLines={3}>
           “{link.queryText}”

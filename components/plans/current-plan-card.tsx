@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
@@ -7,6 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Column, Divider, layoutStyles, Row } from '@/components/ui/layout';
 import { LinkButton } from '@/components/ui/link-button';
 import { PLAN_NAMES } from '@/constants/plan-names';
+import { SPACING } from '@/constants/theme';
 import { useServices } from '@/contexts/services-context';
 import { useAction } from '@/hooks/use-action';
 import type { PlanUsage } from '@/lib/plans/plan-usage';
@@ -51,7 +53,7 @@ function SubscriptionRow({ usage }: { usage: PlanUsage }): ReactElement {
   const { billing, clock } = useServices();
   const openSettings = useAction(() => billing.openSubscriptionSettings(), 'The store didn’t open');
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={styles.subscriptionRow}>
       <Divider />
       <Row gap="xs" style={layoutStyles.spaceBetween}>
         <AppText variant="caption" color="textMuted">
@@ -69,3 +71,8 @@ function describeBillingPeriod({ plan, validUntil }: PlanUsage, currentDate: Dat
   if (validUntil === null || new Date(validUntil) < currentDate) return 'Renews until you cancel';
   return `Paid through ${format(validUntil, 'MMM d, yyyy')}`;
 }
+
+const styles = StyleSheet.create({
+  // The link's touch target already pads the bottom of the card.
+  subscriptionRow: { marginBottom: -SPACING.sm },
+});

@@ -23,7 +23,7 @@ export function OutboundOptions(): ReactElement {
         icon="cloud"
         iconTone="cloud"
         title="Cloud drive storage"
-        subtitle={`A library’s files and threads are copied to ${driveName}.`}
+        subtitle={`Copies files and threads to ${driveName}.`}
       />
     </Section>
   );

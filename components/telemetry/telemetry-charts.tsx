@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
+import type { ViewStyle } from 'react-native';
 
 import { ROUTE_BADGES } from '@/components/answers/answer-badges';
 import { StageMeters } from '@/components/answers/stage-meters';
 import { Card } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/layout';
+import { Column, layoutStyles, Row } from '@/components/ui/layout';
 import { Meter } from '@/components/ui/meter';
 import { Section } from '@/components/ui/section';
 import { StatTile } from '@/components/ui/stat-tile';
+import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 import { formatNumber, formatSeconds } from '@/lib/formatting/format-quantity';
 import type { TelemetrySummary } from '@/lib/telemetry/telemetry-summary';
 
@@ -22,13 +24,7 @@ export function TelemetryCharts({ summary }: { summary: TelemetrySummary }): Rea
   const { runCount, routeCounts, medianDurationsMs, dailyRunCounts } = summary;
   return (
     <Column>
-      <Row gap="md">
-        <StatTile
-          value={formatNumber(runCount)}
-          label={runCount === 1 ? 'question' : 'questions'}
-        />
-        <StatTile value={formatSeconds(medianDurationsMs.total)} label="typical answer" />
-      </Row>
+      <HeadlineTiles runCount={runCount} medianTotalMs={medianDurationsMs.total} />
       <DailyRunsChart days={dailyRunCounts} />
       <Card>
         <Section label="Typical time per stage">
@@ -49,5 +45,27 @@ export function TelemetryCharts({ summary }: { summary: TelemetrySummary }): Rea
         </Section>
       </Card>
     </Column>
+  );
+}
+
+interface HeadlineTilesProps {
+  runCount: number;
+  medianTotalMs: number;
+}
+
+function HeadlineTiles({ runCount, medianTotalMs }: HeadlineTilesProps): ReactElement {
+  const tileStyle: ViewStyle = useIsCompactLayout() ? { width: '100%' } : layoutStyles.fill;
+  return (
+    <Row gap="md" style={layoutStyles.wrap}>
+      <Row style={tileStyle}>
+        <StatTile
+          value={formatNumber(runCount)}
+          label={runCount === 1 ? 'question' : 'questions'}
+        />
+      </Row>
+      <Row style={tileStyle}>
+        <StatTile value={formatSeconds(medianTotalMs)} label="typical answer" />
+      </Row>
+    </Row>
   );
 }

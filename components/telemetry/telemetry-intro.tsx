@@ -21,7 +21,7 @@ export function TelemetryIntro({ isRecording }: { isRecording: boolean }): React
           <ListRow
             title="Nothing is recorded"
             titleVariant="title"
-            subtitle="Turn it on to see how fast this phone answers."
+            subtitle="Turn it on to time your answers."
             trailing={<Badge label="Off" />}
           />
         )}

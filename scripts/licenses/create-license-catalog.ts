@@ -97,6 +97,7 @@ function readPackageLicense({
 function readLicenseText(filePath: string): string {
   return readFileSync(filePath, 'utf8')
     .replace(/^[-=]{4,}\s*$/gm, '')
+    .replace(/(\w-)\r?\n *(?=\w)/g, '$1')
     .trim()
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())

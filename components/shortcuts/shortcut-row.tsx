@@ -1,7 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { useServices } from '@/contexts/services-context';
@@ -11,7 +10,7 @@ import { useIsCompactLayout } from '@/hooks/use-is-compact-layout';
 
 import type { Shortcut } from './shortcut-catalog';
 
-export function ShortcutCard({ shortcut }: { shortcut: Shortcut }): ReactElement {
+export function ShortcutRow({ shortcut }: { shortcut: Shortcut }): ReactElement {
   const { platform } = useServices().appInfo;
   const isCompactLayout = useIsCompactLayout();
   const copyLink = useAction(async () => {
@@ -20,20 +19,18 @@ export function ShortcutCard({ shortcut }: { shortcut: Shortcut }): ReactElement
   }, 'The link wasn’t copied');
 
   return (
-    <Card>
-      <ListRow
-        icon={isCompactLayout ? undefined : shortcut.icon}
-        title={shortcut.title}
-        subtitle={`“${shortcut.phrases[platform]}”`}
-        trailing={
-          <IconButton
-            icon="link"
-            color="primary"
-            label={`Copy link: ${shortcut.title}`}
-            onPress={copyLink.run}
-          />
-        }
-      />
-    </Card>
+    <ListRow
+      icon={isCompactLayout ? undefined : shortcut.icon}
+      title={shortcut.title}
+      subtitle={`“${shortcut.phrases[platform]}”`}
+      trailing={
+        <IconButton
+          icon="link"
+          color="primary"
+          label={`Copy link: ${shortcut.title}`}
+          onPress={copyLink.run}
+        />
+      }
+    />
   );
 }
