@@ -1,5 +1,10 @@
 import { writeEntailmentReply } from '@/dev/stand-ins/entailment-reply';
-import { WORD_VECTOR_LENGTH, type Lexicon, type StemEntry } from '@/lib/lexicon/lexicon';
+import {
+  UNKNOWN_STEM_ENTRY,
+  WORD_VECTOR_LENGTH,
+  type Lexicon,
+  type StemEntry,
+} from '@/lib/lexicon/lexicon';
 import type { Services } from '@/lib/services/services';
 
 // Deterministic replacements for the native services and for SQLite, which the VM does not have.
@@ -8,7 +13,7 @@ function createStemEntry(stem: string): StemEntry {
   const vector = new Int8Array(WORD_VECTOR_LENGTH).map(
     (_, index) => stem.charCodeAt(index % stem.length) * (index + 1),
   );
-  return { stemRank: 500 * stem.length, specificity: 1, vector };
+  return { ...UNKNOWN_STEM_ENTRY, stemRank: 500 * stem.length, vector };
 }
 
 export const PARITY_LEXICON: Lexicon = {

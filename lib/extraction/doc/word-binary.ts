@@ -16,7 +16,7 @@ const STRUCTURE_FIELD_OFFSETS = {
   listOverrides: 0x2ea,
 };
 
-export type StructureName = keyof typeof STRUCTURE_FIELD_OFFSETS;
+type StructureName = keyof typeof STRUCTURE_FIELD_OFFSETS;
 
 /** The two streams of a Word 97-2003 file. */
 export interface WordBinary {

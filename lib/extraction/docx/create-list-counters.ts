@@ -15,7 +15,7 @@ import {
 import { getIntegerProperty, getProperty, isPropertyOn } from './word-properties';
 
 /** An `abstractNum` element defines levels. A `num` element refers to one and can override them. */
-export interface NumberingDefinition {
+interface NumberingDefinition {
   /** Undefined for an abstract definition. */
   listId: string | undefined;
   abstractId: string | undefined;

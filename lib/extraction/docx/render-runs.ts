@@ -30,7 +30,7 @@ const SYMBOL_CHARACTERS: Partial<Record<string, Partial<Record<string, string>>>
   Wingdings: { '6F': '☐', A8: '☐', FB: '✗', FC: '✓', FD: '☒', FE: '☑' },
 };
 
-export interface RenderedRuns {
+interface RenderedRuns {
   text: string;
   /** The text boxes, notes and graphics that are attached to the paragraph. */
   anchors: XmlElement[];

@@ -1,25 +1,15 @@
-import type { LineKind } from '@/lib/documents/page';
 import { findSplitOffset, MAX_SEGMENT_LENGTH } from '@/lib/extraction/build-segments';
-import {
-  formatListNumber,
-  NUMBER_FORMATS_BY_FIRST_VALUE,
-} from '@/lib/extraction/lists/format-list-number';
-import { BULLET } from '@/lib/extraction/lists/list-counter';
 import {
   createLine,
   normalizeWhitespace,
   prefixFirstLine,
   type LineDraft,
 } from '@/lib/extraction/page-builder';
-import {
-  createDocumentTableBuilder,
-  type DocumentCell,
-} from '@/lib/extraction/tables/document-table-builder';
-import type { TableBuilder } from '@/lib/extraction/tables/table-builder';
 import { appendSuperscript } from '@/lib/extraction/text/append-superscript';
 import { createParagraphLines } from '@/lib/extraction/text/create-paragraph-lines';
 
-import { BLOCK_ELEMENTS, HEADING_ELEMENTS, isExcludedElement } from './html-elements';
+import { BLOCK_ELEMENTS, isExcludedElement } from './html-elements';
+import { createChildScope, createListMarker, type Attributes, type HtmlScope } from './html-scope';
 
 // The parser's cost per tag grows with depth. Pages with unclosed tags reach a few hundred.
 const MAX_DEPTH = 4_000;
@@ -29,74 +19,11 @@ export interface HtmlOptions {
   omitsTitle?: boolean;
 }
 
-type Attributes = Record<string, string>;
-
-/** The state inside one open element. A child starts with a copy of its parent's. */
-interface Scope {
-  /** The output, or the lines of the enclosing table cell. */
-  lines: LineDraft[];
-  lineKind: LineKind;
-  isExcluded?: boolean;
-  isSuperscript?: boolean;
-  list?: { nextValue: number; step: number; numberFormat: string };
-  table?: TableBuilder<DocumentCell>;
-  row?: { cells: DocumentCell[]; hasDataCell: boolean };
-}
-
-function parseInteger(text: string | undefined): number | undefined {
-  const value = Number.parseInt(text ?? '', 10);
-  return Number.isNaN(value) ? undefined : value;
-}
-
-function createOrderedList({ start, type, reversed }: Attributes): Scope['list'] {
-  return {
-    nextValue: parseInteger(start) ?? 1,
-    step: reversed !== undefined && start ? -1 : 1,
-    numberFormat: NUMBER_FORMATS_BY_FIRST_VALUE[type] ?? 'decimal',
-  };
-}
-
-function createListMarker(list: Scope['list'], attributes: Attributes): string {
-  if (!list) return BULLET;
-  const value = parseInteger(attributes.value) ?? list.nextValue;
-  list.nextValue = value + list.step;
-  return `${formatListNumber(value, list.numberFormat)}.`;
-}
-
-function createChildScope(parent: Scope, name: string, attributes: Attributes): Scope {
-  if (HEADING_ELEMENTS.has(name)) return { ...parent, lineKind: 'heading' };
-  switch (name) {
-    case 'pre':
-      return { ...parent, lineKind: 'code' };
-    case 'sup':
-      return { ...parent, isSuperscript: true };
-    case 'ol':
-      return { ...parent, list: createOrderedList(attributes) };
-    case 'ul':
-      return { ...parent, list: undefined };
-    case 'table':
-      return { ...parent, table: createDocumentTableBuilder(), row: undefined };
-    case 'tr':
-      return parent.table ? { ...parent, row: { cells: [], hasDataCell: false } } : parent;
-    case 'td':
-    case 'th': {
-      if (!parent.row) return parent;
-      const { colspan, rowspan } = attributes;
-      const cell = { lines: [], columnSpan: parseInteger(colspan), rowSpan: parseInteger(rowspan) };
-      parent.row.cells.push(cell);
-      parent.row.hasDataCell ||= name === 'td';
-      return { ...parent, lines: cell.lines };
-    }
-    default:
-      return parent;
-  }
-}
-
 /** Converts the events of an HTML parser to lines. */
 export class HtmlLineWriter {
   private readonly outputLines: LineDraft[] = [];
-  private readonly parentScopes: Scope[] = [];
-  private scope: Scope = { lines: this.outputLines, lineKind: 'paragraph' };
+  private readonly parentScopes: HtmlScope[] = [];
+  private scope: HtmlScope = { lines: this.outputLines, lineKind: 'paragraph' };
   private pendingText = '';
   private pendingListMarker = '';
 

@@ -13,7 +13,7 @@ import type { Relationship } from './read-relationships';
 /** The text of each chart and SmartArt diagram of a part, by relationship id. */
 export type Graphics = Map<string, LineDraft[]>;
 
-function convertParagraphs(element: XmlElement | undefined): LineDraft[] {
+export function convertDrawingText(element: XmlElement | undefined): LineDraft[] {
   return listDescendants(element, 'p').flatMap((paragraph) =>
     createLines('paragraph', listDescendants(paragraph, 't').map(getTextContent).join('')),
   );
@@ -27,12 +27,12 @@ export async function readGraphics(
   for (const { id, type, partPath } of relationships) {
     if (type === 'diagramData') {
       const [points] = await listXmlElements(archive, partPath, ['ptLst']);
-      graphics.set(id, convertParagraphs(points));
+      graphics.set(id, convertDrawingText(points));
     } else if (type === 'chart') {
       const [chart] = await listXmlElements(archive, partPath, ['chart']);
       // Formatting the values loads the spreadsheet library, which most documents do not need.
       const { convertChartData } = await import('./convert-chart-data');
-      graphics.set(id, convertParagraphs(chart).concat(convertChartData(chart)));
+      graphics.set(id, convertDrawingText(chart).concat(convertChartData(chart)));
     }
   }
   return graphics;

@@ -73,5 +73,5 @@ export async function* readOdsLines(archive: ZipArchive): AsyncGenerator<LineBat
       else yield* convertRow(element, progress);
     }
   }
-  yield { lines: workbook.finishWorkbook(), progress: 1 };
+  yield { lines: workbook.finishSheet(), progress: 1 };
 }

@@ -1,7 +1,7 @@
 import { SSF } from '@e965/xlsx';
 
 /** A format code such as `$#,##0.00`, or the id of a built-in format. */
-export type NumberFormat = string | number;
+type NumberFormat = string | number;
 export type NumberFormatter = (value: number) => string;
 
 // Excel displays its two default date formats in the order of the device's region.

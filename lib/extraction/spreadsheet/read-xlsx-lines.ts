@@ -17,6 +17,7 @@ import {
 } from '@/lib/extraction/xml/xml-element';
 
 import { createNumberFormatter, type NumberFormatter } from './create-number-formatter';
+import { readSheetAnnotations } from './read-sheet-annotations';
 import { renderRichText, renderXlsxRow, type XlsxContext } from './render-xlsx-row';
 import { createWorkbookBuilder } from './workbook-builder';
 
@@ -79,6 +80,7 @@ export async function* readXlsxLines(
       });
       yield { lines, progress: (sheetIndex + progress) / sheets.length };
     }
+    const lines = workbook.finishSheet().concat(await readSheetAnnotations(archive, sheetPath));
+    yield { lines, progress: (sheetIndex + 1) / sheets.length };
   }
-  yield { lines: workbook.finishWorkbook(), progress: 1 };
 }

@@ -23,5 +23,5 @@ export async function* readXmlWorkbookLines(file: SourceFile): AsyncGenerator<Li
       yield { lines: workbook.addRow(cells), progress };
     }
   }
-  yield { lines: workbook.finishWorkbook(), progress: 1 };
+  yield { lines: workbook.finishSheet(), progress: 1 };
 }

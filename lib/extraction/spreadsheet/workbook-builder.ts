@@ -19,7 +19,7 @@ interface WorkbookBuilder {
   startSheet(sheetName: string): LineDraft[];
   /** A blank row can separate two tables, so callers pass at least one for each gap. */
   addRow(cells: string[]): LineDraft[];
-  finishWorkbook(): LineDraft[];
+  finishSheet(): LineDraft[];
 }
 
 export function createWorkbookBuilder(): WorkbookBuilder {
@@ -56,5 +56,5 @@ export function createWorkbookBuilder(): WorkbookBuilder {
     return finishSheet();
   }
 
-  return { startSheet, addRow, finishWorkbook: finishSheet };
+  return { startSheet, addRow, finishSheet };
 }

@@ -13,7 +13,7 @@ export interface RowBlock {
 /** A unit of a document's body. Tables arrive row by row, so that a long one is never held whole. */
 export type Block = RowBlock | { kind: 'text'; lines: LineDraft[] };
 
-export interface BlockSequence {
+interface BlockSequence {
   /** Returns the lines that became final. */
   addBlock(block: Block): LineDraft[];
   /** Returns the remaining lines. */

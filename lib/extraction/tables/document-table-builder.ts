@@ -38,7 +38,7 @@ function isLayoutRow(cells: DocumentCell[], lines: LineDraft[]): boolean {
 
 /** Builds a table of a document, slide or web page, whose cells can merge and hold any content. */
 export function createDocumentTableBuilder(): TableBuilder<DocumentCell> {
-  let builder = createTableBuilder();
+  let builder = createTableBuilder({ mayBeForm: true });
   /** By column index, the latest cell and the index of the last row that it covers. */
   const cellsAbove: ({ text: string; lastRowIndex: number } | undefined)[] = [];
   let rowIndex = -1;
@@ -79,7 +79,7 @@ export function createDocumentTableBuilder(): TableBuilder<DocumentCell> {
     if (lines.length === 0) return [];
     if (!isLayoutRow(cells, lines)) return builder.addRow(texts, isMarkedHeader);
     const precedingLines = builder.finishTable();
-    builder = createTableBuilder();
+    builder = createTableBuilder({ mayBeForm: true });
     return precedingLines.concat(lines);
   }
 

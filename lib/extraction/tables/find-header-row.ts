@@ -42,6 +42,15 @@ function isGroupLabelRow([labelRow, nameRow, dataRow]: TableRow[]): boolean {
   );
 }
 
+/** In a form, the first row is a label and its value like the others: "Tenant | Ana Ruiz". */
+export function isFormTable([firstRow, ...otherRows]: TableRow[]): boolean {
+  return (
+    !firstRow.isMarkedHeader &&
+    [firstRow, ...otherRows].every(({ cells }) => listFilledCells(cells).length <= 2) &&
+    !otherRows.every(({ cells }) => hasNumericCell(cells))
+  );
+}
+
 /** Returns the index of the header among the first rows of a table, or -1 if it has none. */
 export function findHeaderRow(rows: TableRow[]): number {
   const filledCounts = rows.map(({ cells }) => listFilledCells(cells).length);

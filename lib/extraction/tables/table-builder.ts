@@ -1,6 +1,6 @@
 import { createTableLine, type LineDraft } from '@/lib/extraction/page-builder';
 
-import { findHeaderRow, listFilledCells, type TableRow } from './find-header-row';
+import { findHeaderRow, isFormTable, listFilledCells, type TableRow } from './find-header-row';
 
 // Titles, notes and account details above a header rarely take more rows than this.
 const HEADER_SEARCH_ROW_COUNT = 30;
@@ -38,7 +38,8 @@ function qualifyColumnNames(names: string[], groupLabels: string[] = []): string
   });
 }
 
-export function createTableBuilder(): TableBuilder {
+/** `mayBeForm` is for documents. In a data file, a two-column table normally has a header. */
+export function createTableBuilder({ mayBeForm = false } = {}): TableBuilder {
   let leadingRows: TableRow[] | null = [];
   let firstColumnIndex = 0;
 
@@ -54,7 +55,7 @@ export function createTableBuilder(): TableBuilder {
     leadingRows = null;
     if (rows.length === 0) return [];
 
-    const headerIndex = findHeaderRow(rows);
+    const headerIndex = mayBeForm && isFormTable(rows) ? -1 : findHeaderRow(rows);
     const tableRows = rows.slice(Math.max(headerIndex, 0));
     firstColumnIndex = Math.min(...tableRows.map(({ cells }) => findFirstFilledColumn(cells)));
     return rows.map(({ cells }, index) => {

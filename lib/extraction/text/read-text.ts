@@ -18,7 +18,7 @@ export interface TextChunk {
   progress: number;
 }
 
-export interface TextLineChunk {
+interface TextLineChunk {
   textLines: string[];
   progress: number;
 }

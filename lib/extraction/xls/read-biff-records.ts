@@ -23,6 +23,9 @@ export const RECORD_TYPES = {
   startOfSubstream: 0x0809,
 } as const;
 
+/** An `await` costs more on Hermes than parsing a cell or a string, so loops yield in batches. */
+export const YIELD_INTERVAL = 32;
+
 const HEADER_BYTE_COUNT = 4;
 
 export interface BiffRecord {

@@ -7,7 +7,7 @@ import {
   type NumberFormatter,
 } from '@/lib/extraction/spreadsheet/create-number-formatter';
 
-import { readBiffRecords, RECORD_TYPES } from './read-biff-records';
+import { readBiffRecords, RECORD_TYPES, YIELD_INTERVAL } from './read-biff-records';
 import { readBiffString, readBiffStrings } from './read-biff-strings';
 
 const EXCEL_95_VERSION = 0x0500;
@@ -64,7 +64,7 @@ export async function readXlsGlobals(file: SourceFile, stream: DataView): Promis
     } else if (type === RECORD_TYPES.sharedStrings) {
       for (const text of readBiffStrings(record, 8, 2)) {
         globals.sharedStrings.push(text);
-        await file.yieldIfDue();
+        if (globals.sharedStrings.length % YIELD_INTERVAL === 0) await file.yieldIfDue();
       }
     }
   }

@@ -3,7 +3,7 @@ import type { SourceFile } from '@/lib/extraction/source-file';
 import { createWorkbookBuilder } from '@/lib/extraction/spreadsheet/workbook-builder';
 import { createCellCounter } from '@/lib/extraction/tables/create-cell-counter';
 
-import { readBiffRecords, RECORD_TYPES } from './read-biff-records';
+import { readBiffRecords, RECORD_TYPES, YIELD_INTERVAL } from './read-biff-records';
 import { readBiffString } from './read-biff-strings';
 import { readXlsGlobals, type XlsGlobals } from './read-xls-globals';
 import { renderXlsCells } from './render-xls-cells';
@@ -20,8 +20,10 @@ async function readSheetRows(
   const rows: string[][] = [];
   let row: string[] = [];
   let columnIndex = 0;
+  let recordCount = 0;
   for (const record of records) {
-    await file.yieldIfDue();
+    recordCount += 1;
+    if (recordCount % YIELD_INTERVAL === 0) await file.yieldIfDue();
     if (record.type === RECORD_TYPES.formulaString) {
       row[columnIndex] = readBiffString(record, 0, 2, globals.legacyEncoding);
     }
@@ -53,5 +55,5 @@ export async function* readXlsLines(file: SourceFile, stream: DataView): AsyncGe
       yield { lines, progress: (sheetIndex + rowIndex / rows.length) / sheetCount };
     }
   }
-  yield { lines: workbook.finishWorkbook(), progress: 1 };
+  yield { lines: workbook.finishSheet(), progress: 1 };
 }

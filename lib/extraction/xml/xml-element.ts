@@ -6,7 +6,7 @@ export interface XmlElement {
   parent: XmlElement | null;
 }
 
-export type XmlNode = XmlElement | string;
+type XmlNode = XmlElement | string;
 
 type OptionalElement = XmlElement | undefined;
 

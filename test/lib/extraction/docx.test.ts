@@ -120,6 +120,15 @@ describe('tables', () => {
     ]);
   });
 
+  test('marks no header in a form of labels and values', async () => {
+    const rows = [
+      ['Tenant', 'Ana Ruiz'],
+      ['Landlord', 'Maple Court'],
+    ].map(createRow);
+    const docx = createDocx([`<w:tbl>${rows.join('')}</w:tbl>`]);
+    expect(await extractTexts('a.docx', docx, 'tableRow')).toHaveLength(2);
+  });
+
   test('omits a row that is tracked as deleted', async () => {
     const table = `<w:tbl>${createRow(['Kept'])}<w:tr><w:trPr><w:del/></w:trPr>${createCell('Old')}</w:tr></w:tbl>`;
     expect(await extractTexts('a.docx', createDocx([table]))).toEqual(['Kept']);

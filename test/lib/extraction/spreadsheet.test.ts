@@ -68,6 +68,14 @@ test('reads inline strings and saved formula results of cells without addresses'
   expect(await extractTexts('a.xlsx', workbook, 'tableRow')).toEqual(['Total due | 55']);
 });
 
+test('reads the text boxes and comments of a sheet', async () => {
+  const workbook = createXlsxFromXml('<sheetData/>', {
+    drawing: '<xdr:sp><a:p><a:r><a:t>Draft</a:t></a:r></a:p></xdr:sp>',
+    comments: '<comment ref="B2"><text><r><t>Before tax</t></r></text></comment>',
+  });
+  expect(await extractTexts('a.xlsx', workbook)).toEqual(['Draft', 'Comment on B2: Before tax']);
+});
+
 describe('sheet layout', () => {
   test('gives each of two stacked tables its own header', async () => {
     const rows = [
