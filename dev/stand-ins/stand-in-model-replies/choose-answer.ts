@@ -8,14 +8,19 @@ import { coversTerm, matchCandidates, type Match } from './match-candidates';
 import type { ParsedPrompt } from './parse-prompt';
 
 const MIN_COVERAGE = 0.3;
+// Of the earlier questions, for a follow-up.
+const MIN_SUBJECT_COVERAGE = 0.2;
 const MAX_SENTENCE_COUNT = 3;
 // The share of the best score that a further sentence needs, from the same file or from another.
 const SAME_FILE_SCORE_SHARE = 0.92;
-const OTHER_FILE_SCORE_SHARE = 0.8;
+const OTHER_FILE_SCORE_SHARE = 0.82;
 
 /** "What is the pet deposit?" or "the quiet hours": a subject that is one short noun phrase. */
 const SHORT_NOUN_PHRASE =
   /^\W*(?:(?:what|how much|is there)\S*(?: is| are)? )?(?:the|an?|my|our) (\w+ (?:of (?:the |an? )?)?\w+)\W*$/i;
+const PRICE_QUESTION = /^how much (?:is|are|was|were)\b/i;
+const AMOUNT =
+  /[$€£¥%]|\d[.,]\d|\d{3}|\| \(?\d+\)?(?: \||$)|\b(?:free|dollars|euros|percent|[mb]illion)\b/;
 const SIMPLER_REQUEST = /simpl|short|plain|again|rephrase|repeat|mean|sure|five|5/i;
 
 /** Returns no candidates when the passages do not answer the question. */
@@ -36,7 +41,8 @@ export function answerQuestion(question: string, candidates: Candidate[]): Candi
     (match) =>
       match.coverage >= MIN_COVERAGE && requiredTerms.every((term) => coversTerm(match, term)),
   );
-  return takeBestMatches(matches);
+  if (!PRICE_QUESTION.test(question)) return takeBestMatches(matches);
+  return takeBestMatches(matches.filter(({ candidate }) => AMOUNT.test(candidate.text)));
 }
 
 /** Takes the best match, a close second from its file, and the best close match of other files. */
@@ -50,7 +56,18 @@ function takeBestMatches([best, ...others]: Match[]): Candidate[] {
     const minShare = isSameFile ? SAME_FILE_SCORE_SHARE : OTHER_FILE_SCORE_SHARE;
     return isFirstOfFile && match.score >= best.score * minShare;
   });
-  return [best, ...additions].slice(0, MAX_SENTENCE_COUNT).map(({ candidate }) => candidate);
+  const complement = others.filter((match) => isComplement(match, best)).slice(0, 1);
+  const matches = [...new Set([best, ...complement, ...additions])];
+  return matches.slice(0, MAX_SENTENCE_COUNT).map(({ candidate }) => candidate);
+}
+
+/** True when `match` is the next sentence, and has a word of the question that `best` lacks. */
+function isComplement({ candidate, termStrengths }: Match, best: Match): boolean {
+  const isNext = candidate.passage.text.includes(`${best.candidate.text} ${candidate.text}`);
+  return (
+    isNext &&
+    [...termStrengths].some(([term, strength]) => strength === 1 && !coversTerm(best, term))
+  );
 }
 
 /** "When does it start?": a sentence on the earlier subject that has what is now asked for. */
@@ -61,8 +78,12 @@ function answerReference(prompt: ParsedPrompt, candidates: Candidate[]): Candida
   );
   const matches = matchCandidates(earlierQuestions.join(' '), candidates).flatMap((match) => {
     const ownMatch = ownMatches.find(({ candidate }) => candidate === match.candidate);
-    if (!ownMatch && !hasRequestedValue(question, match.candidate.text)) return [];
-    return { ...match, score: match.coverage + (ownMatch?.score ?? 0) * Math.sqrt(match.coverage) };
+    const isResponsive = ownMatch || hasRequestedValue(question, match.candidate.text);
+    if (!isResponsive || match.coverage < MIN_SUBJECT_COVERAGE) return [];
+    return {
+      ...(ownMatch ?? match),
+      score: match.coverage + (ownMatch?.score ?? 0) * Math.sqrt(match.coverage),
+    };
   });
   return takeBestMatches(matches.sort((first, second) => second.score - first.score));
 }

@@ -35,7 +35,7 @@ const PREFIX_LENGTH = 7;
 const NAMED_VALUES = /(\w+)(?::| is| of| are| was| will be| \w+s to) [$€£¥]?\d/g;
 
 const GENERIC_TERMS = new Set(
-  tokenizeText(`able according allowed amount call compare date differ difference each get got happen
+  tokenizeText(`able according allowed amount back call clause compare date differ difference each get got happen
     keep kind know let long mention name number often overview period policy put reason respective rule schedule see someone stuff
     summarize summary supposed take term time type use used`),
 );

@@ -18,7 +18,7 @@ const MAX_SELECTED_PASSAGE_COUNT = 4;
 const MAX_COMPARISON_SENTENCE_COUNT = 3;
 const MAX_LIST_ITEM_COUNT = 3;
 
-const DEPENDENT_START = /^(?:It|They|He|She|This (?:is|was|means))\b/;
+const DEPENDENT_START = /^(?:It|They|He|She|After that|This (?:is|was|means))\b/;
 
 /** Replies to any prompt but the entailment request. */
 export function writeReply(rawPrompt: Prompt, options: StandInOptions): string {

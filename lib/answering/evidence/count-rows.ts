@@ -1,14 +1,12 @@
 import { createDraft, type AnswerDraft } from '@/lib/answering/run/answer-draft';
 import type { AnswerRun } from '@/lib/answering/run/answer-run';
-import { createTimeSlicer } from '@/lib/async/time-slicer';
-import { listPages } from '@/lib/database/page-repository';
 import type { DocumentSpan, LibraryDocument } from '@/lib/documents/document';
-import type { StoredPage } from '@/lib/documents/page';
 import type { SqlExecutor } from '@/lib/services/sqlite-driver';
 import type { AnswerBlock } from '@/lib/threads/message';
 import { shiftSpan, sliceSpan } from '@/lib/text/text-span';
 
 import { createDocumentHeading, labelPassage, type EvidencePassage } from './evidence';
+import { readAllPages } from './read-all-pages';
 import { findPassagesAtSpans } from './search-documents';
 
 interface Table {
@@ -17,8 +15,6 @@ interface Table {
   firstRow: DocumentSpan | null;
   rowCount: number;
 }
-
-const PAGE_BATCH_SIZE = 20;
 
 /**
  * Counts the rows of every table in the run's spreadsheets and CSV files, from their whole text.
@@ -65,18 +61,4 @@ async function listTables(executor: SqlExecutor, document: LibraryDocument): Pro
     }
   }
   return tables;
-}
-
-async function* readAllPages(
-  executor: SqlExecutor,
-  { id: documentId, sha256 }: LibraryDocument,
-): AsyncGenerator<StoredPage> {
-  const timeSlicer = createTimeSlicer();
-  for (let startPageIndex = 0; ; startPageIndex += PAGE_BATCH_SIZE) {
-    const range = { startPageIndex, pageCount: PAGE_BATCH_SIZE };
-    const pages = await listPages(executor, { documentId, sha256 }, range);
-    if (pages.length === 0) return;
-    yield* pages;
-    await timeSlicer.yieldIfDue();
-  }
 }

@@ -5,6 +5,7 @@ import type { Abstention, Evidence } from './evidence';
 import { gatherComparisonEvidence } from './gather-comparison-evidence';
 import { gatherLocationEvidence } from './gather-location-evidence';
 import { gatherSearchEvidence } from './gather-search-evidence';
+import { gatherSectionEvidence } from './gather-section-evidence';
 import { gatherSummaryEvidence, selectSummaryDocuments } from './gather-summary-evidence';
 
 /** A request that does not apply to the thread's documents is searched like any question. */
@@ -22,6 +23,11 @@ export async function gatherEvidence(
     case 'location':
       return (
         (await gatherLocationEvidence(run, request)) ?? gatherSearchEvidence(run, run.question)
+      );
+    case 'section':
+      return (
+        (await gatherSectionEvidence(run, request.sectionNumber)) ??
+        gatherSearchEvidence(run, run.question)
       );
     case 'rowCount':
       return gatherSearchEvidence(run, run.question);

@@ -64,7 +64,7 @@ function isAtLocation(
   return startSec !== null && endSec !== null && startSec < end && endSec > start;
 }
 
-async function summarizeRanges(run: AnswerRun, ranges: DocumentRange[]): Promise<Evidence> {
+export async function summarizeRanges(run: AnswerRun, ranges: DocumentRange[]): Promise<Evidence> {
   const totalCount = ranges.reduce((sum, { outlines }) => sum + outlines.length, 0);
   return createEvidence({
     task: 'summary',
@@ -79,9 +79,12 @@ async function searchRanges(
   ranges: DocumentRange[],
   topic: string,
 ): Promise<Evidence> {
-  const countPerRange = Math.ceil(MAX_RANKED_PASSAGE_COUNT / ranges.length);
+  const sample = {
+    count: Math.ceil(MAX_RANKED_PASSAGE_COUNT / ranges.length),
+    shouldReachEnd: true,
+  };
   const samples = await Promise.all(
-    ranges.map(({ outlines }) => samplePassages(run.context.database, outlines, countPerRange)),
+    ranges.map(({ outlines }) => samplePassages(run.context.database, outlines, sample)),
   );
   const sentences = await rankSentences(run.context, topic, samples.flat());
   const passages = mergeRankings([[...sentences.map(({ passage }) => passage), ...samples.flat()]]);

@@ -10,6 +10,8 @@ export interface KeySentence<Source> {
 }
 
 const MIN_STATEMENT_TERM_COUNT = 4;
+// Above this, a sentence is a reference or an entry of a change log.
+const MAX_DIGIT_SHARE = 0.18;
 // Longer sentences, such as whole legal clauses, are hard to read on a phone.
 const MAX_READABLE_LENGTH = 260;
 const FRAGMENT_WEIGHT = 0.2;
@@ -31,7 +33,8 @@ function isStatement(sentence: string, terms: string[]): boolean {
   return (
     terms.length >= MIN_STATEMENT_TERM_COUNT &&
     STATEMENT_END.test(sentence) &&
-    !NON_PROSE.test(sentence)
+    !NON_PROSE.test(sentence) &&
+    sentence.replace(/\D+/g, '').length <= sentence.length * MAX_DIGIT_SHARE
   );
 }
 

@@ -1,6 +1,7 @@
 import { listPassagesByOrdinal, type ChunkOutline } from '@/lib/database/chunk-repository';
 import type { Passage } from '@/lib/retrieval/passage';
 import type { SqlExecutor } from '@/lib/services/sqlite-driver';
+import { shiftSpan, sliceSpan } from '@/lib/text/text-span';
 
 import { isProse } from './key-sentences';
 import { splitEvenly } from './order-items';
@@ -13,27 +14,37 @@ const APPARATUS_HEADING =
 
 /**
  * Returns up to `count` evenly spread passages of one document, in order. Each is the first prose
- * of its part of `outlines`; the last part is searched from its end, where conclusions are.
+ * of its part of `outlines`. With `shouldReachEnd`, the last is the final prose: a conclusion.
  */
 export async function samplePassages(
   executor: SqlExecutor,
   outlines: ChunkOutline[],
-  count: number,
+  { count, shouldReachEnd }: { count: number; shouldReachEnd: boolean },
 ): Promise<Passage[]> {
   const parts = splitEvenly(outlines.length > count ? removeApparatus(outlines) : outlines, count);
   if (parts.length === 0) return [];
-  if (parts.length > 1) parts[parts.length - 1].reverse();
+  if (shouldReachEnd && parts.length > 1) parts[parts.length - 1].reverse();
 
-  const candidateOrdinals = parts.map((part) =>
-    CANDIDATE_INDEXES.flatMap((index) => part[index]?.ordinal ?? []),
+  const candidateLists = parts.map((part) =>
+    CANDIDATE_INDEXES.flatMap((index) => part[index] ?? []),
   );
-  const { documentId } = outlines[0];
-  const passages = await listPassagesByOrdinal(executor, documentId, candidateOrdinals.flat());
+  const ordinals = candidateLists.flat().map(({ ordinal }) => ordinal);
+  const passages = await listPassagesByOrdinal(executor, outlines[0].documentId, ordinals);
   const passagesByOrdinal = new Map(passages.map((passage) => [passage.ordinal, passage]));
-  return candidateOrdinals.flatMap((ordinals) => {
-    const candidates = ordinals.flatMap((ordinal) => passagesByOrdinal.get(ordinal) ?? []);
+  return candidateLists.flatMap((candidateOutlines) => {
+    const candidates = candidateOutlines.flatMap((outline) => {
+      const passage = passagesByOrdinal.get(outline.ordinal);
+      return passage ? clipPassage(passage, outline) : [];
+    });
     return candidates.find(({ text }) => isProse(text)) ?? candidates.slice(0, 1);
   });
+}
+
+/** An outline is shorter than its passage where a requested section starts or ends inside it. */
+function clipPassage(passage: Passage, outline: ChunkOutline): Passage {
+  const text = sliceSpan(passage.text, shiftSpan(outline, -passage.startOffset));
+  const startsLater = outline.startOffset > passage.startOffset;
+  return { ...passage, ...outline, text, ...(startsLater && { heading: null, tableHeader: null }) };
 }
 
 export function isApparatusHeading(heading: string): boolean {

@@ -41,12 +41,15 @@ export async function createSummarySections(
 
   const sections: Section<Passage>[] = [];
   for (const [index, { heading, outlines }] of sectionOutlines.entries()) {
-    const passages = await samplePassages(run.context.database, outlines, counts[index]);
-    const isDocumentEnd = ranges.length === 1 && index > 0 && index === sizes.length - 1;
-    sections.push({
-      heading,
-      passages: spreadItems(isDocumentEnd ? passages.reverse() : passages),
-    });
+    const isLastSection = index > 0 && index === sizes.length - 1;
+    const sample = {
+      count: counts[index],
+      shouldReachEnd: ranges.length === sizes.length || isLastSection,
+    };
+    const passages = await samplePassages(run.context.database, outlines, sample);
+    // A small window keeps only each section's first passage, which must include the very end.
+    if (ranges.length === 1 && isLastSection) passages.reverse();
+    sections.push({ heading, passages: spreadItems(passages) });
   }
   return sections;
 }

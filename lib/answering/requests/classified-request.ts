@@ -28,6 +28,12 @@ export interface LocationRequest extends RequestBase {
   topic: string | null;
 }
 
+export interface SectionRequest extends RequestBase {
+  kind: 'section';
+  /** "3" for "Summarize chapter 3". */
+  sectionNumber: string;
+}
+
 export interface RowCountRequest extends RequestBase {
   kind: 'rowCount';
   /** True for "How many rows are overdue?", which asks for fewer than all rows. */
@@ -35,4 +41,9 @@ export interface RowCountRequest extends RequestBase {
 }
 
 export type ClassifiedRequest =
-  SearchRequest | SummaryRequest | ComparisonRequest | LocationRequest | RowCountRequest;
+  | SearchRequest
+  | SummaryRequest
+  | ComparisonRequest
+  | LocationRequest
+  | SectionRequest
+  | RowCountRequest;

@@ -5,6 +5,7 @@ import type {
   LocationRequest,
   RowCountRequest,
   SearchRequest,
+  SectionRequest,
 } from './classified-request';
 import {
   findDocumentIdsByFormat,
@@ -36,6 +37,12 @@ const ROW_COUNT_PHRASES =
   /\b(?:how many|(?:total )?number of|count(?: of| the)?) (?:data |total )?(?:rows|records|entries)\b|\brow count\b/i;
 const ROW_COUNT_FILLER = /\b(?:total|altogether|contains?|holds?|data)\b/gi;
 
+const SECTION_PHRASE = /(?:\b(?:chapter|section|article|clause) |§ ?)(\d{1,3}(?:\.\d+)*)\b/i;
+const LOCATION_FILLER =
+  /\b(?:(?:happen|discuss|cover|talk|mention|contain)(?:e?s|ed|ing)?|read|written|around)\b/gi;
+/** In "Summarize the termination clause", only "termination" is likely to be in the text. */
+const PART_NOUNS = /\b(?:clause|section|provision|chapter|part)s?\b(?! \d)/gi;
+
 const SAYS_ABOUT = /^what do(?:es)? (.{1,300}) say (?:about|on|regarding) (.+)/i;
 
 /** Decides from its wording how a question finds its evidence. */
@@ -46,6 +53,7 @@ export function classifyRequest(question: string, documents: DocumentName[]): Cl
   const request =
     parseRowCountRequest(text, documents) ??
     parseLocationRequest(text, documents) ??
+    parseSectionRequest(text, documents) ??
     parseComparisonRequest(text, documents, spelled.documentIds.length) ??
     parseSummaryRequest(text, documents) ??
     parseSearchRequest(text, documents);
@@ -74,12 +82,29 @@ function parseRowCountRequest(text: string, documents: DocumentName[]): RowCount
 function parseLocationRequest(text: string, documents: DocumentName[]): LocationRequest | null {
   const parsed = parseLocation(text);
   if (!parsed) return null;
-  const subject = parsed.remainder
-    .replace(SUMMARY_PHRASES, ' ')
-    .replace(/\b(?:happen|discuss|cover|talk|mention|read|written|around|contain)\w*/gi, ' ');
+  return {
+    kind: 'location',
+    location: parsed.location,
+    ...parseScope(parsed.remainder, documents),
+  };
+}
+
+/** With a topic the words may be a name, as in "Do you accept Section 8 vouchers?". */
+function parseSectionRequest(text: string, documents: DocumentName[]): SectionRequest | null {
+  const [phrase, sectionNumber] = SECTION_PHRASE.exec(text) ?? [];
+  if (phrase === undefined) return null;
+  const { documentIds, topic } = parseScope(text.replace(phrase, ' '), documents);
+  return topic === null ? { kind: 'section', documentIds, sectionNumber } : null;
+}
+
+/** Reads what is left of a question once its page, time or section is taken out. */
+function parseScope(
+  text: string,
+  documents: DocumentName[],
+): Pick<LocationRequest, 'documentIds' | 'topic'> {
+  const subject = text.replace(SUMMARY_PHRASES, ' ').replace(LOCATION_FILLER, ' ');
   const { documentIds, remainder } = findNamedDocuments(subject, documents);
-  const topic = hasTopic(remainder) ? remainder : null;
-  return { kind: 'location', documentIds, location: parsed.location, topic };
+  return { documentIds, topic: hasTopic(remainder) ? remainder : null };
 }
 
 function parseSummaryRequest(text: string, documents: DocumentName[]): ClassifiedRequest | null {
@@ -89,7 +114,11 @@ function parseSummaryRequest(text: string, documents: DocumentName[]): Classifie
   const named = findNamedDocuments(subject, documents);
   // A topic, such as "the French Revolution", is graded like a question.
   if (hasTopic(named.remainder)) {
-    return { kind: 'search', documentIds: [], query: removeStylePhrases(subject) };
+    return {
+      kind: 'search',
+      documentIds: [],
+      query: removeStylePhrases(subject).replace(PART_NOUNS, ''),
+    };
   }
   const documentIds =
     named.documentIds.length > 0 ? named.documentIds : findDocumentIdsByFormat(subject, documents);

@@ -11,6 +11,7 @@ import { quotePassages } from './quote-passages';
 
 const ANSWER_QUOTE_COUNT = 3;
 const COMPARISON_QUOTE_COUNT = 2;
+const SUMMARY_QUOTES_PER_PASSAGE = 2;
 
 /**
  * Lays out the written text under its headings, and quotes each section that has none. With no
@@ -51,5 +52,5 @@ function getQuoteCountPerSection({ mode }: AnswerRun, { task, sections }: Eviden
   if (task === 'answer') return ANSWER_QUOTE_COUNT;
   if (task === 'comparison') return COMPARISON_QUOTE_COUNT;
   const sentenceCount = Math.ceil(MODE_LIMITS[mode].summary.sentenceCount / sections.length);
-  return Math.min(sentenceCount, sections[0].passages.length + 2);
+  return Math.min(sentenceCount, sections[0].passages.length * SUMMARY_QUOTES_PER_PASSAGE);
 }

@@ -46,7 +46,7 @@ function listKeySentences(passages: EvidencePassage[]): RankedSentence<EvidenceP
   }));
 }
 
-/** Skips headings, which match a question without answering it, and repeats in passage overlaps. */
+/** Skips repeats, and headings and table headers, which match a question without answering it. */
 async function selectQuotes(
   context: AppContext,
   candidates: RankedSentence<EvidencePassage>[],
@@ -61,7 +61,8 @@ async function selectQuotes(
       ...candidate.passage,
       ...candidate.span,
     });
-    if (lines.at(-1)?.kind !== 'heading') quotes.push(candidate);
+    const kind = lines.at(-1)?.kind;
+    if (kind !== 'heading' && kind !== 'tableHeader') quotes.push(candidate);
   }
   return quotes.length > 0 ? quotes : candidates.slice(0, 1);
 }

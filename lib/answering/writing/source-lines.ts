@@ -41,6 +41,6 @@ export function applyCitedLocations(
 
 function findHeading(passage: EvidencePassage, lines: Line[]): string | null {
   const line = lines.findLast(({ kind }) => kind === 'heading');
-  if (!line || line.startOffset <= passage.startOffset) return passage.heading;
+  if (!line || line.startOffset < passage.startOffset) return passage.heading;
   return sliceSpan(passage.text, shiftSpan(line, -passage.startOffset));
 }
