@@ -1,0 +1,131 @@
+import { deleteDocument } from '@/lib/importing/deletion';
+import { setThreadDocuments } from '@/lib/threads/thread-operations';
+
+import { createChat, listCitedFileNames } from './create-chat';
+import { LATE_FEE_CLAUSE, LEASE, PARKING_RULES } from './test-documents';
+
+const FILES = { 'Lease.md': LEASE, 'Rules.md': PARKING_RULES };
+
+async function createChatAfter(question: string) {
+  const chat = await createChat(FILES);
+  await chat.getAnswerTo(question);
+  chat.model.takeInputs();
+  return chat;
+}
+
+describe('a follow-up', () => {
+  it('keeps the topic that its pronoun refers to', async () => {
+    const { getAnswerTo } = await createChatAfter('What is the late fee?');
+
+    expect((await getAnswerTo('When does it start?')).text).toMatch(/^The late fee starts/);
+  });
+
+  it.each(['Why?', 'Explain that more simply', 'Tell me more', 'are you sure', 'Warum?'])(
+    'keeps the sources and the thread for %s',
+    async (question) => {
+      const { getAnswerTo, model } = await createChatAfter('What is the late fee?');
+
+      const answer = await getAnswerTo(question);
+
+      expect(listCitedFileNames(answer)).toEqual(['Lease.md']);
+      expect(model.takeInputs('answer')[0]).toContain(
+        `Earlier question: What is the late fee?\nEarlier answer: ${LATE_FEE_CLAUSE}`,
+      );
+    },
+  );
+
+  it('keeps the topic through a chain of follow-ups', async () => {
+    const { getAnswerTo } = await createChatAfter('What is the late fee?');
+    for (const question of ['Why?', 'Tell me more', 'Who invented it?'])
+      await getAnswerTo(question);
+
+    expect((await getAnswerTo('When does it start?')).text).toMatch(/^The late fee starts/);
+  });
+
+  it('refers to the latest topic only', async () => {
+    const { getAnswerTo, model } = await createChatAfter('What is the late fee?');
+    await getAnswerTo('Where can guests park?');
+    model.takeInputs();
+
+    const answer = await getAnswerTo('For how long?');
+
+    expect(listCitedFileNames(answer)).toEqual(['Rules.md']);
+    expect(model.takeInputs('answer')[0]).not.toContain('Earlier question: What is the late fee?');
+  });
+
+  it('abstains as the first question of a thread', async () => {
+    const { getAnswerTo } = await createChat(FILES);
+
+    expect((await getAnswerTo('Why?')).abstention?.reason).toBe('noMatch');
+  });
+
+  it('leaves an unsupported sentence out of the history', async () => {
+    const { getAnswerTo, model } = await createChat(FILES);
+    model.queueReplies('answer', `${LATE_FEE_CLAUSE} [S1] It doubles after 973 days. [S1]`);
+    await getAnswerTo('What is the late fee?');
+    model.takeInputs();
+
+    await getAnswerTo('Why?');
+
+    expect(model.takeInputs('answer')[0]).not.toContain('973');
+  });
+});
+
+describe('an unrelated question', () => {
+  it('gets no history in its prompt', async () => {
+    const { getAnswerTo, model } = await createChatAfter('What is the late fee?');
+
+    await getAnswerTo('Is there a rule that bans animals?');
+
+    expect(model.takeInputs('answer')[0]).not.toContain('Earlier');
+  });
+
+  it.each([
+    'Who won the 2018 World Cup?',
+    'Is it going to rain in Paris tomorrow?',
+    'What about Napoleon?',
+  ])('still abstains: %s', async (question) => {
+    const { getAnswerTo } = await createChatAfter('What is the late fee?');
+
+    expect(await getAnswerTo(question)).toMatchObject({
+      route: 'none',
+      abstention: { reason: 'noMatch' },
+    });
+  });
+});
+
+describe.each(['Why?', 'Can it be terminated?', 'What about the rent?', 'Summarize it'])(
+  'the prompts for "%s"',
+  (question) => {
+    it('hold no text of a deleted document', async () => {
+      const chat = await createChatAfter('Who may use the Zanzibar garage?');
+      await deleteDocument(chat.runtime, chat.documents[1].id);
+
+      await chat.getAnswerTo(question, { mode: 'deepThink' });
+
+      expect(chat.model.takeInputs().join()).not.toContain('Zanzibar');
+    });
+
+    it('hold no text of a deselected document', async () => {
+      const chat = await createChatAfter('Who may use the Zanzibar garage?');
+      await setThreadDocuments(chat.runtime, chat.threadId, [chat.documents[0].id]);
+
+      await chat.getAnswerTo(question, { mode: 'deepThink' });
+
+      expect(chat.model.takeInputs().join()).not.toContain('Zanzibar');
+    });
+  },
+);
+
+it('makes no further model call after a source is deleted during the run', async () => {
+  const { getAnswerTo, model, runtime, documents } = await createChat(FILES);
+  model.queueReplies('answer', async (reply) => {
+    await deleteDocument(runtime, documents[1].id);
+    return reply;
+  });
+
+  const { citations } = await getAnswerTo('Where can guests park?');
+
+  expect(model.requests.map(({ kind }) => kind)).toEqual(['answer']);
+  expect(citations).toEqual([{ label: 'S1', source: null }]);
+});
