@@ -11,6 +11,10 @@ const MAX_CACHED_ENTRY_COUNT = 16_000;
 export interface StemEntry {
   /** The frequency rank in English of the stem's most common word, from 1. */
   stemRank: number;
+  /** How strongly the stem indicates a topic: 0.6 for "suggest", 1 for "dog", 1.2 for "deposit". */
+  specificity: number;
+  /** True for a well-known place or person. */
+  isName: boolean;
   /** Null for a stem that the lexicon lacks. */
   vector: QuantizedVector | null;
 }
@@ -29,9 +33,22 @@ export interface Lexicon {
   closeConnection(): Promise<void>;
 }
 
-export const UNKNOWN_STEM_ENTRY: StemEntry = { stemRank: LEXICON_WORD_COUNT + 1, vector: null };
+interface StemRow extends Pick<StemEntry, 'stemRank' | 'specificity'> {
+  stem: string;
+  isName: number;
+  vector: Uint8Array;
+}
 
-export async function openLexicon(driver: SqliteDriver): Promise<Lexicon> {
+export const UNKNOWN_STEM_ENTRY: StemEntry = {
+  stemRank: LEXICON_WORD_COUNT + 1,
+  specificity: 1,
+  isName: false,
+  vector: null,
+};
+
+export async function openLexicon(
+  driver: Pick<SqliteDriver, 'openLexiconDatabase'>,
+): Promise<Lexicon> {
   const connection = await driver.openLexiconDatabase();
   return {
     getEntries: createCachedLookup((stems) => selectEntries(connection, stems), UNKNOWN_STEM_ENTRY),
@@ -71,13 +88,16 @@ async function selectEntries(
   executor: SqlExecutor,
   stems: string[],
 ): Promise<Map<string, StemEntry>> {
-  const rows = await executor.selectRows<{ stem: string; stemRank: number; vector: Uint8Array }>(
-    `SELECT stem, rank AS stemRank, vector FROM stems
+  const rows = await executor.selectRows<StemRow>(
+    `SELECT stem, rank AS stemRank, specificity, is_name AS isName, vector FROM stems
      WHERE stem IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(stems)],
   );
   return new Map(
-    rows.map(({ stem, stemRank, vector }) => [stem, { stemRank, vector: decodeVector(vector) }]),
+    rows.map(({ stem, stemRank, specificity, isName, vector }) => [
+      stem,
+      { stemRank, specificity, isName: isName === 1, vector: decodeVector(vector) },
+    ]),
   );
 }
 

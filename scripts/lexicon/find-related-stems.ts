@@ -1,3 +1,4 @@
+import { isStopWord } from '@/lib/indexing/tokenize';
 import type { RelatedStem } from '@/lib/lexicon/lexicon';
 import { computeDotProduct } from '@/lib/lexicon/vector';
 
@@ -11,7 +12,7 @@ const MAX_RELATED_STEM_RANK = 30_000;
 /** Returns the nearest stems of each stem, most similar first. */
 export function findRelatedStems(stemVectors: StemVector[]): Map<string, RelatedStem[]> {
   const candidates = stemVectors.filter(
-    ({ rank, isStopWord }) => rank <= MAX_RELATED_STEM_RANK && !isStopWord,
+    ({ rank, word }) => rank <= MAX_RELATED_STEM_RANK && !isStopWord(word),
   );
   return new Map(stemVectors.map((source) => [source.stem, findNearestStems(source, candidates)]));
 }

@@ -1,4 +1,4 @@
-import { isStopWord, stemWord } from '@/lib/indexing/tokenize';
+import { stemWord } from '@/lib/indexing/tokenize';
 import { WORD_VECTOR_LENGTH } from '@/lib/lexicon/lexicon';
 import { addScaledVector, normalizeVector } from '@/lib/lexicon/vector';
 
@@ -6,9 +6,9 @@ import type { WordVectors } from './read-word-vectors';
 
 export interface StemVector {
   stem: string;
-  /** The rank of the stem's most frequent word, from 1. */
+  /** The stem's most frequent word, and its rank from 1. */
+  word: string;
   rank: number;
-  isStopWord: boolean;
   vector: Float32Array;
 }
 
@@ -20,8 +20,8 @@ export function listStemVectors(wordVectors: WordVectors): StemVector[] {
     const rank = index + 1;
     const sum = sums.get(stem) ?? {
       stem,
+      word,
       rank,
-      isStopWord: isStopWord(word),
       vector: new Float32Array(WORD_VECTOR_LENGTH),
     };
     addScaledVector(sum.vector, wordVector, 1 / rank);

@@ -6,6 +6,7 @@ const PARTS_OF_SPEECH = { n: 'noun', v: 'verb', a: 'adj', r: 'adv' };
 const MAX_SENSE_COUNT = 3;
 // Hypernym, similar-to, derivationally related form and pertainym.
 const FOLLOWED_POINTER_SYMBOLS = new Set(['@', '&', '+', '\\']);
+const INSTANCE_POINTER_SYMBOL = '@i';
 const POINTER_FIELD_COUNT = 4;
 
 interface Pointer {
@@ -21,26 +22,41 @@ interface Synset {
   pointers: Pointer[];
 }
 
-/** Returns the synonyms, hypernyms and derived forms of each word's most common senses. */
-export function readWordNet(packageDirectory: string): Map<string, string[]> {
+export interface WordNet {
+  /** The synonyms, hypernyms and derived forms of each word's most common senses. */
+  neighborsByWord: Map<string, string[]>;
+  /** The words that mainly name one place or person: "France", but not "turkey". */
+  names: Set<string>;
+}
+
+export function readWordNet(packageDirectory: string): WordNet {
   const synsets = readSynsets(packageDirectory);
   const neighborsByWord = new Map<string, string[]>();
+  const names = new Set<string>();
+  const commonWords = new Set<string>();
   for (const [code, partOfSpeech] of Object.entries(PARTS_OF_SPEECH)) {
     for (const fields of readRecords(packageDirectory, `index.${partOfSpeech}`)) {
       const [word, , senseCount] = fields;
-      const neighbors = fields
+      const senses = fields
         .slice(-Number(senseCount))
         .slice(0, MAX_SENSE_COUNT)
-        .flatMap((offset) => listNeighbors(word, code + offset, synsets))
-        .filter((neighbor) => neighbor !== word);
+        .flatMap((offset) => synsets.get(code + offset) ?? []);
+      const neighbors = senses.flatMap((sense) => listNeighbors(word, sense, synsets));
       neighborsByWord.set(word, [...new Set([...(neighborsByWord.get(word) ?? []), ...neighbors])]);
+
+      const isName = senses[0].pointers.some(({ symbol }) => symbol === INSTANCE_POINTER_SYMBOL);
+      (isName ? names : commonWords).add(word);
     }
   }
-  return neighborsByWord;
+  for (const word of commonWords) names.delete(word);
+  return { neighborsByWord, names };
 }
 
-function listNeighbors(word: string, synsetId: string, synsets: Map<string, Synset>): string[] {
-  const { words, pointers } = synsets.get(synsetId) ?? { words: [], pointers: [] };
+function listNeighbors(
+  word: string,
+  { words, pointers }: Synset,
+  synsets: Map<string, Synset>,
+): string[] {
   const linkedWords = pointers
     .filter((pointer) => FOLLOWED_POINTER_SYMBOLS.has(pointer.symbol))
     .flatMap((pointer) => {
@@ -49,7 +65,7 @@ function listNeighbors(word: string, synsetId: string, synsets: Map<string, Syns
       const isFromWord = words[pointer.sourceWordNumber - 1] === word;
       return isFromWord ? [targetWords[pointer.targetWordNumber - 1]] : [];
     });
-  return [...words, ...linkedWords];
+  return [...words, ...linkedWords].filter((neighbor) => neighbor !== word);
 }
 
 function readSynsets(packageDirectory: string): Map<string, Synset> {

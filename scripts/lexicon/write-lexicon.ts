@@ -11,25 +11,31 @@ const SCHEMA = `
   CREATE TABLE stems (
     stem TEXT PRIMARY KEY,
     rank INTEGER NOT NULL,
+    specificity REAL NOT NULL,
+    is_name INTEGER NOT NULL,
     vector BLOB NOT NULL,
     related_json TEXT NOT NULL
   ) WITHOUT ROWID`;
 
-export async function writeLexicon(
-  outputPath: string,
-  stemVectors: StemVector[],
-  relatedStems: Map<string, RelatedStem[]>,
-): Promise<void> {
+export interface LexiconRow extends StemVector {
+  specificity: number;
+  isName: boolean;
+  relatedStems: RelatedStem[];
+}
+
+export async function writeLexicon(outputPath: string, rows: LexiconRow[]): Promise<void> {
   rmSync(outputPath, { force: true });
   const database = createDatabase(openNodeConnection(outputPath));
   await database.runTransaction(async (transaction) => {
     await transaction.executeScript(SCHEMA);
-    for (const { stem, rank, vector } of stemVectors) {
-      await transaction.runStatement('INSERT INTO stems VALUES (?, ?, ?, ?)', [
+    for (const { stem, rank, specificity, isName, vector, relatedStems } of rows) {
+      await transaction.runStatement('INSERT INTO stems VALUES (?, ?, ?, ?, ?, ?)', [
         stem,
         rank,
+        specificity,
+        Number(isName),
         encodeVector(quantizeVector(vector)),
-        serializeRelatedStems(relatedStems.get(stem) ?? []),
+        serializeRelatedStems(relatedStems),
       ]);
     }
   });
