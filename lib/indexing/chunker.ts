@@ -1,7 +1,7 @@
 import { startsWithLowerCase } from '@/lib/text/split-lines';
 
 import { MAX_CHUNK_LENGTH, TARGET_CHUNK_LENGTH, TARGET_OVERLAP_LENGTH, type Chunk } from './chunk';
-import { createSegmentReader, type PageText, type Segment } from './segment-reader';
+import { createTextUnitReader, type PageText, type TextUnit } from './text-unit-reader';
 
 const LOW_OCR_CONFIDENCE = 0.6;
 // A shorter line without final punctuation is a label or a list item, not an unfinished sentence.
@@ -17,46 +17,46 @@ export interface Chunker {
 }
 
 export function createChunker(): Chunker {
-  const readSegments = createSegmentReader();
+  const readUnits = createTextUnitReader();
   const completedChunks: Chunk[] = [];
-  let openSegments: Segment[] = [];
+  let openUnits: TextUnit[] = [];
 
-  function completeChunk(segments: Segment[], carriedSegments: Segment[] = []): void {
-    if (segments.length > 0) completedChunks.push(joinSegments(segments));
-    openSegments = carriedSegments;
+  function completeChunk(units: TextUnit[], carriedUnits: TextUnit[] = []): void {
+    if (units.length > 0) completedChunks.push(joinUnits(units));
+    openUnits = carriedUnits;
   }
 
-  function breakIfNeeded(previous: Segment, next: Segment): void {
+  function breakIfNeeded(previous: TextUnit, next: TextUnit): void {
     if (next.pageNumber !== previous.pageNumber) {
-      completeChunk(continuesSentence(previous, next) ? [...openSegments, next] : openSegments);
+      completeChunk(continuesSentence(previous, next) ? [...openUnits, next] : openUnits);
     } else if (previous.line.kind === 'tableRow' && next.line.kind === 'heading') {
       // A chunk has one `heading`, which names the sheet that all of its rows are on.
-      completeChunk(openSegments);
-    } else if (!hasRoomFor(openSegments, next)) {
+      completeChunk(openUnits);
+    } else if (!hasRoomFor(openUnits, next)) {
       if (previous.line.kind === 'heading' && hasRoomFor([previous], next)) {
-        completeChunk(openSegments.slice(0, -1), [previous]);
+        completeChunk(openUnits.slice(0, -1), [previous]);
       } else {
-        completeChunk(openSegments, selectOverlap(openSegments, next));
+        completeChunk(openUnits, selectOverlap(openUnits, next));
       }
     }
   }
 
   return {
     addPage(page) {
-      for (const segment of readSegments(page)) {
-        if (openSegments.length > 0) breakIfNeeded(openSegments[openSegments.length - 1], segment);
-        openSegments.push(segment);
+      for (const unit of readUnits(page)) {
+        if (openUnits.length > 0) breakIfNeeded(openUnits[openUnits.length - 1], unit);
+        openUnits.push(unit);
       }
       return completedChunks.splice(0);
     },
     finishDocument() {
-      completeChunk(openSegments);
+      completeChunk(openUnits);
       return completedChunks.splice(0);
     },
   };
 }
 
-function continuesSentence(previous: Segment, next: Segment): boolean {
+function continuesSentence(previous: TextUnit, next: TextUnit): boolean {
   if (previous.line.kind !== 'paragraph' || next.line.kind !== 'paragraph') return false;
   if (SENTENCE_END.test(previous.text)) return false;
   const lineLength = previous.line.endOffset - previous.line.startOffset;
@@ -64,28 +64,28 @@ function continuesSentence(previous: Segment, next: Segment): boolean {
 }
 
 /** True when adding `next` brings the chunk closer to the target length. */
-function hasRoomFor([first]: Segment[], next: Segment): boolean {
+function hasRoomFor([first]: TextUnit[], next: TextUnit): boolean {
   const length = next.endOffset - first.startOffset;
   return length <= MAX_CHUNK_LENGTH && length - next.text.length / 2 <= TARGET_CHUNK_LENGTH;
 }
 
-/** Returns the final segments whose length is closest to the target overlap, which can be none. */
-function selectOverlap(segments: Segment[], next: Segment): Segment[] {
+/** Returns the final units whose length is closest to the target overlap, which can be none. */
+function selectOverlap(units: TextUnit[], next: TextUnit): TextUnit[] {
   if (next.line.kind === 'heading') return [];
-  const { endOffset } = segments[segments.length - 1];
-  return segments
+  const { endOffset } = units[units.length - 1];
+  return units
     .slice(1)
     .filter(
-      (segment) =>
-        endOffset - segment.startOffset - segment.text.length / 2 <= TARGET_OVERLAP_LENGTH &&
-        hasRoomFor([segment], next),
+      (unit) =>
+        endOffset - unit.startOffset - unit.text.length / 2 <= TARGET_OVERLAP_LENGTH &&
+        hasRoomFor([unit], next),
     );
 }
 
-function joinSegments(segments: Segment[]): Chunk {
-  const first = segments[0];
-  const last = segments[segments.length - 1];
-  const followingTexts = segments.slice(1).map((segment) => segment.precedingText + segment.text);
+function joinUnits(units: TextUnit[]): Chunk {
+  const first = units[0];
+  const last = units[units.length - 1];
+  const followingTexts = units.slice(1).map((unit) => unit.precedingText + unit.text);
   return {
     startOffset: first.startOffset,
     endOffset: last.endOffset,
@@ -94,8 +94,8 @@ function joinSegments(segments: Segment[]): Chunk {
     endSec: last.line.endSec ?? null,
     heading: first.heading,
     text: first.text + followingTexts.join(''),
-    bodyText: segments.map((segment) => segment.text).join(' '),
+    bodyText: units.map((unit) => unit.text).join(' '),
     tableHeader: first.tableHeader,
-    hasLowConfidence: segments.some(({ line }) => (line.confidence ?? 1) < LOW_OCR_CONFIDENCE),
+    hasLowConfidence: units.some(({ line }) => (line.confidence ?? 1) < LOW_OCR_CONFIDENCE),
   };
 }

@@ -15,3 +15,8 @@ export function listDerivedTokens(text: string): string[] {
   // "What is the fee?" must find "$300.00 due by Friday".
   return listIdentifiers(text).concat(MONEY_AMOUNT.test(text) ? MONEY_TOKENS : []);
 }
+
+/** Returns every token that `text` is found by: its stems in order, then its derived tokens. */
+export function listIndexTokens(text: string): string[] {
+  return tokenizeText(text).concat(listDerivedTokens(text));
+}

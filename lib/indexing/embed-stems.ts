@@ -7,12 +7,14 @@ import {
   type QuantizedVector,
 } from '@/lib/lexicon/vector';
 
+import { countOccurrences } from './count-occurrences';
+
 export const EMBEDDING_LENGTH = 384;
 
-// A stem's vector is 70% meaning and 30% identity. The hashed identity part lets names, numbers
+// A stem's vector is 60% meaning and 40% identity. The hashed identity part lets names, numbers
 // and other languages match, and ranks the word itself above its neighbors.
-const WORD_VECTOR_FACTOR = Math.sqrt(0.7) / QUANTIZATION_SCALE;
-const HASH_FACTOR = Math.sqrt(0.3);
+const WORD_VECTOR_FACTOR = Math.sqrt(0.6) / QUANTIZATION_SCALE;
+const HASH_FACTOR = Math.sqrt(0.4);
 const HASH_COMPONENT_COUNT = 8;
 
 // Stems that are more frequent than this rank weigh almost nothing.
@@ -38,8 +40,10 @@ export function embedStems(
 
 /** Weighs each distinct stem by the square root of its count. */
 export function weighStems(stems: string[]): Map<string, number> {
-  const weights = new Map<string, number>();
-  for (const stem of stems) weights.set(stem, Math.hypot(weights.get(stem) ?? 0, 1));
+  const weights = countOccurrences(stems);
+  weights.forEach((count, stem) => {
+    if (count > 1) weights.set(stem, Math.sqrt(count));
+  });
   return weights;
 }
 

@@ -75,12 +75,6 @@ export async function removeDocumentFromIndex(
   await discardStagedChunks(transaction, document.documentId);
 }
 
-/** FTS5 only marks deleted tokens as deleted. Merging its segments removes them from the file. */
-export async function eraseDeletedTerms(executor: SqlExecutor, libraryId: string): Promise<void> {
-  const indexTable = getIndexTableName(libraryId);
-  await executor.runStatement(`INSERT INTO ${indexTable} (${indexTable}) VALUES ('optimize')`);
-}
-
 async function deleteLiveChunks(
   transaction: SqlExecutor,
   { libraryId, documentId }: IndexedDocument,

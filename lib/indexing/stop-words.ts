@@ -1,6 +1,6 @@
 import { createWordSet } from '@/lib/text/create-word-set';
 
-const ENGLISH_STOP_WORDS = createWordSet(`
+export const ENGLISH_STOP_WORDS = createWordSet(`
   a about after all also am an and any are as at be been before being but by can could did do does
   doing for from had has have having he her here him his how i if in into is it its just many may me
   might much must my no nor not of on or our out s shall she should so some such t than that the
@@ -9,12 +9,12 @@ const ENGLISH_STOP_WORDS = createWordSet(`
 
 // German, Spanish, French, Italian, Portuguese and Dutch, without accents, as `splitWords` emits them.
 const OTHER_STOP_WORD_SETS = [
-  `aber als am an auch auf aus bei beim bin bis da dann darf das dass dem den der des die diese
+  `aber als also am an auch auf aus bei beim bin bis da dann darf das dass dem den der des die diese
    diesem diesen dieser dieses du durch ein eine einem einen einer eines er es fur gab gibt habe
    haben hat hatte hatten ich ihr ihre ihren ihrer im in ist kann konnen man mein meine meinem
    meinen meiner mich mir mit muss mussen nach nicht noch nur oder sein seine seinem seinen seiner
    sich sie sind so soll uber um und uns unter viel viele vom von vor wann war waren warum was
-   welche welchem welchen welcher welches wem wen wenn wer werden wie wir wird wo wodurch wofur
+   welche welchem welchen welcher welches wem wen wenn wer werden wie will wir wird wo wodurch wofur
    woher wohin womit worauf wozu wurde wurden zu zum zur`,
   `a al como con cual cuales cuando cuanta cuantas cuanto cuantos de debe debo del desde donde el
    ella en entre era eran es esa ese esta estaba estan este fue fueron ha habia han hay la las le
@@ -40,6 +40,8 @@ const OTHER_STOP_WORDS = new Set(OTHER_STOP_WORD_SETS.flatMap((stopWords) => [..
 
 // One such word is as likely to be an English word or abbreviation: "war", "son", "MIT", "mA".
 const MIN_LANGUAGE_EVIDENCE = 2;
+// "Did the man die in the war?" has three English stop words and four German ones.
+const MIN_RATIO_TO_ENGLISH = 2;
 
 /** True for an English stop word. `word` must come from `splitWords`. */
 export function isStopWord(word: string): boolean {
@@ -49,17 +51,28 @@ export function isStopWord(word: string): boolean {
 /** Removes the stop words of English, and those of the language that `words` are in. */
 export function removeStopWords(words: string[]): string[] {
   const contentWords = words.filter((word) => !ENGLISH_STOP_WORDS.has(word));
-  const evidence = new Set(contentWords.filter((word) => OTHER_STOP_WORDS.has(word)));
-  if (evidence.size < MIN_LANGUAGE_EVIDENCE) return contentWords;
-  const stopWords = selectStopWords([...new Set(words)]);
+  const stopWords = hasLanguageEvidence(contentWords) ? selectStopWords(words) : ENGLISH_STOP_WORDS;
+  if (stopWords === ENGLISH_STOP_WORDS) return contentWords;
   return contentWords.filter((word) => !stopWords.has(word));
 }
 
-/** Returns the set that holds the most of `distinctWords`. English wins a tie. */
-function selectStopWords(distinctWords: string[]): ReadonlySet<string> {
-  const stopWordSets = [ENGLISH_STOP_WORDS, ...OTHER_STOP_WORD_SETS];
-  const matchCounts = stopWordSets.map(
-    (stopWords) => distinctWords.filter((word) => stopWords.has(word)).length,
-  );
-  return stopWordSets[matchCounts.indexOf(Math.max(...matchCounts))];
+/** True when the stop words among `words` are those of a listed language other than English. */
+export function isOtherLanguage(words: string[]): boolean {
+  return removeStopWords(words).length < words.filter((word) => !isStopWord(word)).length;
+}
+
+function hasLanguageEvidence(contentWords: string[]): boolean {
+  const evidence = new Set(contentWords.filter((word) => OTHER_STOP_WORDS.has(word)));
+  return evidence.size >= MIN_LANGUAGE_EVIDENCE;
+}
+
+function selectStopWords(words: string[]): ReadonlySet<string> {
+  const distinctWords = [...new Set(words)];
+  const countMatches = (stopWords: ReadonlySet<string>): number =>
+    distinctWords.filter((word) => stopWords.has(word)).length;
+  const matchCounts = OTHER_STOP_WORD_SETS.map(countMatches);
+  const bestCount = Math.max(...matchCounts);
+  return bestCount >= MIN_RATIO_TO_ENGLISH * countMatches(ENGLISH_STOP_WORDS)
+    ? OTHER_STOP_WORD_SETS[matchCounts.indexOf(bestCount)]
+    : ENGLISH_STOP_WORDS;
 }

@@ -13,6 +13,7 @@ const LETTER_RUNS = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
 const SCRIPT_RUNS = /[\u3040-\u30ff\u3400-\u9fff]+|[^\u3040-\u30ff\u3400-\u9fff]+/g;
 const CJK_START = /^[\u3040-\u30ff\u3400-\u9fff]/;
 const LATIN_WORD = /^[a-z]+$/;
+const ZERO_FRACTION = /\.0+$/;
 
 const MAX_CACHED_STEM_COUNT = 30_000;
 const stemCache = new Map<string, string>();
@@ -43,12 +44,12 @@ export function splitWords(text: string): string[] {
   return words;
 }
 
-/** Returns the Porter2 stem of a word from `splitWords`. Numbers and other scripts are unchanged. */
+/** Returns the Porter2 stem of a word from `splitWords`. The stem of "300.00" is "300". */
 export function stemWord(word: string): string {
   let wordStem = stemCache.get(word);
   if (wordStem === undefined) {
     if (stemCache.size >= MAX_CACHED_STEM_COUNT) stemCache.clear();
-    wordStem = LATIN_WORD.test(word) ? stem(word) : word;
+    wordStem = LATIN_WORD.test(word) ? stem(word) : word.replace(ZERO_FRACTION, '');
     stemCache.set(word, wordStem);
   }
   return wordStem;
@@ -68,7 +69,9 @@ export function isCjk(word: string): boolean {
 }
 
 function splitNonAsciiRun(run: string): string[] {
-  return (run.match(LETTER_RUNS) ?? [])
+  // NFKD took kana and Hangul syllables apart, and has no decomposition for "ß".
+  const composedRun = run.normalize('NFC').replaceAll('ß', 'ss');
+  return (composedRun.match(LETTER_RUNS) ?? [])
     .flatMap((letters) => letters.match(SCRIPT_RUNS) ?? [])
     .flatMap((letters) => (isCjk(letters) ? listCharacterPairs(letters) : letters));
 }

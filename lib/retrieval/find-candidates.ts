@@ -1,71 +1,100 @@
 import type { DocumentSpan } from '@/lib/documents/document';
 import { getIndexTableName } from '@/lib/indexing/library-index';
-import { decodeVector, type QuantizedVector } from '@/lib/lexicon/vector';
-import type { SqlExecutor } from '@/lib/services/sqlite-driver';
+import { decodeVector } from '@/lib/lexicon/vector';
+import type { SqlExecutor, SqlValue } from '@/lib/services/sqlite-driver';
 
+import type { ScorableText } from './score-texts';
 import { buildDocumentCondition, buildPostingCondition, type SearchScope } from './search-scope';
 
-const MAX_CANDIDATE_COUNT = 100;
+// Scoring more chunks changes neither hit@6 nor any abstention in the evaluation.
+const CANDIDATE_COUNT = 60;
 
-export interface Candidate {
+export interface Candidate extends ScorableText {
   rowId: number;
   chunkId: string;
-  tokens: string[];
-  embedding: QuantizedVector;
 }
 
-export async function countChunksByToken(
-  executor: SqlExecutor,
-  scope: SearchScope,
-  tokens: string[],
-): Promise<Map<string, number>> {
-  const condition = buildPostingCondition(scope);
-  const rows = await executor.selectRows<{ token: string; chunkCount: number }>(
-    `SELECT token.value AS token,
-       (SELECT count(*) FROM ${getIndexTableName(scope.libraryId)}('"' || token.value || '"') AS posting
-        WHERE ${condition.sql}) AS chunkCount
-     FROM json_each(?) AS token`,
-    [...condition.parameters, JSON.stringify(tokens)],
-  );
-  return new Map(rows.map((row) => [row.token, row.chunkCount]));
+interface CandidateRow extends Pick<Candidate, 'rowId' | 'chunkId'> {
+  tokens: string;
+  embedding: Uint8Array;
 }
 
+/**
+ * Returns the chunks that are worth an exact score: the best matches of `tokenFactors`, and those
+ * in `spans`. In a small scope every chunk is one, so it can be found by meaning alone.
+ */
 export async function findCandidates(
   executor: SqlExecutor,
   scope: SearchScope,
-  tokenWeights: Map<string, number>,
-  spans: DocumentSpan[],
+  tokenFactors: Map<string, number>,
+  spans: readonly DocumentSpan[],
 ): Promise<Candidate[]> {
-  const posting = buildPostingCondition(scope);
-  const documents = buildDocumentCondition(scope);
-  const ids = await executor.selectRows<{ rowId: number }>(
-    `WITH matches AS MATERIALIZED (
-       SELECT posting.rowid AS rowId, -posting.rank * token.value AS score
-       FROM json_each(?) AS token CROSS JOIN ${getIndexTableName(scope.libraryId)}('"' || token.key || '"') AS posting
-       WHERE ${posting.sql})
-     SELECT rowId FROM matches GROUP BY rowId ORDER BY sum(score) DESC LIMIT ${MAX_CANDIDATE_COUNT}`,
-    [JSON.stringify(Object.fromEntries(tokenWeights)), ...posting.parameters],
+  const rowIds = await listBestMatches(executor, scope, tokenFactors);
+  if (rowIds.length < CANDIDATE_COUNT) rowIds.push(...(await listFirstChunks(executor, scope)));
+  if (spans.length > 0) rowIds.push(...(await listChunksInSpans(executor, scope, spans)));
+
+  const rows = await executor.selectRows<CandidateRow>(
+    `SELECT row_id AS rowId, id AS chunkId, tokens, embedding FROM chunks
+     WHERE row_id IN (SELECT value FROM json_each(?)) ORDER BY row_id`,
+    [JSON.stringify(rowIds)],
   );
-  if (ids.length < MAX_CANDIDATE_COUNT) {
-    ids.push(
-      ...(await executor.selectRows<{ rowId: number }>(
-        `SELECT row_id AS rowId FROM live_chunks WHERE ${documents.sql} LIMIT ${MAX_CANDIDATE_COUNT}`,
-        documents.parameters,
-      )),
-    );
-  }
-  const rows = await executor.selectRows<{
-    rowId: number;
-    chunkId: string;
-    tokens: string;
-    embedding: Uint8Array;
-  }>(
-    `SELECT row_id AS rowId, id AS chunkId, tokens, embedding FROM chunks WHERE row_id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(ids.map((row) => row.rowId))],
-  );
-  return rows.map((row) => ({
-    ...row,
-    tokens: row.tokens.split(' '),
-    embedding: decodeVector(row.embedding),
+  return rows.map(({ rowId, chunkId, tokens, embedding }) => ({
+    rowId,
+    chunkId,
+    tokens: tokens.split(' '),
+    embedding: decodeVector(embedding),
   }));
+}
+
+function listBestMatches(
+  executor: SqlExecutor,
+  scope: SearchScope,
+  tokenFactors: Map<string, number>,
+): Promise<number[]> {
+  const indexTable = getIndexTableName(scope.libraryId);
+  const condition = buildPostingCondition(scope);
+  // json_quote makes each token an FTS5 string, never an operator. bm25() is negative, and cannot
+  // run inside an aggregate unless its rows are materialized first.
+  return selectRowIds(
+    executor,
+    `WITH matches AS MATERIALIZED (
+       SELECT posting.rowid AS rowId, -bm25(${indexTable}) * token.value AS score
+       FROM json_each(?) AS token CROSS JOIN ${indexTable}(json_quote(token.key)) AS posting
+       WHERE ${condition.sql})
+     SELECT rowId FROM matches GROUP BY rowId ORDER BY sum(score) DESC`,
+    [JSON.stringify(Object.fromEntries(tokenFactors)), ...condition.parameters],
+  );
+}
+
+function listFirstChunks(executor: SqlExecutor, scope: SearchScope): Promise<number[]> {
+  const { sql, parameters } = buildDocumentCondition(scope);
+  return selectRowIds(executor, `SELECT row_id AS rowId FROM live_chunks WHERE ${sql}`, parameters);
+}
+
+function listChunksInSpans(
+  executor: SqlExecutor,
+  scope: SearchScope,
+  spans: readonly DocumentSpan[],
+): Promise<number[]> {
+  const condition = buildDocumentCondition(scope);
+  return selectRowIds(
+    executor,
+    `SELECT DISTINCT row_id AS rowId FROM json_each(?) AS span CROSS JOIN live_chunks
+     WHERE document_id = span.value ->> 'documentId' AND sha256 = span.value ->> 'sha256'
+       AND end_offset > span.value ->> 'startOffset' AND start_offset < span.value ->> 'endOffset'
+       AND ${condition.sql}`,
+    [JSON.stringify(spans), ...condition.parameters],
+  );
+}
+
+async function selectRowIds(
+  executor: SqlExecutor,
+  sql: string,
+  parameters: SqlValue[],
+): Promise<number[]> {
+  const rows = await executor.selectRows<{ rowId: number }>(
+    `${sql} LIMIT ${CANDIDATE_COUNT}`,
+    parameters,
+  );
+  return rows.map((row) => row.rowId);
 }

@@ -1,24 +1,28 @@
 import { listIdentifiers } from '@/lib/indexing/derived-tokens';
 import { embedStems } from '@/lib/indexing/embed-stems';
-import { tokenizeText } from '@/lib/indexing/tokenize';
-import { UNKNOWN_STEM_ENTRY, type Lexicon, type RelatedStem } from '@/lib/lexicon/lexicon';
+import { isOtherLanguage } from '@/lib/indexing/stop-words';
+import { splitWords } from '@/lib/indexing/tokenize';
+import {
+  UNKNOWN_STEM_ENTRY,
+  type Lexicon,
+  type RelatedStem,
+  type StemEntry,
+} from '@/lib/lexicon/lexicon';
 import { listSynonyms } from '@/lib/lexicon/synonyms';
 import type { QuantizedVector } from '@/lib/lexicon/vector';
 
-const GENERIC_STEMS = new Set(
-  tokenizeText(`get got go need want happen tell told say said know think mean mention discuss talk
-    explain describe summarize find please kind long often ok okay thing anything something anyone
-    someone still really document file make take give put let come keep back off down over own mine
-    bring like able supposed stuff way else ever even m ll ve re d don doesn didn isn aren won`),
-);
-const GENERIC_WEIGHT = 0.25;
-const HISTORY_WEIGHTS = [0.15, 0.075];
-const SYNONYM_WEIGHT = 0.9;
+import { isGenericStem, tokenizeQuestion } from './question-words';
+
+const GENERIC_TERM_WEIGHT = 0.25;
+// For the terms of the previous question, and of the one before it.
+const HISTORY_WEIGHTS = [0.25, 0.125];
+
+export const SYNONYM_WEIGHT = 0.9;
+// Multiplies the similarity. Higher values let more off-topic questions pass.
 const RELATED_STEM_WEIGHT = 0.7;
 
 export interface QueryTerm {
   stem: string;
-  stemRank: number;
   weight: number;
   /** The tokens that match this term, itself included, each with a weight of at most 1. */
   alternatives: Map<string, number>;
@@ -26,35 +30,73 @@ export interface QueryTerm {
 
 export interface Query {
   terms: QueryTerm[];
-  /** The question's stems in order. */
+  /** Terms of earlier questions. They reorder passages, but cannot make a question answerable. */
+  contextTerms: QueryTerm[];
+  /** The question's stems in order, for matching phrases. */
   stems: string[];
+  /** Covers every term and its alternatives from the lexicon. */
+  entries: Map<string, StemEntry>;
   embedding: QuantizedVector;
+  /** True for a question that is recognizably not English. */
+  isOtherLanguage: boolean;
 }
 
 export async function buildQuery(
   lexicon: Lexicon,
   question: string,
-  previousQuestions: string[] = [],
+  previousQuestions: readonly string[] = [],
 ): Promise<Query> {
-  const stems = tokenizeText(question);
+  const stems = tokenizeQuestion(question);
+  const termWeights = weighTerms([...stems, ...listIdentifiers(question)]);
+  const terms = await buildTerms(lexicon, termWeights);
+  const contextTerms = await buildTerms(lexicon, weighHistory(previousQuestions, termWeights));
+  const entries = await lexicon.getEntries(listQueryTokens({ terms, contextTerms }));
+  return {
+    terms,
+    contextTerms,
+    stems,
+    entries,
+    embedding: embedStems(termWeights, entries),
+    isOtherLanguage: isOtherLanguage(splitWords(question)),
+  };
+}
+
+/** Returns each distinct token that can match a term of `query`. */
+export function listQueryTokens(query: Pick<Query, 'terms' | 'contextTerms'>): string[] {
+  const terms = [...query.terms, ...query.contextTerms];
+  return [...new Set(terms.flatMap((term) => [...term.alternatives.keys()]))];
+}
+
+export function getStemEntry(query: Query, stem: string): StemEntry {
+  return query.entries.get(stem) ?? UNKNOWN_STEM_ENTRY;
+}
+
+function weighTerms(stems: string[]): Map<string, number> {
+  return new Map(stems.map((stem) => [stem, isGenericStem(stem) ? GENERIC_TERM_WEIGHT : 1]));
+}
+
+/** Weighs the stems that the latest of `previousQuestions` add to `termWeights`. */
+function weighHistory(
+  previousQuestions: readonly string[],
+  termWeights: Map<string, number>,
+): Map<string, number> {
   const weights = new Map<string, number>();
-  for (const stem of [...stems, ...listIdentifiers(question)]) {
-    weights.set(stem, GENERIC_STEMS.has(stem) ? GENERIC_WEIGHT : 1);
-  }
-  HISTORY_WEIGHTS.forEach((weight, index) => {
-    for (const stem of tokenizeText(previousQuestions.at(-1 - index) ?? '')) {
-      if (!weights.has(stem) && !GENERIC_STEMS.has(stem)) weights.set(stem, weight);
+  HISTORY_WEIGHTS.forEach((weight, age) => {
+    for (const stem of tokenizeQuestion(previousQuestions.at(-1 - age) ?? '')) {
+      const isNew = !termWeights.has(stem) && !weights.has(stem);
+      if (isNew && !isGenericStem(stem)) weights.set(stem, weight);
     }
   });
-  const entries = await lexicon.getEntries(weights.keys());
+  return weights;
+}
+
+async function buildTerms(lexicon: Lexicon, weights: Map<string, number>): Promise<QueryTerm[]> {
   const relatedStems = await lexicon.getRelatedStems(weights.keys());
-  const terms = [...weights].map(([stem, weight]) => ({
+  return [...weights].map(([stem, weight]) => ({
     stem,
     weight,
-    stemRank: (entries.get(stem) ?? UNKNOWN_STEM_ENTRY).stemRank,
     alternatives: listAlternatives(stem, relatedStems.get(stem) ?? []),
   }));
-  return { terms, stems, embedding: embedStems(weights, entries) };
 }
 
 function listAlternatives(stem: string, relatedStems: RelatedStem[]): Map<string, number> {

@@ -1,49 +1,82 @@
-import { listDerivedTokens } from '@/lib/indexing/derived-tokens';
+import { countOccurrences } from '@/lib/indexing/count-occurrences';
+import { listIndexTokens } from '@/lib/indexing/derived-tokens';
 import { embedStems, weighStems } from '@/lib/indexing/embed-stems';
-import { tokenizeText } from '@/lib/indexing/tokenize';
 import type { AppContext } from '@/lib/runtime/app-context';
 import { splitSentences } from '@/lib/text/split-sentences';
 import { shiftSpan, sliceSpan, type TextSpan } from '@/lib/text/text-span';
 
+import { addSpellingVariants } from './add-spelling-variants';
 import type { Passage } from './passage';
 import { buildQuery } from './query';
 import { scoreTexts } from './score-texts';
+import type { CorpusStatistics } from './term-values';
+
+// A sentence often leaves its subject to the text around it, which the passage's rank reflects.
+const PASSAGE_RANK_EXPONENT = -0.15;
 
 export interface RankedSentence<Source extends Passage = Passage> {
   passage: Source;
   /** In document offsets. */
   span: TextSpan;
+  /** On the same scale as a passage's score. */
   score: number;
 }
 
+interface Sentence<Source> {
+  passage: Source;
+  span: TextSpan;
+  tokens: string[];
+}
+
+/**
+ * Returns the sentences and table rows of `passages`, best match of `question` first. `passages`
+ * must be ordered best first. A sentence that two passages share is listed once.
+ */
 export async function rankSentences<Source extends Passage>(
-  { lexicon }: AppContext,
+  { lexicon }: Pick<AppContext, 'lexicon'>,
   question: string,
   passages: readonly Source[],
 ): Promise<RankedSentence<Source>[]> {
   const query = await buildQuery(lexicon, question);
-  const sentences = passages.flatMap((passage) =>
-    splitSentences(passage.text).map((span) => {
-      const text = sliceSpan(passage.text, span);
-      return {
-        passage,
-        span: shiftSpan(span, passage.startOffset),
-        tokens: [...tokenizeText(text), ...listDerivedTokens(text)],
-      };
-    }),
+  const sentences = listSentences(passages);
+  const statistics = computeStatistics(sentences);
+  const vocabulary = [...statistics.textFrequencies.keys()];
+  await addSpellingVariants(query, async (prefix) =>
+    vocabulary.filter((token) => token.startsWith(prefix)),
   );
-  const tokens = sentences.flatMap((sentence) => sentence.tokens);
-  const entries = await lexicon.getEntries(new Set(tokens));
-  const texts = sentences.map((sentence) => ({
-    ...sentence,
-    embedding: embedStems(weighStems(sentence.tokens), entries),
+
+  const entries = await lexicon.getEntries(vocabulary);
+  const texts = sentences.map(({ tokens }) => ({
+    tokens,
+    embedding: embedStems(weighStems(tokens), entries),
   }));
-  const scores = scoreTexts(query, texts, {
-    chunkCount: texts.length,
-    tokenCount: tokens.length,
-    chunkCountsByToken: new Map(),
-  });
+  const scores = scoreTexts(query, statistics, texts);
   return sentences
-    .map(({ passage, span }, index) => ({ passage, span, score: scores[index].score }))
+    .map(({ passage, span }, index) => {
+      const rankFactor = (passages.indexOf(passage) + 1) ** PASSAGE_RANK_EXPONENT;
+      return { passage, span, score: rankFactor * scores[index].score };
+    })
     .sort((first, second) => second.score - first.score);
+}
+
+function listSentences<Source extends Passage>(passages: readonly Source[]): Sentence<Source>[] {
+  const sentences = new Map<string, Sentence<Source>>();
+  for (const passage of passages) {
+    for (const relativeSpan of splitSentences(passage.text)) {
+      const span = shiftSpan(relativeSpan, passage.startOffset);
+      const key = `${passage.documentId} ${span.startOffset}`;
+      if (sentences.has(key)) continue;
+      const tokens = listIndexTokens(sliceSpan(passage.text, relativeSpan));
+      sentences.set(key, { passage, span, tokens });
+    }
+  }
+  return [...sentences.values()];
+}
+
+function computeStatistics(sentences: { tokens: string[] }[]): CorpusStatistics {
+  return {
+    textCount: sentences.length,
+    tokenCount: sentences.reduce((sum, { tokens }) => sum + tokens.length, 0),
+    textFrequencies: countOccurrences(sentences.flatMap(({ tokens }) => [...new Set(tokens)])),
+  };
 }

@@ -1,12 +1,10 @@
-import { listPassagesByRowId } from '@/lib/database/chunk-repository';
 import type { DocumentSpan } from '@/lib/documents/document';
 import type { AppContext } from '@/lib/runtime/app-context';
 
-import { countChunksByToken, findCandidates } from './find-candidates';
 import { gradeRetrieval } from './grade-retrieval';
 import type { Retrieval } from './passage';
 import { buildQuery } from './query';
-import { scoreTexts } from './score-texts';
+import { rankChunks } from './rank-chunks';
 import { getSearchScope } from './search-scope';
 
 export interface RetrievalRequest {
@@ -15,7 +13,9 @@ export interface RetrievalRequest {
   limit: number;
   /** The thread's earlier questions, oldest first. */
   previousQuestions?: string[];
+  /** Null or absent for the whole library. */
   documentIds?: string[] | null;
+  /** The last answer's passages. They are scored even if no keyword finds them. */
   candidateSpans?: DocumentSpan[];
 }
 
@@ -23,36 +23,12 @@ export async function retrievePassages(
   { database, lexicon }: AppContext,
   request: RetrievalRequest,
 ): Promise<Retrieval> {
-  const scope = await getSearchScope(database, {
-    libraryId: request.libraryId,
-    documentIds: request.documentIds ?? null,
-  });
-  if (scope.chunkCount === 0) return { passages: [], bestScore: 0, quality: 'none' };
+  const { libraryId, documentIds = null, limit, candidateSpans } = request;
   const query = await buildQuery(lexicon, request.question, request.previousQuestions);
-  const weights = new Map(
-    query.terms
-      .flatMap((term) =>
-        [...term.alternatives].map(
-          ([token, weight]) => [token, weight ** 3 * term.weight] as const,
-        ),
-      )
-      .sort((a, b) => a[1] - b[1]),
-  );
-  const chunkCountsByToken = await countChunksByToken(database, scope, [...weights.keys()]);
-  const candidates = await findCandidates(database, scope, weights, request.candidateSpans ?? []);
-  const best = scoreTexts(query, candidates, { ...scope, chunkCountsByToken })
-    .map((scores, index) => ({ scores, candidate: candidates[index] }))
-    .sort((first, second) => second.scores.score - first.scores.score)
-    .slice(0, request.limit);
-  const loaded = await listPassagesByRowId(
-    database,
-    best.map(({ candidate }) => candidate.rowId),
-  );
-  const passages = best.flatMap(({ scores, candidate }) =>
-    loaded
-      .filter((passage) => passage.chunkId === candidate.chunkId)
-      .map((passage) => ({ ...passage, ...scores })),
-  );
+  const passages = await database.runTransaction(async (transaction) => {
+    const scope = await getSearchScope(transaction, { libraryId, documentIds });
+    return rankChunks(transaction, { scope, query, limit, candidateSpans });
+  });
   const bestScore = passages[0]?.score ?? 0;
   return { passages, bestScore, quality: gradeRetrieval(bestScore) };
 }

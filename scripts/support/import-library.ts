@@ -12,8 +12,9 @@ export async function importLibrary(runtime: Runtime, filePaths: string[]): Prom
 
   const results = await importFiles(runtime, libraryId, filePaths.map(createIncomingFile));
   await runtime.importQueue.waitUntilIdle();
-  for (const { kind, fileName } of results) {
-    if (kind !== 'queued') console.error(`Skipped ${fileName}: ${kind}`);
+  for (const result of results) {
+    const reason = result.kind === 'refused' ? result.reason : result.kind;
+    if (reason !== 'queued') console.error(`Skipped ${result.fileName}: ${reason}`);
   }
   for (const { error, fileName } of await listDocuments(runtime.database, libraryId)) {
     if (error) console.error(`Skipped ${fileName}: ${error}`);

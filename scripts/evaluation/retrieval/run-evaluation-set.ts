@@ -1,11 +1,13 @@
+import { listPassagesInSpan } from '@/lib/database/chunk-repository';
+import { listDocuments } from '@/lib/database/document-repository';
 import { deleteLibrary } from '@/lib/importing/deletion';
 import type { Passage } from '@/lib/retrieval/passage';
 import { retrievePassages } from '@/lib/retrieval/retrieve-passages';
 import type { Runtime } from '@/lib/runtime/runtime';
+import { importLibrary } from '@/scripts/support/import-library';
 import { runWithTemporaryRuntime } from '@/scripts/support/run-with-temporary-runtime';
 
 import type { QuestionOutcome, RetrievedText } from './compute-metrics';
-import { importLibrary, listLibraryPassages } from './import-library';
 import type { EvaluationQuestion, EvaluationSet } from './read-evaluation-set';
 import { buildStemmedMiniSearch } from './stemmed-mini-search';
 
@@ -48,6 +50,17 @@ async function searchWithIbid(
     limit: RESULT_LIMIT,
   });
   return { question, bestScore, results: passages.map(toRetrievedText) };
+}
+
+async function listLibraryPassages(runtime: Runtime, libraryId: string): Promise<Passage[]> {
+  const documents = await listDocuments(runtime.database, libraryId);
+  const wholeText = { startOffset: 0, endOffset: Number.MAX_SAFE_INTEGER };
+  const passageLists = await Promise.all(
+    documents.map(({ id, sha256 }) =>
+      listPassagesInSpan(runtime.database, { documentId: id, sha256, ...wholeText }),
+    ),
+  );
+  return passageLists.flat();
 }
 
 function searchWithMiniSearch(

@@ -10,7 +10,7 @@ const LOW_SURROGATE = /[\udc00-\udfff]/;
  * Returns the parts of `line` that a chunk boundary must not cut, relative to `pageText`: a table
  * row, a heading, a line of code or each sentence of a paragraph.
  */
-export function splitIntoSegments(pageText: string, line: Line): TextSpan[] {
+export function splitIntoUnits(pageText: string, line: Line): TextSpan[] {
   const lineText = sliceSpan(pageText, line);
   if (line.kind === 'runningHeader' || lineText.trim() === '') return [];
   if (line.kind === 'tableHeader' || line.kind === 'tableRow') return [line];

@@ -1,17 +1,17 @@
-import type { Line, StoredPage } from '@/lib/documents/page';
+import type { ExtractedPage, Line } from '@/lib/documents/page';
 import { sliceSpan, type TextSpan } from '@/lib/text/text-span';
 
-import { splitIntoSegments } from './split-into-segments';
+import { splitIntoUnits } from './split-into-units';
 
 // A heading is stored with every chunk of its section, so a misdetected one must stay small.
 const MAX_HEADING_LENGTH = 200;
 
-export type PageText = Pick<StoredPage, 'pageNumber' | 'startOffset' | 'text' | 'lines'>;
+export type PageText = Pick<ExtractedPage, 'pageNumber' | 'text' | 'lines'>;
 
 /** The smallest unit of chunking, with the context that it has in its document. */
-export interface Segment extends TextSpan {
+export interface TextUnit extends TextSpan {
   text: string;
-  /** The document text between the previous segment and this one. */
+  /** The document text between the previous unit and this one. */
   precedingText: string;
   line: Line;
   pageNumber: number | null;
@@ -21,10 +21,11 @@ export interface Segment extends TextSpan {
 }
 
 /** Returns a function that must be called with each page of one document, in order. */
-export function createSegmentReader(): (page: PageText) => Segment[] {
+export function createTextUnitReader(): (page: PageText) => TextUnit[] {
   let heading: string | null = null;
   let tableHeader: string | null = null;
   let previousLine: Line | null = null;
+  let pageOffset = 0;
   let unreadText = '';
 
   function updateContext(line: Line, lineText: string): void {
@@ -38,15 +39,15 @@ export function createSegmentReader(): (page: PageText) => Segment[] {
   }
 
   return (page) => {
-    const segments: Segment[] = [];
+    const units: TextUnit[] = [];
     let readOffset = 0;
     for (const line of page.lines) {
-      const spans = splitIntoSegments(page.text, line);
+      const spans = splitIntoUnits(page.text, line);
       if (spans.length > 0) updateContext(line, sliceSpan(page.text, line));
       for (const span of spans) {
-        segments.push({
-          startOffset: page.startOffset + span.startOffset,
-          endOffset: page.startOffset + span.endOffset,
+        units.push({
+          startOffset: pageOffset + span.startOffset,
+          endOffset: pageOffset + span.endOffset,
           text: sliceSpan(page.text, span),
           precedingText: unreadText + page.text.slice(readOffset, span.startOffset),
           line,
@@ -59,6 +60,7 @@ export function createSegmentReader(): (page: PageText) => Segment[] {
       }
     }
     unreadText += `${page.text.slice(readOffset)}\n`;
-    return segments;
+    pageOffset += page.text.length + 1;
+    return units;
   };
 }
