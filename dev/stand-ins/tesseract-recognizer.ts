@@ -1,5 +1,7 @@
 import type { Bbox, ImageLike, Line, Page, Word, WorkerOptions } from 'tesseract.js';
 
+import { splitWhere } from '@/lib/extraction/layout/split-where';
+import { getQuantile } from '@/lib/extraction/layout/statistics';
 import type {
   RecognitionRequest,
   RecognizedLine,
@@ -10,7 +12,7 @@ import type {
 export const OCR_PIXEL_WIDTH = 2550;
 
 // Vision and ML Kit report each table cell as its own line, where Tesseract reports the whole row.
-const CELL_GAP_IN_LINE_HEIGHTS = 1.5;
+const CELL_GAP_IN_WORD_HEIGHTS = 1.8;
 
 export interface DecodedPage {
   image: ImageLike;
@@ -27,14 +29,10 @@ interface ImageSize {
   height: number;
 }
 
-function splitAtCellGaps({ words, bbox }: Line): Word[][] {
-  const minGap = (bbox.y1 - bbox.y0) * CELL_GAP_IN_LINE_HEIGHTS;
-  const cells: Word[][] = [];
-  words.forEach((word, index) => {
-    if (index === 0 || word.bbox.x0 - words[index - 1].bbox.x1 > minGap) cells.push([]);
-    cells[cells.length - 1].push(word);
-  });
-  return cells;
+function splitAtCellGaps({ words }: Line): Word[][] {
+  const wordHeights = words.map(({ bbox }) => bbox.y1 - bbox.y0);
+  const minGap = getQuantile(wordHeights, 0.5) * CELL_GAP_IN_WORD_HEIGHTS;
+  return splitWhere(words, (previous, word) => word.bbox.x0 - previous.bbox.x1 > minGap);
 }
 
 function toRecognizedLine(words: Word[], { width, height }: ImageSize): RecognizedLine {

@@ -21,7 +21,7 @@ export function removeSkew<Item extends Extent>(extent: Item, slope: number): It
 }
 
 /** Counts the pairs of values that fall into one bin, on two staggered grids. */
-function countAlignedPairs(values: number[], binWidth: number): number {
+export function countAlignedPairs(values: number[], binWidth: number): number {
   return sumValues([0, 0.5], (gridOffset) => {
     const binSizes = new Map<number, number>();
     return sumValues(values, (value) => {

@@ -1,6 +1,7 @@
 import { ExtractionError } from '@/lib/extraction/extraction-error';
+import { splitRun } from '@/lib/extraction/layout/split-run';
 import { getQuantile } from '@/lib/extraction/layout/statistics';
-import type { PageContent, TextRun } from '@/lib/extraction/layout/text-run';
+import type { PageSize, TextRun } from '@/lib/extraction/layout/text-run';
 import { countCjkCharacters } from '@/lib/extraction/layout/writing-systems';
 import { normalizeWhitespace } from '@/lib/extraction/page-builder';
 import type {
@@ -11,6 +12,7 @@ import type {
 } from '@/lib/services/text-recognizer';
 
 import { estimateSkew, removeSkew } from './estimate-skew';
+import { detectTextAngle, toUprightBox, type TextAngle } from './text-angle';
 
 // The mean character width of a narrow typeface. It caps the size of a line whose box is tall
 // only because the line is tilted.
@@ -23,8 +25,8 @@ const MAX_DISTINCT_SMALL_SIZE_RATIO = 0.45;
 const MIN_SHORT_LINE_CONFIDENCE = 0.5;
 const SHORT_NON_NUMBER = /^[ -/:-~]{1,3}$/;
 const BORDER = /^[|_;{} ]+$/;
-
-type PageSize = Omit<PageContent, 'runs'>;
+// Before a lower-case word, a bar is more often a misread "I" than the rule between two cells.
+const VERTICAL_RULE = /((?:^| )\|(?: (?![a-z])|$))/;
 
 export async function recognizePage(
   textRecognizer: TextRecognizer,
@@ -42,26 +44,38 @@ function isNoise({ text, confidence }: RecognizedLine): boolean {
   );
 }
 
-function convertLine({ text, box, confidence }: RecognizedLine, page: PageSize): TextRun {
+function convertLine(
+  { text, box, confidence }: RecognizedLine,
+  page: PageSize,
+  angle: TextAngle,
+): TextRun {
+  const { x, y, width, height } = toUprightBox(box, page, angle);
   const minWidthEm = (text.length + countCjkCharacters(text)) * MIN_CHARACTER_WIDTH_EM;
   return {
     text: normalizeWhitespace(text),
-    left: box.x * page.width,
-    right: (box.x + box.width) * page.width,
-    centerY: (box.y + box.height / 2) * page.height,
-    fontSize: Math.min(box.height * page.height, (box.width * page.width) / minWidthEm),
-    angle: 0,
+    left: x,
+    right: x + width,
+    centerY: y + height / 2,
+    fontSize: Math.min(height, width / minWidthEm),
+    angle,
     fontName: '',
     box,
     confidence,
   };
 }
 
+function splitAtRules(run: TextRun): TextRun[] {
+  return splitRun(run, run.text.split(VERTICAL_RULE)).filter(
+    ({ text }, index) => index % 2 === 0 && text !== '',
+  );
+}
+
 /** Converts OCR lines to level runs with comparable font sizes. */
 export function convertRecognizedLines(lines: RecognizedLine[], page: PageSize): TextRun[] {
+  const angle = detectTextAngle(lines, page);
   const measuredRuns = lines
     .filter((line) => !isNoise(line))
-    .map((line) => convertLine(line, page))
+    .map((line) => convertLine(line, page, angle))
     .filter((run) => run.text !== '' && run.fontSize > 0);
   const medianSize = getQuantile(
     measuredRuns.map((run) => run.fontSize),
@@ -73,5 +87,5 @@ export function convertRecognizedLines(lines: RecognizedLine[], page: PageSize):
     return isDistinct ? run : { ...run, fontSize: medianSize };
   });
   const slope = estimateSkew(runs);
-  return runs.map((run) => removeSkew(run, slope));
+  return runs.map((run) => removeSkew(run, slope)).flatMap(splitAtRules);
 }

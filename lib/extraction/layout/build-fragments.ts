@@ -69,6 +69,10 @@ function canExtendGroup(group: RunGroup, run: TextRun): boolean {
 }
 
 function createFragment(runs: TextRun[], isRightToLeft: boolean): Fragment {
+  const text = joinRuns(runs, isRightToLeft);
+  const box = mergeBoxes(runs.map((run) => run.box));
+  if (runs.length === 1) return { ...runs[0], text, box, hasUniformFont: true };
+
   const mainRun = findLargest(runs, (run) => run.text.length * run.fontSize);
   const mainFontLength = sumValues(runs, (run) =>
     run.fontName === mainRun.fontName ? run.text.length : 0,
@@ -81,10 +85,10 @@ function createFragment(runs: TextRun[], isRightToLeft: boolean): Fragment {
     ...mainRun,
     fontSize: largestRun.fontSize,
     centerY: largestRun.centerY,
-    text: joinRuns(runs, isRightToLeft),
+    text,
     left: runs[0].left,
     right: getMaximum(runs, (run) => run.right),
-    box: mergeBoxes(runs.map((run) => run.box)),
+    box,
     confidence: mainRun.confidence && getMinimum(runs, (run) => run.confidence ?? 1),
     hasUniformFont:
       mainFontLength >= MIN_UNIFORM_FONT_SHARE * sumValues(runs, (run) => run.text.length),

@@ -1,11 +1,12 @@
 import type { TimeSlicer } from '@/lib/async/time-slicer';
 
 import { createTextBlock, type Block, type TextBlock } from './block';
-import { findColumnSplit } from './find-column-split';
 import { findTables } from './find-tables';
 import { groupIntoParagraphs, hasSameFontSize } from './group-into-paragraphs';
 import { layOutTable } from './lay-out-table';
 import { isProseWidth, type Row } from './row';
+import { splitIntoRegions } from './split-into-regions';
+import { sumValues } from './statistics';
 import {
   endsSentence,
   startsInLowerCase,
@@ -15,19 +16,8 @@ import {
 
 // A ragged line that wraps still fills this much of its column.
 const MIN_FULL_LINE_SHARE = 0.85;
-
-/** Returns the page's single-column regions in reading order. */
-async function splitIntoRegions(rows: Row[], slicer: TimeSlicer): Promise<Row[][]> {
-  const regions: Row[][] = [];
-  const pendingRegions = [rows];
-  for (let region = pendingRegions.pop(); region; region = pendingRegions.pop()) {
-    await slicer.yieldIfDue();
-    const parts = findColumnSplit(region);
-    if (parts) pendingRegions.push(...parts.reverse());
-    else regions.push(region);
-  }
-  return regions;
-}
+// The analysis is superlinear. A full-page table has about 1,500 fragments; a map can have 50,000.
+const MAX_ANALYZED_FRAGMENT_COUNT = 6000;
 
 function continuesParagraph({ rows }: TextBlock, nextRow: Row): boolean {
   const lastRow = rows[rows.length - 1];
@@ -56,17 +46,24 @@ function appendRegion(blocks: Block[], regionBlocks: Block[]): void {
   blocks.push(...regionBlocks);
 }
 
+async function layOutRegion(regionRows: Row[], slicer: TimeSlicer): Promise<Block[]> {
+  const blocks: Block[] = [];
+  for (const { isTable, rows } of findTables(regionRows)) {
+    await slicer.yieldIfDue();
+    if (isTable) blocks.push(...(await layOutTable(rows, slicer)));
+    else blocks.push(...groupIntoParagraphs(rows).map(createTextBlock));
+  }
+  return blocks;
+}
+
 /** Returns the paragraphs and table rows of one layer in reading order. */
 export async function layOutBlocks(rows: Row[], slicer: TimeSlicer): Promise<Block[]> {
+  if (sumValues(rows, (row) => row.fragments.length) > MAX_ANALYZED_FRAGMENT_COUNT) {
+    return rows.map((row) => createTextBlock([row]));
+  }
   const blocks: Block[] = [];
   for (const region of await splitIntoRegions(rows, slicer)) {
-    await slicer.yieldIfDue();
-    const regionBlocks = findTables(region).flatMap((section) =>
-      section.isTable
-        ? layOutTable(section.rows)
-        : groupIntoParagraphs(section.rows).map(createTextBlock),
-    );
-    appendRegion(blocks, regionBlocks);
+    appendRegion(blocks, await layOutRegion(region, slicer));
   }
   return blocks;
 }

@@ -1,3 +1,5 @@
+import type { TimeSlicer } from '@/lib/async/time-slicer';
+
 import { assignColumns, type Cell } from './assign-columns';
 import { createTextBlock, type Block } from './block';
 import { groupIntoParagraphs } from './group-into-paragraphs';
@@ -83,7 +85,7 @@ function layOutBodyRow(cells: Cell[], hasHeader: boolean): Block[] {
   return [{ kind: 'tableRow', cells: cells.map(groupIntoRows) }];
 }
 
-export function layOutTable(printedRows: Row[]): Block[] {
+export async function layOutTable(printedRows: Row[], slicer: TimeSlicer): Promise<Block[]> {
   const grid = assignColumns(printedRows);
   // One gap in one line is a tab stop, not a table.
   const minColumnCount = grid.length === 1 ? 3 : 2;
@@ -91,7 +93,9 @@ export function layOutTable(printedRows: Row[]): Block[] {
     return groupIntoParagraphs(printedRows).map(createTextBlock);
   }
 
+  await slicer.yieldIfDue();
   const rows = mergeWrappedRows(grid);
+  await slicer.yieldIfDue();
   const headerRowCount = countHeaderRows(rows);
   return [
     ...rows

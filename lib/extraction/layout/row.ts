@@ -34,6 +34,7 @@ export function createRow(fragments: Fragment[]): Row {
 
 /** Returns rows from top to bottom. */
 export function groupIntoRows(fragments: Fragment[]): Row[] {
+  if (fragments.length === 1) return [createRow(fragments)];
   const groups: Fragment[][] = [];
   for (const fragment of [...fragments].sort((a, b) => a.centerY - b.centerY || a.left - b.left)) {
     const group = groups.at(-1);

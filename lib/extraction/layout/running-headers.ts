@@ -14,6 +14,7 @@ const MAX_HEADER_ROW_COUNT = 4;
 const POSITION_TOLERANCE = 0.015;
 
 const NUMBERS = /(\d+)/;
+const NUMBER_ONE = /\b1\b/;
 const PAGE_NUMBER = /^[-–— ]*(?:page )?(?:\d{1,4}|[ivx]{1,6})(?: ?(?:of|\/) ?\d{1,4})?[-–— ]*$/i;
 
 export interface NeighborPage {
@@ -46,38 +47,43 @@ function isSameHeaderText(text: string, neighborText: string, distance: number):
   );
 }
 
-function isRepeated(fragment: Fragment, neighbors: NeighborPage[]): boolean {
-  return neighbors.some(({ rows, distance }) =>
-    [...rows.slice(0, MAX_HEADER_ROW_COUNT), ...rows.slice(-MAX_HEADER_ROW_COUNT)]
-      .flatMap((row) => row.fragments)
-      .filter(
-        (other) =>
-          Math.abs(getEdgeDistance(other) - getEdgeDistance(fragment)) < POSITION_TOLERANCE,
-      )
-      .some((other) => isSameHeaderText(fragment.text, other.text, distance)),
+function listMarginFragments({ rows }: NeighborPage): Fragment[] {
+  const marginRows = [...rows.slice(0, MAX_HEADER_ROW_COUNT), ...rows.slice(-MAX_HEADER_ROW_COUNT)];
+  return marginRows.flatMap((row) => row.fragments);
+}
+
+/** Returns the fragments of `neighbors` that repeat `fragment` at the same height. */
+function listRepetitions(fragment: Fragment, neighbors: NeighborPage[]): Fragment[] {
+  return neighbors.flatMap((neighbor) =>
+    listMarginFragments(neighbor).filter(
+      (other) =>
+        Math.abs(getEdgeDistance(other) - getEdgeDistance(fragment)) < POSITION_TOLERANCE &&
+        isSameHeaderText(fragment.text, other.text, neighbor.distance),
+    ),
   );
 }
 
-function isRunningRow(row: Row, { pageIndex, neighbors }: PageContext): boolean {
-  // The first page keeps its header in the index, which may be the only mention of an account number.
-  if (pageIndex === 0)
-    return (
-      PAGE_NUMBER.test(row.text) &&
-      (/\b1\b/.test(row.text) || isRepeated(row.fragments[0], neighbors))
-    );
-  const repeatedFragments = row.fragments.filter((fragment) => isRepeated(fragment, neighbors));
+/** A number that stays the same, such as a year, is not a page number. */
+function isPageNumber(fragment: Fragment, neighbors: NeighborPage[]): boolean {
+  return (
+    PAGE_NUMBER.test(fragment.text) &&
+    listRepetitions(fragment, neighbors).some((other) => other.text !== fragment.text)
+  );
+}
+
+function isRunningRow({ text, fragments }: Row, { pageIndex, neighbors }: PageContext): boolean {
   // A section title changes from page to page, but the page number beside it keeps counting.
   const hasPageNumber =
-    row.fragments.length <= 2 &&
-    repeatedFragments.some(
-      ({ text }) =>
-        PAGE_NUMBER.test(text) &&
-        !neighbors.some(({ rows }) =>
-          rows.some((other) => other.fragments.some((fragment) => fragment.text === text)),
-        ),
-    );
+    fragments.length <= 2 && fragments.some((fragment) => isPageNumber(fragment, neighbors));
+  // The first page keeps its header in the index: it may be the only mention of an account number.
+  if (pageIndex === 0) return PAGE_NUMBER.test(text) && (hasPageNumber || NUMBER_ONE.test(text));
+
+  const repeatedFragments = fragments.filter(
+    (fragment) => listRepetitions(fragment, neighbors).length > 0,
+  );
   return (
-    hasPageNumber || sumValues(repeatedFragments, ({ text }) => text.length) > row.text.length / 2
+    hasPageNumber ||
+    sumValues(repeatedFragments, (fragment) => fragment.text.length) > text.length / 2
   );
 }
 

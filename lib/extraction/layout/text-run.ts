@@ -22,12 +22,15 @@ export interface TextRun extends Extent {
   confidence?: number;
 }
 
-/** The input of layout analysis. */
-export interface PageContent {
-  runs: TextRun[];
-  /** The displayed size, in the unit of the runs. */
+/** The displayed size, in the unit of the page's runs. */
+export interface PageSize {
   width: number;
   height: number;
+}
+
+/** The input of layout analysis. */
+export interface PageContent extends PageSize {
+  runs: TextRun[];
 }
 
 export function getWidthEm(extent: Extent): number {

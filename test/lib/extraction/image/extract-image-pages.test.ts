@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import type { Box } from '@/lib/documents/page';
 import { extractImagePages } from '@/lib/extraction/image/extract-image-pages';
 import type { RecognizedLine } from '@/lib/services/text-recognizer';
 import { listLineTexts, typesetLines } from '@/test/lib/extraction/layout/lay-out-test-pages';
@@ -90,4 +91,33 @@ test('fails with unsupportedImage when the bytes are not an image', async () => 
   const extraction = runExtractor(extractImagePages, Buffer.from('not an image'));
 
   await expect(extraction).rejects.toMatchObject({ reason: 'unsupportedImage' });
+});
+
+test('splits cells at a table rule that was recognized as a bar', async () => {
+  const page = await layOutRecognizedLines(recognizeLines(['| Bolt | 10 |', '| Clip | 25 |']));
+
+  expect(listLineTexts(page, 'tableRow')).toEqual(['Bolt | 10', 'Clip | 25']);
+});
+
+test.each([
+  [
+    'clockwise',
+    ({ x, y, width, height }: Box) => ({ x: 1 - y - height, y: x, width: height, height: width }),
+  ],
+  [
+    'counterclockwise',
+    ({ x, y, width, height }: Box) => ({ x: y, y: 1 - x - width, width: height, height: width }),
+  ],
+])('reads a page that was scanned turned %s', async (_, turnBox) => {
+  const texts = [
+    'Either party may end this lease by giving',
+    'sixty days of written notice to the other',
+    'party.',
+  ];
+
+  const page = await layOutRecognizedLines(
+    recognizeLines(texts).map((line) => ({ ...line, box: turnBox(line.box) })),
+  );
+
+  expect(page.text).toBe(texts.join(' '));
 });

@@ -1,10 +1,4 @@
-import {
-  createRun,
-  layOutTestPage,
-  layOutText,
-  listLineTexts,
-  typesetLines,
-} from './lay-out-test-pages';
+import { layOutTestPage, layOutText, listLineTexts, typesetLines } from './lay-out-test-pages';
 
 const STATEMENT = [
   'Date      Details       Debit       Credit      Balance',

@@ -1,6 +1,5 @@
-import { areTextColumns } from './are-text-columns';
 import type { Fragment } from './build-fragments';
-import { createRow, groupIntoRows, isCellGap, isMarker, isProseWidth, type Row } from './row';
+import { isMarker, isProseWidth, type Row } from './row';
 import { splitWhere } from './split-where';
 import { getMinimum, getShare, sumValues } from './statistics';
 import { getPitchEm } from './text-run';
@@ -14,16 +13,19 @@ const MIN_SECTION_PITCH_EM = 3.5;
 const MIN_BAND_PITCH_EM = 1.8;
 const MIN_COLUMN_ROW_COUNT = 3;
 const MIN_PROSE_FRAGMENT_SHARE = 0.3;
+// These bound the search on pages of scattered labels, such as maps.
+const MAX_COLUMN_START_COUNT = 32;
+const MAX_GUTTER_COUNT = 16;
 
 /** A vertical strip of empty space that ends at `x`, and the rows that it runs through. */
-interface Gutter {
+export interface Gutter {
   x: number;
   rows: Row[];
   /** The number of prose-width lines that border it. */
   score: number;
 }
 
-/** Returns one fragment for each position at which a column could start. */
+/** Returns one fragment for each of the positions at which the most lines start. */
 function listColumnStarts(rows: Row[]): Fragment[] {
   const regionLeft = getMinimum(rows, (row) => row.left);
   const starts = rows
@@ -40,12 +42,17 @@ function listColumnStarts(rows: Row[]): Fragment[] {
     .filter(({ left, fontSize }) => left - regionLeft > MIN_COLUMN_WIDTH_EM * fontSize)
     .sort((a, b) => a.left - b.left);
 
-  const distinctStarts: Fragment[] = [];
+  const clusters: Fragment[][] = [];
   for (const start of starts) {
-    const distance = start.left - (distinctStarts.at(-1)?.left ?? -Infinity);
-    if (distance > EDGE_TOLERANCE_EM * start.fontSize) distinctStarts.push(start);
+    const cluster = clusters.at(-1);
+    const isAligned = cluster && start.left - cluster[0].left <= EDGE_TOLERANCE_EM * start.fontSize;
+    if (isAligned) cluster.push(start);
+    else clusters.push([start]);
   }
-  return distinctStarts;
+  return clusters
+    .sort((a, b) => b.length - a.length)
+    .slice(0, MAX_COLUMN_START_COUNT)
+    .map(([start]) => start);
 }
 
 function countBorderingProse({ fragments }: Row, x: number): number {
@@ -54,6 +61,12 @@ function countBorderingProse({ fragments }: Row, x: number): number {
     fragments.find(({ left }) => left >= x),
   ];
   return neighbors.filter((fragment) => fragment && isProseWidth(fragment)).length;
+}
+
+function isPartOfTable(band: Row[], outerRow: Row | undefined): boolean {
+  const hasSeveralCells = (row: Row): boolean => row.fragments.length > 2;
+  if (outerRow && hasSeveralCells(outerRow)) return band.some(hasSeveralCells);
+  return band.length >= MIN_COLUMN_ROW_COUNT && band.every(hasSeveralCells);
 }
 
 function hasRunningText(rows: Row[]): boolean {
@@ -77,12 +90,10 @@ function countForeignRows(rows: Row[], outerRow: Row | undefined): number {
   );
   if (!nextBand || hasRunningText(band) || !hasRunningText(rows.slice(band.length))) return 0;
 
-  const isFullWidthTable =
-    band.length >= MIN_COLUMN_ROW_COUNT && band.every((row) => row.fragments.length > 2);
   const isNearerToOuterRow =
     outerRow &&
     getDistanceEm(outerRow, band[0]) < getDistanceEm(band[band.length - 1], nextBand[0]);
-  if (!isFullWidthTable && !isNearerToOuterRow) return 0;
+  if (!isPartOfTable(band, outerRow) && !isNearerToOuterRow) return 0;
   return band.length + countForeignRows(rows.slice(band.length), band.at(-1));
 }
 
@@ -110,42 +121,10 @@ function listGutters(rows: Row[], start: Fragment): Gutter[] {
   });
 }
 
-function splitAtGutter({ x, rows }: Gutter): [Row[], Row[]] {
-  const fragments = rows.flatMap((row) => row.fragments);
-  return [
-    groupIntoRows(fragments.filter((fragment) => fragment.left < x)),
-    groupIntoRows(fragments.filter((fragment) => fragment.left >= x)),
-  ];
-}
-
-/** Returns the first or last cell of each row: the lines that border a gutter. */
-function listEdgeLines(rows: Row[], edge: 'first' | 'last'): Row[] {
-  return rows.map((row) => {
-    const cells = splitWhere(row.fragments, isCellGap);
-    return cells.length === 1 ? row : createRow(cells[edge === 'first' ? 0 : cells.length - 1]);
-  });
-}
-
-/**
- * Finds the longest gutter between text columns. Returns the regions above, left of, right of and
- * below it, or null when `rows` are a single column.
- */
-export function findColumnSplit(rows: Row[]): Row[][] | null {
-  const gutters = listColumnStarts(rows)
+/** Returns the vertical gaps that could separate text columns, the likeliest first. */
+export function findGutters(rows: Row[]): Gutter[] {
+  return listColumnStarts(rows)
     .flatMap((start) => listGutters(rows, start))
-    .sort((a, b) => b.score - a.score || a.x - b.x);
-
-  for (const gutter of gutters) {
-    const [leftRows, rightRows] = splitAtGutter(gutter);
-    if (!areTextColumns(listEdgeLines(leftRows, 'last'), listEdgeLines(rightRows, 'first')))
-      continue;
-    const startIndex = rows.indexOf(gutter.rows[0]);
-    return [
-      rows.slice(0, startIndex),
-      leftRows,
-      rightRows,
-      rows.slice(startIndex + gutter.rows.length),
-    ];
-  }
-  return null;
+    .sort((a, b) => b.score - a.score || a.x - b.x)
+    .slice(0, MAX_GUTTER_COUNT);
 }
