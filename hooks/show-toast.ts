@@ -14,7 +14,6 @@ export interface ToastContent {
 
 export function showToast({ icon, title, message = '' }: ToastContent): void {
   Toast.show({
-    type: 'message',
     text1: title,
     text2: message,
     props: { icon },

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { DURATION_MS, SHADOW_OFFSET, type ColorName } from '@/constants/theme';
+import { DURATION_MS, MIN_TOUCH_SIZE, SHADOW_OFFSET, type ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
 import { playPressHaptic } from './haptics';
@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     right: -SHADOW_OFFSET,
     bottom: -SHADOW_OFFSET,
   },
-  surface: { flexGrow: 1 },
+  surface: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE },
 });

@@ -15,7 +15,9 @@ import { MAX_CONTENT_WIDTH } from './screen';
 
 const TWO_BUTTON_FOOTER_HEIGHT = 2 * (BUTTON_HEIGHT + SPACING.xl);
 
-const TOAST_CONFIG: ToastConfig = { message: (params) => <ToastCard {...params} /> };
+const TOAST_CONFIG: ToastConfig = {
+  message: (params) => params.text1 !== undefined && <ToastCard {...params} />,
+};
 
 /** Shows `showToast` messages above the screen's main action. */
 export function ToastHost(): ReactElement {
@@ -23,6 +25,7 @@ export function ToastHost(): ReactElement {
   return (
     <Toast
       config={TOAST_CONFIG}
+      type="message"
       position="bottom"
       bottomOffset={insets.bottom + TWO_BUTTON_FOOTER_HEIGHT}
     />

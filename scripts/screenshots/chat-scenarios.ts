@@ -3,7 +3,7 @@ import { readSampleFile } from '@/scripts/support/picked-files';
 import type { Scenario } from './scenario';
 
 const TERMINATION_QUESTION = 'What is the termination notice period?';
-const LONG_QUESTION = 'What are all my obligations as a tenant, and what fees can I be charged?';
+const LONG_QUESTION = 'What must the tenant pay, and when may the landlord use the deposit?';
 
 export const CHAT_SCENARIOS: Record<string, Scenario> = {
   async answer(app, captureScreen) {

@@ -74,6 +74,11 @@ export class AppDriver {
     await this.launchApp(options);
     await this.passGate();
     await this.createLibrary(libraryName);
+    await this.importFiles(files);
+  }
+
+  /** Picks `files` and waits until all are indexed. */
+  async importFiles(files: PickedFiles): Promise<void> {
     await this.pickFiles(files);
     await this.getControl('Import').and(this.page.locator(':enabled')).waitFor();
     await this.waitForIndex();

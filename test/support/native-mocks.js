@@ -13,6 +13,8 @@ jest.mock(
 );
 // Metro bundles this package's source. Its CommonJS build has worklets that cannot run.
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
+// The test renderer has no native view handles.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 jest.mock('expo-video', () => require('../fakes/fake-expo-video'));
 
 // Libraries that find Node's Buffer also expect Node's TextDecoder, which Expo's preset replaces.
