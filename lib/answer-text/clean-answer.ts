@@ -50,7 +50,7 @@ function appendLabels(block: TextBlock | undefined, labels: string[]): void {
 export function cleanAnswer(rawText: string, options: CleanupOptions): TextBlock[] {
   const { scaffoldTexts, passages, isStreaming } = options;
   const scaffoldFilter = createScaffoldFilter(scaffoldTexts, passages);
-  const validLabels = new Set(passages.map((passage) => passage.label));
+
   const lines = parseLines(isStreaming ? trimUnfinishedMarkup(rawText) : rawText);
   const blocks: TextBlock[] = [];
 
@@ -63,14 +63,11 @@ export function cleanAnswer(rawText: string, options: CleanupOptions): TextBlock
     );
     if (!CONTENT_PATTERN.test(inlineText.text)) {
       const labels = inlineText.labelMarks.flatMap((mark) => mark.labels);
-      appendLabels(
-        blocks[blocks.length - 1],
-        labels.filter((label) => validLabels.has(label)),
-      );
+      appendLabels(blocks[blocks.length - 1], labels);
       return;
     }
 
-    const sentences = splitAnswerSentences(inlineText, validLabels)
+    const sentences = splitAnswerSentences(inlineText)
       .filter(({ text }, index, { length }) => {
         const isUnfinished = isStreaming && isLastLine && index === length - 1;
         return !scaffoldFilter.isEcho(text, isUnfinished);

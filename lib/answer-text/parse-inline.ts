@@ -21,6 +21,8 @@ const LABEL_GROUP = String.raw`(?:[\[(]${BRACKETED_LABELS}[\])]|${BRACKETED_LABE
 const LABEL_RUN = `${LABEL_GROUP}(?:(?:, ?| and | )?${LABEL_GROUP})*`;
 
 const MARKUP_PATTERN = new RegExp(`(${LABEL_RUN})|\`([^\`]+)\`|\`+|\\*+|_+|#{2,}`, 'g');
+const LOCATION_PATTERN = new RegExp(LOCATION, 'g');
+const LABEL_RANGE_PATTERN = /(\d+)(?: ?[–-] ?S?(\d+))?/g;
 const LABEL_RUN_PATTERN = new RegExp(`(${LABEL_RUN})`, 'g');
 
 /** A label used as a noun would leave "According to, the rent is due". */
@@ -54,6 +56,19 @@ function rewriteLabelPhrases(line: string): string {
         rest: string,
       ) => `${prefix}${initial.toUpperCase()}${rest} ${objectLabels ?? subjectLabels}`,
     );
+}
+
+/** Returns the labels of the `passages` that `labelRun` names, singly or in a range such as S1-S3. */
+function listLabels(labelRun: string, passages: LabeledPassage[]): string[] {
+  const matches = labelRun.replace(LOCATION_PATTERN, '').matchAll(LABEL_RANGE_PATTERN);
+  return Array.from(matches).flatMap(([, first, last = first]) =>
+    passages
+      .map(({ label }) => label)
+      .filter(
+        (label) =>
+          Number(label.slice(1)) >= Number(first) && Number(label.slice(1)) <= Number(last),
+      ),
+  );
 }
 
 function isSourceText(fragment: string, passages: LabeledPassage[]): boolean {
@@ -119,9 +134,8 @@ export function parseInline(
     text = appendText(text, line.slice(readOffset, match.index));
     readOffset = match.index + markup.length;
     if (labelRun) {
-      const numbers = labelRun.replace(/(?:age|lide|p\.) ?\d+[\])]/g, '').match(/\d+/g) ?? [];
       labelMarks.push({
-        labels: numbers.map((number) => `S${number}`),
+        labels: listLabels(labelRun, passages),
         offset: text.trimEnd().length,
       });
       if (WORD_CHARACTER_PATTERN.test(line.charAt(readOffset))) text = appendText(text, ' ');

@@ -19,15 +19,14 @@ function findSentenceSpans({ text, labelMarks }: InlineText): TextSpan[] {
   );
 }
 
-/** A label belongs to the sentence that it is in or follows. Labels outside `validLabels` are dropped. */
-export function splitAnswerSentences(line: InlineText, validLabels: Set<string>): AnswerSentence[] {
+/** A label belongs to the sentence that it is in or follows.  */
+export function splitAnswerSentences(line: InlineText): AnswerSentence[] {
   const spans = findSentenceSpans(line);
   return spans.map((span, index) => {
     const nextOffset = spans[index + 1]?.startOffset ?? Infinity;
     const labels = line.labelMarks
       .filter(({ offset }) => (index === 0 || offset > span.startOffset) && offset <= nextOffset)
-      .flatMap((mark) => mark.labels)
-      .filter((label) => validLabels.has(label));
+      .flatMap((mark) => mark.labels);
     return {
       text: sliceSpan(line.text, span),
       emphasisSpans: line.emphasisSpans

@@ -6,7 +6,7 @@ import type { NumberValue } from './value';
 
 // A word is matched with its digits, so that "E1" and "AX-200" hold no number.
 const WORD_OR_DIGITS_PATTERN =
-  /[A-Z][A-Z\d]*-\d[\w.]*|[A-Za-zÀ-ɏ]+(?:\d[\w.]*)?|[1-7]\/[2-8](?![\d/])|\d+(?:[.,]\d+)*|\B\.\d+/g;
+  /[A-Z][A-Z\d]*-\d[\w.]*|[A-Za-zÀ-ɏ]+(?:\d[\w.]*)?|\d*[¼-¾]|[1-7]\/[2-8](?![\d/])|\d+(?:[.,]\d+)*|\B\.\d+/g;
 const NUMERAL_PATTERN =
   /^(?:(?:\d*|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.\d+)?|(?:\d+|\d{1,3}(?:\.\d{3})+),\d\d?|\d\/\d)$/;
 // A leading zero marks a code, and a double cannot tell numerals of over 15 digits apart.

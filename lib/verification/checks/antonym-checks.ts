@@ -6,6 +6,8 @@ import type { Finding } from '@/lib/verification/sentence-check';
 
 import { createFinding } from './create-finding';
 
+const OPPOSITE_PARTICLES = ['off/on', 'down/up', 'in/out', 'against/for'];
+
 /** Returns a term of `claimClause` that replaces its opposite in `sourceClause`. */
 export function findOppositeTerm(claimClause: Clause, sourceClause: Clause): Term | undefined {
   const claimKeys = collectKeys(claimClause.terms);
@@ -15,6 +17,38 @@ export function findOppositeTerm(claimClause: Clause, sourceClause: Clause): Ter
     ({ key }) =>
       !sourceKeys.has(key) && omittedKeys.some((omittedKey) => areOpposites(key, omittedKey)),
   );
+}
+
+/** Finds "turn it on" for "turn it off" in a near copy. Such function words are no terms. */
+export function checkOppositeParticles({ edits }: Alignment): Finding | null {
+  const edit = edits.find(({ added, removed }) => {
+    const words = [added, removed].map(([first]) => first?.token.word);
+    return added.length === 1 && OPPOSITE_PARTICLES.includes(words.sort().join('/'));
+  });
+  return edit ? { reason: 'antonymMismatch', excerpt: edit.added[0].token.word } : null;
+}
+
+/** Returns "a b" for each "a and b" in `clause`, when `conjunction` is "and". */
+function listJoinedKeys(text: string, { terms }: Clause, conjunction: string): string[] {
+  return terms.slice(1).flatMap((term, index) => {
+    const textBetween = text.slice(terms[index].endOffset, term.startOffset);
+    return textBetween.includes(` ${conjunction} `) ? `${terms[index].key} ${term.key}` : [];
+  });
+}
+
+/** Finds "A or B" where the source asks for both. Under a negation or a permission they agree. */
+export function checkConjunctions({ claim, clausePairs }: Alignment): Finding | null {
+  const pair = findConflict(clausePairs, (claimClause, { clause, statement }) => {
+    const isPlain = [claimClause, clause].every(
+      ({ isNegated, modality }) => !isNegated && (modality ?? 'required') === 'required',
+    );
+    const joinedKeys = listJoinedKeys(statement.text, clause, 'and');
+    return (
+      isPlain &&
+      listJoinedKeys(claim.text, claimClause, 'or').some((keys) => joinedKeys.includes(keys))
+    );
+  });
+  return pair ? { reason: 'wordReplaced', excerpt: 'or' } : null;
 }
 
 export function checkAntonyms({ claim, clausePairs }: Alignment): Finding | null {

@@ -9,6 +9,8 @@ import type { Finding } from '@/lib/verification/sentence-check';
 
 import { createFinding } from './create-finding';
 
+const RANGE_LEADS = ['from', 'to', 'between'];
+const APPROXIMATE_LEADS = ['about', 'around', 'approximately', 'roughly'];
 const INCREASE_KEY = getWordKey('increase');
 const DECREASE_KEY = getWordKey('decrease');
 
@@ -18,10 +20,21 @@ function isInNegatedClause(sentence: ParsedSentence, term: Term): boolean {
 
 /** A deadline and a minimum duration are commonly stated bare: "The notice period is 60 days". */
 function canOmitBound({ kind, direction }: Bound, { value, lead }: Term): boolean {
-  if (kind === 'temporal' || direction === 'exact' || ['from', 'to', 'between'].includes(lead))
-    return true;
+  if (kind === 'temporal' || direction === 'exact' || RANGE_LEADS.includes(lead)) return true;
   const isDuration = value?.kind === 'number' && getUnitDimension(value.unit ?? '') === 'duration';
   return kind === 'inclusive' && direction === 'lower' && isDuration;
+}
+
+/** A capacity implies "up to", a date "by", a requirement "at least" and a start "after". */
+function canAddBound({ kind, direction }: Bound, { term, statement }: Occurrence): boolean {
+  if (kind === 'exclusive') return false;
+  if (direction === 'exact') return !APPROXIMATE_LEADS.includes(term.lead);
+  if (direction === 'upper' || statement.cell) return true;
+  if (kind === 'temporal') return term.value.kind === 'number' || term.lead === 'from';
+  return (
+    RANGE_LEADS.includes(term.lead) ||
+    statement.clauses.some(({ modality }) => modality === 'required')
+  );
 }
 
 function hasBoundConflict(
@@ -29,7 +42,8 @@ function hasBoundConflict(
   claimTerm: Term,
   { term, statement }: Occurrence,
 ): boolean {
-  if (!term.bound) return claimTerm.bound?.kind === 'exclusive';
+  if (!term.bound)
+    return claimTerm.bound !== null && !canAddBound(claimTerm.bound, { term, statement });
   if (!claimTerm.bound) return !canOmitBound(term.bound, claimTerm);
   // "Do not take more than 4" and "take at most 4" agree.
   return (

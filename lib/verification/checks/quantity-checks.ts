@@ -1,7 +1,6 @@
 import { sumWeights, type Alignment } from '@/lib/verification/alignment/align-claim';
 import { getShare } from '@/lib/verification/alignment/align-clauses';
 import {
-  getDimension,
   isLabelValue,
   listOccurrences,
   matchesValue,
@@ -10,6 +9,7 @@ import {
 import {
   isValueTerm,
   listSpecificTerms,
+  mentionsKey,
   type ParsedSentence,
   type Term,
   type ValueTerm,
@@ -17,7 +17,7 @@ import {
 import type { Finding } from '@/lib/verification/sentence-check';
 
 import { createFinding } from './create-finding';
-import { describeValue, type ValueContext } from './value-context';
+import { getValueContext, isConversion, listRivals } from './value-context';
 
 const LABEL_STRENGTH = 0.6;
 const GENERIC_WORD_FACTOR = 0.5;
@@ -33,27 +33,7 @@ const IMPLIED_KEYS = new Map(
 // The weight of a fairly common word.
 const IMPLIED_KEY_WEIGHT = 3;
 
-/** True for the second value of "5 km (3 mi)". */
-function isConversion({ terms, text }: ParsedSentence, term: Term): boolean {
-  const previousTerm: Term | undefined = terms[terms.indexOf(term) - 1];
-  return (
-    Boolean(previousTerm?.value) &&
-    text[term.startOffset - 1] === '(' &&
-    text[term.endOffset] === ')'
-  );
-}
-
-function listRivals(sentence: ParsedSentence, { value }: ValueTerm): ValueTerm[] {
-  return sentence.terms
-    .filter(isValueTerm)
-    .filter(
-      (term) => getDimension(term.value) === getDimension(value) && !isConversion(sentence, term),
-    );
-}
-
-function getContext(sentence: ParsedSentence, term: ValueTerm): ValueContext {
-  return describeValue(sentence, term, listRivals(sentence, term));
-}
+const NEIGHBOR_OFFSETS = [-3, -2, -1, 1, 2, 3];
 
 /** Scores how well the words around `claimTerm` match the words around a source value. */
 function scoreContext(
@@ -61,8 +41,8 @@ function scoreContext(
   claimTerm: ValueTerm,
   { term, statement }: Occurrence,
 ): number {
-  const claimStrengths = getContext(claim, claimTerm).strengths;
-  const sourceStrengths = getContext(statement, term).strengths;
+  const claimStrengths = getValueContext(claim, claimTerm).strengths;
+  const sourceStrengths = getValueContext(statement, term).strengths;
   const [claimKey, sourceKey] = [claimTerm, term].map(({ lead }) => IMPLIED_KEYS.get(lead) ?? '');
   const impliedStrength =
     claimKey && claimKey === sourceKey
@@ -82,8 +62,8 @@ function getRestatedShare(
   claimTerm: ValueTerm,
   { term, statement }: Occurrence,
 ): number {
-  const { ownTerms } = getContext(claim, claimTerm);
-  return getShare(listSpecificTerms(getContext(statement, term).ownTerms), ({ key }) =>
+  const { ownTerms } = getValueContext(claim, claimTerm);
+  return getShare(listSpecificTerms(getValueContext(statement, term).ownTerms), ({ key }) =>
     ownTerms.some((other) => other.key === key),
   );
 }
@@ -100,14 +80,14 @@ function fitsBetter(
   );
   const rivalClaimTerms = listRivals(claim, claimTerm).filter((term) => matchesValue(term, rival));
   // When the claim states the rival too, the two values must fit better after an exchange.
-  if (rivalClaimTerms.length > 0) {
-    return rivalClaimTerms.every(
-      (term) =>
-        rivalScore + scoreContext(alignment, term, stated) >
-        statedScore + scoreContext(alignment, term, rival),
-    );
-  }
+  const isExchanged = rivalClaimTerms.every(
+    (term) =>
+      rivalScore + scoreContext(alignment, term, stated) >
+      statedScore + scoreContext(alignment, term, rival),
+  );
+  if (!isExchanged) return false;
   if (rival.statement === stated.statement) {
+    if (rivalClaimTerms.length > 0) return true;
     const [rivalShare, statedShare] = [rival, stated].map((occurrence) =>
       getRestatedShare(claim, claimTerm, occurrence),
     );
@@ -119,13 +99,30 @@ function fitsBetter(
     if (laterShare === 1 && earlierShare < 1) return isRivalLater;
     return rivalScore > statedScore && (isRivalLater || rivalShare >= MIN_RIVAL_SHARE);
   }
-  const { strengths } = getContext(claim, claimTerm);
+  const { strengths } = getValueContext(claim, claimTerm);
   const fullScore = sumWeights(
     claim.terms,
     vocabulary,
     ({ key }) => (strengths.get(key) ?? 0) ** 2,
   );
-  return rivalScore > Math.max(statedScore * OTHER_SENTENCE_MARGIN, fullScore * MIN_RIVAL_SHARE);
+  const drawsOnStated = claim.terms.some(
+    ({ key, value }) =>
+      !value && mentionsKey(stated.statement, key) && !mentionsKey(rival.statement, key),
+  );
+  const margin = drawsOnStated ? OTHER_SENTENCE_MARGIN : 1;
+  return rivalScore > Math.max(statedScore * margin, fullScore * MIN_RIVAL_SHARE);
+}
+
+function hasSameNeighbors(
+  claim: ParsedSentence,
+  claimTerm: Term,
+  { term, statement }: Occurrence,
+): boolean {
+  const [claimIndex, sourceIndex] = [claim.terms.indexOf(claimTerm), statement.terms.indexOf(term)];
+  return NEIGHBOR_OFFSETS.every(
+    (offset) =>
+      claim.terms[claimIndex + offset]?.key === statement.terms[sourceIndex + offset]?.key,
+  );
 }
 
 function isMisplaced(alignment: Alignment, claimTerm: ValueTerm): boolean {
@@ -141,8 +138,10 @@ function isMisplaced(alignment: Alignment, claimTerm: ValueTerm): boolean {
   return occurrences.every((stated) =>
     statements
       // `checkTableCells` compares a cell with other cells.
-      .filter(
-        (statement) => statement === stated.statement || !statement.cell || !stated.statement.cell,
+      .filter((statement) =>
+        statement === stated.statement
+          ? !hasSameNeighbors(claim, claimTerm, stated)
+          : !statement.cell || !stated.statement.cell,
       )
       .flatMap((statement) => listOccurrences(statement, listRivals(statement, stated.term)))
       .some(

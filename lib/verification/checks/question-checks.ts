@@ -18,7 +18,7 @@ import { createFinding } from './create-finding';
 
 /** Modifiers that leave the thing the same: the monthly rent is the rent. */
 const NEUTRAL_MODIFIER_KEYS = createKeySet(
-  'daily weekly monthly yearly exact usual normal standard full actual new',
+  'daily weekly monthly yearly exact usual normal standard full actual new base basic prior',
 );
 const RESTRICTION_PATTERN = /\b(?:only|but|instead|until|before|after|within)\b/i;
 
@@ -48,9 +48,8 @@ export function checkQuestionSubject(
   const head = listSpecificTerms(question.terms).find((term) => {
     const modifier = findModifier(question, term);
     if (!source || !modifier?.isNoun) return false;
-    const keys = [modifier.key, ...vocabulary.listRelatedKeys(modifier)].filter(
-      (key) => key !== term.key,
-    );
+    // A modifier that is related to its head, as in "penalty fee", is found with the head.
+    const keys = [modifier.key, ...vocabulary.listRelatedKeys(modifier)];
     if (answerEvidence.some((statement) => keys.some((key) => mentionsKey(statement, key))))
       return false;
     const sentence = source.cell?.row[0] ?? source;

@@ -80,11 +80,31 @@ function isVoiceChanged(
     !object.claimTerm.value &&
     (object.claimTerm.isName || object.claimTerm.isNoun) &&
     leads.includes('by') &&
-    leads.includes(verb.claimTerm.key) &&
     subject.claimTerm.lead === '' &&
     subject.sourceTerm.lead === '' &&
     subject.claimTerm.startOffset < verb.claimTerm.startOffset &&
     subject.sourceTerm.startOffset < verb.sourceTerm.startOffset
+  );
+}
+
+/** True for "B lent it to A" where the source says "A lent B the money". */
+function isRecipientPromoted(
+  subject: SharedTerm,
+  object: SharedTerm,
+  verb: SharedTerm | undefined,
+): boolean {
+  return (
+    subject.sourceTerm.lead === '' &&
+    subject.claimTerm.lead === 'to' &&
+    object.claimTerm.lead === '' &&
+    verb?.claimTerm.lead === object.claimTerm.key
+  );
+}
+
+/** Returns the term that `object` directly follows in the claim or in the source. */
+function findVerb(object: SharedTerm, sharedTerms: SharedTerm[]): SharedTerm | undefined {
+  return sharedTerms.find(
+    ({ claimTerm: { key } }) => key === object.claimTerm.lead || key === object.sourceTerm.lead,
   );
 }
 
@@ -93,11 +113,12 @@ export function checkRoles({ claim, evidence }: Alignment): Finding | null {
   const sharedTerms = listSharedTerms(claim, evidence[0]);
   for (const first of sharedTerms) {
     const second = sharedTerms.find(
-      (other, index) =>
+      (other) =>
         listSpecificTerms([first.claimTerm, other.claimTerm]).length === 2 &&
         (areExchanged(first, other) ||
           areDirectionsExchanged(first, other) ||
-          isVoiceChanged(first, other, sharedTerms[index - 1])),
+          isVoiceChanged(first, other, findVerb(other, sharedTerms)) ||
+          isRecipientPromoted(first, other, findVerb(other, sharedTerms))),
     );
     if (second) return createFinding('roleReversed', claim, [first.claimTerm, second.claimTerm]);
   }

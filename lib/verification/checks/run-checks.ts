@@ -1,10 +1,10 @@
 import type { Alignment } from '@/lib/verification/alignment/align-claim';
 import type { Finding } from '@/lib/verification/sentence-check';
 
-import { checkAntonyms } from './antonym-checks';
+import { checkAntonyms, checkConjunctions, checkOppositeParticles } from './antonym-checks';
 import { checkBounds, checkDirection } from './bound-checks';
 import { checkConditions } from './condition-checks';
-import { checkCrossedClauses } from './crossed-clause-checks';
+import { checkCrossedClauses, checkSharedSubject } from './crossed-clause-checks';
 import { checkModality } from './modality-checks';
 import {
   checkEditedModals,
@@ -47,8 +47,11 @@ const CHECKS = [
   checkRoles,
   checkEditedTerms,
   checkCrossedClauses,
+  checkSharedSubject,
   checkDirection,
   checkAntonyms,
+  checkOppositeParticles,
+  checkConjunctions,
   checkSubstitutions,
   checkConditions,
   checkAddedClaim,

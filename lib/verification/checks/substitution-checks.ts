@@ -49,6 +49,8 @@ function haveSamePosition(first: Gap, second: Gap): boolean {
     return [first, second][leads.indexOf('')].previousKey === null;
   if ([first, second].every(isModifier) && first.nextTerm?.key === second.nextTerm?.key)
     return true;
+  if (leads.every((lead) => lead === '') && second.terms[0].isName)
+    return first.nextTerm?.key === second.nextTerm?.key;
   // The function word before a noun shows whether the two clauses continue in the same way.
   const [firstNext, secondNext] = [first, second].map(({ nextTerm, terms }) =>
     nextTerm?.isNoun && nextTerm.lead !== terms[terms.length - 1].key

@@ -1,4 +1,10 @@
-import type { Term } from '@/lib/verification/parsing/statement';
+import { getDimension } from '@/lib/verification/alignment/match-values';
+import {
+  isValueTerm,
+  type ParsedSentence,
+  type Term,
+  type ValueTerm,
+} from '@/lib/verification/parsing/statement';
 
 const DISTANCE_DECAY = 0.88;
 const MIN_PROXIMITY = 0.5;
@@ -72,4 +78,32 @@ export function describeValue(
     strengths,
     ownTerms: terms.slice(startIndex, endIndex).filter((term) => term !== valueTerm),
   };
+}
+
+// Each value is compared with every rival, which is cubic in a sentence full of numbers.
+const contextsByTerm = new WeakMap<Term, ValueContext>();
+
+/** True for the second value of "5 km (3 mi)". */
+export function isConversion({ terms, text }: ParsedSentence, term: Term): boolean {
+  const previousTerm: Term | undefined = terms[terms.indexOf(term) - 1];
+  return (
+    Boolean(previousTerm?.value) &&
+    text[term.startOffset - 1] === '(' &&
+    text[term.endOffset] === ')'
+  );
+}
+
+export function listRivals(sentence: ParsedSentence, { value }: ValueTerm): ValueTerm[] {
+  return sentence.terms
+    .filter(isValueTerm)
+    .filter(
+      (term) => getDimension(term.value) === getDimension(value) && !isConversion(sentence, term),
+    );
+}
+
+export function getValueContext(sentence: ParsedSentence, term: ValueTerm): ValueContext {
+  const context =
+    contextsByTerm.get(term) ?? describeValue(sentence, term, listRivals(sentence, term));
+  contextsByTerm.set(term, context);
+  return context;
 }

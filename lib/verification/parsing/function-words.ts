@@ -24,7 +24,7 @@ const PHRASES_BY_ROLE = {
     in the event, in case, when, whenever, assuming, contingent on, conditional on, depending on`,
   exception: 'unless, except, without, other than, apart from, rather than, instead of, excluding',
   negation: `not, no, never, none, neither, nobody, nothing, no one, unable, fail to, fails to,
-    failed to, exclude, excludes, excluded, exclusions, lack, lacks`,
+    failed to, exclude, excludes, excluded, exclusions, lack, lacks, false that, myth that`,
   prohibition: `prohibit, prohibits, prohibited, forbid, forbids, forbidden, banned, bans, barred,
     disallowed, avoid, avoided, refrain`,
   /** "must not" forbids, whereas a negated `requirement` ("need not") exempts. */

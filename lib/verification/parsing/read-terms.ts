@@ -25,13 +25,14 @@ function getValueTermKey(value: Value): string {
 /** Returns the index of the value that the bound phrase at `index` limits, or -1. */
 function findBoundedIndex(tokens: Token[], index: number): number {
   const { word } = tokens[index];
-  if (word.startsWith('or ') || word.startsWith('and ')) {
-    return [index - 1, index - 2].find((valueIndex) => tokens[valueIndex]?.value) ?? -1;
-  }
+  const precedingIndex =
+    [index - 1, index - 2].find((valueIndex) => tokens[valueIndex]?.value) ?? -1;
+  if (word.startsWith('or ') || word.startsWith('and ')) return precedingIndex;
   if (!LIMIT_NOUNS.has(word)) {
     let valueIndex = index + 1;
     while (BOUND_GAP_WORDS.has(tokens[valueIndex]?.word)) valueIndex++;
-    return tokens[valueIndex]?.value ? valueIndex : -1;
+    if (tokens[valueIndex]?.value) return valueIndex;
+    return word.startsWith('at ') ? precedingIndex : -1;
   }
   for (let valueIndex = index + 1; valueIndex <= index + MAX_LIMIT_DISTANCE; valueIndex++) {
     const token = tokens[valueIndex];

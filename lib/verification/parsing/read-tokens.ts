@@ -13,7 +13,7 @@ export interface Token extends TextSpan {
   isName: boolean;
 }
 
-const LETTER = 'A-Za-z\\dµÀ-ÖØ-öø-\\u1fff\\u3040-\\ud7ff';
+const LETTER = 'A-Za-z\\dµ¼-¾À-ÖØ-öø-\\u1fff\\u3040-\\ud7ff';
 const TOKEN_PATTERN = new RegExp(
   [
     String.raw`\((?:[a-z]|[ivx]+)\)`, // Enumerator
@@ -25,7 +25,7 @@ const TOKEN_PATTERN = new RegExp(
   'g',
 );
 const ENUMERATOR_PATTERN = /^\(.+\)$|^[ei]\.[ge]\.$/;
-const NAME_PATTERN = /\d|.[A-Z]/;
+const NAME_PATTERN = /[\d¼-¾]|.[A-Z]/;
 const NEGATED_WORD_PATTERN = /^(can)not$|^(\w+)n['’]t$/;
 const IRREGULAR_CONTRACTIONS = new Map(Object.entries({ ca: 'can', wo: 'will', sha: 'shall' }));
 

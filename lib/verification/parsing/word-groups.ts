@@ -19,7 +19,7 @@ export const EQUIVALENT_WORDS = `
   car vehicle; exam examination; extra additional; main primary; entire whole; ask request;
   immediately promptly; before prior; more greater; less fewer; maximum max; minimum min; help assist;
   typical typ; quantity qty; average avg; temperature temp; large big; larger bigger; largest biggest;
-  add added; only solely exclusively; lend lent loan; fly flies flew flight; discard throw dispose`;
+  add added; shake shook shaken; only solely exclusively; lend lent loan; fly flies flew flight; discard throw dispose`;
 
 /** Words that a faithful paraphrase adds or omits without changing what it claims. */
 export const GENERIC_WORDS = `
@@ -31,7 +31,7 @@ export const GENERIC_WORDS = `
   summary answer following follow thing way type kind part other only all current currently now
   typically usually generally often specifically important main various several many well located
   scheduled held rated equal worth long old age aged advance able available eligible least most
-  party happen away valid case some`;
+  party happen away valid case some become doing done`;
 
 /** Words on different sides of a slash exclude each other. */
 export const OPPOSITE_WORDS = `
@@ -43,7 +43,7 @@ export const OPPOSITE_WORDS = `
   cheap cheaper cheapest / expensive; old older oldest / new newer newest young younger youngest;
   good better best / bad worse worst; strong stronger / weak weaker; hot warm / cold cool; wet damp / dry;
   profit gain win / lose; buy / sell; buyer / seller; import / export; input / output; add / remove;
-  accept approve grant pass / reject deny refuse fail; enable / disable; on / off; positive / negative;
+  accept approve grant pass / reject deny refuse fail; enable / disable;  positive / negative;
   inside indoor internal interior / outside outdoor external exterior; public / private; full / empty partial;
   all / some most; same / different; always / sometimes rarely; common / rare; permanent / temporary; gross / net;
   automatic automatically / manually; fixed / variable; asset / liability; credit / debit;

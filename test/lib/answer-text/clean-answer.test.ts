@@ -31,6 +31,7 @@ describe('citation labels', () => {
     ['Rent is due [S1][S1].', 'Rent is due. [S1]'],
     ['Rent is due [S1, S2].', 'Rent is due. [S1][S2]'],
     ['Rent is due [S1], [S2].', 'Rent is due. [S1][S2]'],
+    ['Rent is due [S1-S4].', 'Rent is due. [S1][S2]'],
     ['Rent is due (S1).', 'Rent is due. [S1]'],
     ['Rent is due (Source: S2, page 1).', 'Rent is due. [S2]'],
     ['Rent is due. [S9]', 'Rent is due.'],

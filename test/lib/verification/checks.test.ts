@@ -20,6 +20,7 @@ describe('checks on prose', () => {
     'The tenant may paint the walls with written consent.',
     'Guests cannot stay for more than 14 days.',
     'The rate increased to 5.1%.',
+    'Guests may stay for 14 days at most.',
   ])('support %j', async (sentence) => {
     const { reasons } = await verifyTestAnswer(`${sentence} [S1]`, [LEASE]);
 
@@ -74,6 +75,26 @@ describe('checks on prose', () => {
     ['another address', 'Write to help@example.com for sales.', 'Write to sales@example.com.'],
     ['a weaker quantifier', 'Some items can be returned.', 'All items can be returned.'],
     ['the rest of a copied fragment', 'If rent is late, Tenant owes $75.', 'Tenant owes $75.'],
+    ['the opposite particle', 'Turn the switch off first.', 'Turn the switch on first.'],
+    ['a demand for both', 'Bring a passport and a visa.', 'Bring a passport or a visa.'],
+    ['a value without a limit', 'Payment is due on June 3.', 'Payment is due after June 3.'],
+    ['another fraction', 'The dose is ½ tablet.', 'The dose is ¼ tablet.'],
+    [
+      'another subject',
+      'Rent is $900. The deposit is refundable.',
+      'Rent is $900 and is refundable.',
+    ],
+    [
+      'another person',
+      'Luis does the tiles and Karen does the wiring.',
+      'Luis is doing the wiring.',
+    ],
+    ['the opposite voice', 'The insurer pays the clinic.', 'The insurer is paid by the clinic.'],
+    [
+      'the opposite direction',
+      'The trust lent the charity $500.',
+      'The charity lent $500 to the trust.',
+    ],
     ['a question with no reply', 'Is the pool heated? Ask at the desk.', 'The pool is heated.'],
     [
       'a list under a negative title',
@@ -171,7 +192,7 @@ Notice must be delivered by hand. Either party may terminate with 60 days' writt
   });
 
   it.each([
-    ['What is the deposit?', 'The security deposit is $1,800.'],
+    ['What is the deposit amount?', 'The security deposit is $1,800.'],
     ['Can I have a dog?', 'No. No animals are allowed.'],
     ['Are animals prohibited?', 'Yes. No animals are allowed.'],
     ['Can I send it by email?', 'No. Notice must be delivered by hand.'],
