@@ -26,6 +26,12 @@ export function ProductList({
   const storeName = STORE_NAMES[useServices().appInfo.platform];
   return (
     <>
+      {isSubscription(currentPlan) && (
+        <Notice
+          tone={selectedPlan === 'lifetime' ? 'warning' : 'neutral'}
+          message={`Buying Lifetime doesn’t end Pro. Cancel Pro in ${storeName} afterward, or it keeps renewing.`}
+        />
+      )}
       <Column role="radiogroup" aria-label="Paid plans">
         {products.map((product) => (
           <ProductOption
@@ -36,12 +42,6 @@ export function ProductList({
           />
         ))}
       </Column>
-      {selectedPlan === 'lifetime' && isSubscription(currentPlan) && (
-        <Notice
-          tone="warning"
-          message={`Buying Lifetime doesn’t end Pro. Cancel Pro in ${storeName} afterward, or it keeps renewing.`}
-        />
-      )}
       <AppText variant="caption" color="textMuted">
         Paid plans add cloud drive storage and lift the daily Maximum cap. Pro renews at the price
         shown until you cancel in {storeName}.

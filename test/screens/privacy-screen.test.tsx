@@ -7,6 +7,7 @@ import { deleteThread } from '@/lib/threads/thread-operations';
 import { askTestQuestion } from '@/test/support/ask-test-question';
 import { findMarker } from '@/test/support/find-marker';
 import { createTestLibrary } from '@/test/support/import-test-files';
+import { waitUntilRuntimeIdle } from '@/test/support/library-runtime';
 import { renderApp, type AppSetup } from '@/test/support/render-app';
 import { chooseMenuItem, pressButton } from '@/test/support/user-actions';
 
@@ -115,6 +116,17 @@ describe('Delete all data', () => {
     await pressButton('Delete all data');
 
     expect(await screen.findByText(/Ibid’s copies in your drive/)).toBeOnTheScreen();
+  });
+
+  test('removes the drive copies', async () => {
+    const { runtime, rootDirectory } = await openPrivacy(DRIVE_SETUP);
+
+    await pressButton('Delete all data');
+    await pressButton('Delete everything');
+
+    await screen.findByText('All data deleted');
+    await waitUntilRuntimeIdle(runtime);
+    expect(findMarker(rootDirectory, MARKER)).toEqual([]);
   });
 
   test('reports a failure', async () => {
