@@ -1,6 +1,6 @@
 import type { AnswerMode } from '@/lib/threads/message';
 
-export interface ModeLimits {
+interface ModeLimits {
   passageCount: number;
   /** For one question, without retries and extra verification batches. */
   maxModelCallCount: number;

@@ -19,7 +19,7 @@ import {
   type ThreadArchive,
 } from './thread-archive-schema';
 
-export type ArchiveFailureReason = 'invalidArchive' | 'newerVersion' | 'wrongLibrary';
+type ArchiveFailureReason = 'invalidArchive' | 'newerVersion' | 'wrongLibrary';
 
 /** Returns JSON without the thread's cloud approval, file names, headings or quoted text. */
 export function exportThreadArchive(context: AppContext, threadId: string): Promise<string> {

@@ -13,7 +13,7 @@ import type {
   ModelStatus,
 } from '@/lib/services/local-model';
 
-export type RequestKind = PromptKind | 'entailment';
+type RequestKind = PromptKind | 'entailment';
 
 type Reply = string | GenerationResult;
 

@@ -10,11 +10,18 @@ const FINAL_PUNCTUATION = /[.!?:。！？]["'”’)]?$/;
 export function formatReply(candidates: Candidate[], question: string): string {
   if (candidates.length === 0) return DECLINE_REPLY;
   const sentences = candidates.map(({ text, cells, passage }) => {
-    const sentence = cells.length > 0 ? formatRow(cells, question) : text.replace(/[,;]$/, '');
+    const sentence = cells.length > 0 ? formatRow(cells, question) : formatClause(text);
     return `${sentence}${FINAL_PUNCTUATION.test(sentence) ? '' : '.'} [${passage.label}]`;
   });
   const isList = candidates.length > 1 && candidates.every(({ cells }) => cells.length > 0);
   return isList ? sentences.map((sentence) => `- ${sentence}`).join('\n') : sentences.join(' ');
+}
+
+/** A clause of a legal list starts in lower case and ends in "; or". */
+function formatClause(text: string): string {
+  return text
+    .replace(/[,;](?: and| or)?$/, '')
+    .replace(/^[a-z](?=[a-z]* [a-z]+ )/, (letter) => letter.toUpperCase());
 }
 
 /** Keeps the first cell and those that the question names, or the first few if it names no column. */

@@ -6,7 +6,7 @@ import type { AbstentionReason, AnswerBlock, SummaryCoverage } from '@/lib/threa
 
 import { interleaveLists } from './order-items';
 
-export type WritingTask = 'answer' | 'summary' | 'comparison';
+type WritingTask = 'answer' | 'summary' | 'comparison';
 
 export type EvidencePassage = ScoredPassage & { label: string };
 

@@ -30,7 +30,9 @@ export async function gatherLocationEvidence(
     if (outlines.length > 0) ranges.push({ document, outlines });
     if (ranges.length === MODE_LIMITS[run.mode].passageCount) break;
   }
-  if (ranges.length === 0) return createAbstention('locationNotFound');
+  if (ranges.length === 0) {
+    return location.mayBeTimeOfDay ? null : createAbstention('locationNotFound');
+  }
   return topic === null ? summarizeRanges(run, ranges) : searchRanges(run, ranges, topic);
 }
 

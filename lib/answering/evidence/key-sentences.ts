@@ -2,7 +2,7 @@ import { isNumber, tokenizeText } from '@/lib/indexing/tokenize';
 import { splitSentences } from '@/lib/text/split-sentences';
 import { sliceSpan, type TextSpan } from '@/lib/text/text-span';
 
-export interface KeySentence<Source> {
+interface KeySentence<Source> {
   passage: Source;
   /** Relative to the passage's text. */
   span: TextSpan;

@@ -9,7 +9,7 @@ import type { Passage, Retrieval, RetrievalQuality, ScoredPassage } from '@/lib/
 import { mergeRankings } from './order-items';
 import { findPassagesAtSpans, searchDocuments } from './search-documents';
 
-export interface ThreadRetrieval {
+interface ThreadRetrieval {
   /** Most important first. */
   passages: (Passage | ScoredPassage)[];
   quality: RetrievalQuality;

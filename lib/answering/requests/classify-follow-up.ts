@@ -8,7 +8,10 @@ import { isDocumentNoun, listSubjectTerms } from './request-words';
  * - `ellipsis` puts a new subject into the earlier question: "What about cats?".
  * - `standalone` needs no earlier question.
  */
-export type FollowUpKind = 'continuation' | 'reference' | 'ellipsis' | 'standalone';
+type FollowUpKind = 'continuation' | 'reference' | 'ellipsis' | 'standalone';
+
+// Later pronouns of a long message refer to the message itself.
+const MAX_PRONOUN_COUNT = 3;
 
 const PRONOUNS = /\b(?:its?|they|them|their|he|him|his|she|her|that|this|these|those)\b/gi;
 const DEMONSTRATIVE_NOUN = /^th(?:at|is|ese|ose) (\w+)/i;
@@ -32,7 +35,8 @@ export function classifyFollowUp(question: string): FollowUpKind {
   if (OTHER_LANGUAGE_CONTINUATION.test(question)) return 'continuation';
   if (listSubjectTerms(question).length === 0) return 'continuation';
   if (CHOICE_REFERENCE.test(question)) return 'reference';
-  if ([...question.matchAll(PRONOUNS)].some(({ index }) => lacksAntecedent(question, index))) {
+  const pronouns = [...question.matchAll(PRONOUNS)].slice(0, MAX_PRONOUN_COUNT);
+  if (pronouns.some(({ index }) => lacksAntecedent(question, index))) {
     return 'reference';
   }
   const start = ELLIPSIS_START.exec(question)?.[0];

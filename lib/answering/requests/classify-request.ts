@@ -37,6 +37,7 @@ const ROW_COUNT_PHRASES =
   /\b(?:how many|(?:total )?number of|count(?: of| the)?) (?:data |total )?(?:rows|records|entries)\b|\brow count\b/i;
 const ROW_COUNT_FILLER = /\b(?:total|altogether|contains?|holds?|data)\b/gi;
 
+const SPEECH_VERB = /\b(?:say|said|talk|discuss|mention)/i;
 const SECTION_PHRASE = /(?:\b(?:chapter|section|article|clause) |§ ?)(\d{1,3}(?:\.\d+)*)\b/i;
 const LOCATION_FILLER =
   /\b(?:(?:happen|discuss|cover|talk|mention|contain)(?:e?s|ed|ing)?|read|written|around)\b/gi;
@@ -82,11 +83,10 @@ function parseRowCountRequest(text: string, documents: DocumentName[]): RowCount
 function parseLocationRequest(text: string, documents: DocumentName[]): LocationRequest | null {
   const parsed = parseLocation(text);
   if (!parsed) return null;
-  return {
-    kind: 'location',
-    location: parsed.location,
-    ...parseScope(parsed.remainder, documents),
-  };
+  const { location, remainder } = parsed;
+  const scope = parseScope(remainder, documents);
+  const isTimeOfDay = location.mayBeTimeOfDay && scope.topic !== null && !SPEECH_VERB.test(text);
+  return isTimeOfDay ? null : { kind: 'location', location, ...scope };
 }
 
 /** With a topic the words may be a name, as in "Do you accept Section 8 vouchers?". */

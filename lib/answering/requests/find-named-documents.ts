@@ -6,7 +6,7 @@ import { getSingular, isFileNoun, isGenreNoun, isStyleWord } from './request-wor
 
 export type DocumentName = Pick<LibraryDocument, 'id' | 'fileName' | 'format'>;
 
-export interface NamedDocuments {
+interface NamedDocuments {
   documentIds: string[];
   /** The text without the words that named the documents. */
   remainder: string;
@@ -29,6 +29,8 @@ const FORMATS_BY_NOUNS: [nouns: string[], formats: FileFormat[]][] = [
   [['pdf'], ['pdf']],
 ];
 
+// Each phrase is compared with every file name, and a pasted text has hundreds.
+const MAX_PHRASE_COUNT = 12;
 const NAME_CHARACTER = /[\w-]/;
 
 export function getBaseName(fileName: string): string {
@@ -37,19 +39,14 @@ export function getBaseName(fileName: string): string {
 
 /** Finds file names that `text` spells out: with their extension, or in quotation marks. */
 export function findSpelledNames(text: string, documents: DocumentName[]): NamedDocuments {
+  let remainder = foldName(text);
   const spellings = documents
-    .flatMap(({ id, fileName }) => {
-      const baseName = getBaseName(fileName);
-      return [fileName, `“${baseName}”`, `"${baseName}"`].map((name) => ({
-        id,
-        name: foldName(name),
-      }));
-    })
+    .flatMap(({ id, fileName }) => listSpellings(foldName(fileName)).map((name) => ({ id, name })))
+    .filter(({ name }) => remainder.includes(name))
     // Longest first, so that "old lease.pdf" is not taken for "lease.pdf".
     .sort((first, second) => second.name.length - first.name.length);
 
   const foundNames = new Set<string>();
-  let remainder = foldName(text);
   for (const { name } of spellings) {
     const offset = remainder.indexOf(name);
     if (offset < 0) continue;
@@ -67,8 +64,12 @@ export function findNamedDocuments(text: string, documents: DocumentName[]): Nam
   const spelled = findSpelledNames(text, documents);
   const documentIds = new Set(spelled.documentIds);
   let { remainder } = spelled;
-  for (const phrase of splitPhrases(remainder)) {
-    const documentId = findDocumentIdByPhrase(phrase, documents);
+  const names = documents.map(({ id, fileName }) => ({
+    id,
+    terms: tokenizeText(getBaseName(fileName)),
+  }));
+  for (const phrase of splitPhrases(remainder).slice(0, MAX_PHRASE_COUNT)) {
+    const documentId = findDocumentIdByPhrase(phrase, names);
     if (documentId === null) continue;
     documentIds.add(documentId);
     remainder = remainder.replace(phrase, ' ');
@@ -85,16 +86,22 @@ export function findDocumentIdsByFormat(text: string, documents: DocumentName[])
   return documents.filter(({ format }) => formats.includes(format)).map(({ id }) => id);
 }
 
-function findDocumentIdByPhrase(phrase: string, documents: DocumentName[]): string | null {
+/** A name without an extension, such as "notes", is also an ordinary word. */
+function listSpellings(fileName: string): string[] {
+  const baseName = getBaseName(fileName);
+  return [`“${baseName}”`, `"${baseName}"`, ...(baseName === fileName ? [] : [fileName])];
+}
+
+function findDocumentIdByPhrase(
+  phrase: string,
+  names: { id: string; terms: string[] }[],
+): string | null {
   const words = splitWords(phrase).filter((word) => !isFileNoun(word));
   // The second attempt lets "the pump manual" name "Pump.pdf".
   for (const nameWords of [words, words.filter((word) => !isGenreNoun(word))]) {
     const terms = tokenizeText(nameWords.join(' '));
-    const matches = documents.filter(({ fileName }) => {
-      const nameTerms = tokenizeText(getBaseName(fileName));
-      return terms.length > 0 && terms.every((term) => nameTerms.includes(term));
-    });
-    if (matches.length === 1) return matches[0].id;
+    const matches = names.filter((name) => terms.every((term) => name.terms.includes(term)));
+    if (terms.length > 0 && matches.length === 1) return matches[0].id;
   }
   return null;
 }

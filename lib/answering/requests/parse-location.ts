@@ -4,6 +4,8 @@ export interface Location {
   start: number;
   end: number;
   isFromEnd: boolean;
+  /** True for "at 10:30". */
+  mayBeTimeOfDay?: boolean;
 }
 
 interface ParsedLocation {
@@ -54,11 +56,8 @@ const LOCATION_RULES: [pattern: string, parse: (groups: string[]) => Location][]
       const timeSec = timestamp
         .split(':')
         .reduce((total, part) => total * SECONDS_PER_MINUTE + Number(part), 0);
-      return createLocation(
-        'second',
-        timeSec - TIMESTAMP_MARGIN_SEC,
-        timeSec + TIMESTAMP_MARGIN_SEC,
-      );
+      const [start, end] = [timeSec - TIMESTAMP_MARGIN_SEC, timeSec + TIMESTAMP_MARGIN_SEC];
+      return { ...createLocation('second', start, end), mayBeTimeOfDay: true };
     },
   ],
 ];

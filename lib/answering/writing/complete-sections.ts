@@ -23,10 +23,12 @@ export async function completeSections(
   written: { blocks: TextBlock[]; readPassages: EvidencePassage[] },
 ): Promise<AnswerBlock[]> {
   const hasWrittenText = written.blocks.length > 0;
-  // Among checked sentences, an exact copy of the source is supported by definition.
-  const check: SentenceCheck = hasWrittenText
-    ? { status: 'supported' }
-    : { status: 'notChecked', reason: 'quoted' };
+  // An exact copy is a supported sentence of a summary. As a reply to a question it may be about
+  // something else, and nothing has checked that.
+  const check: SentenceCheck =
+    hasWrittenText && evidence.task === 'summary'
+      ? { status: 'supported' }
+      : { status: 'notChecked', reason: 'quoted' };
   const maxQuoteCount = hasWrittenText ? 1 : getQuoteCountPerSection(run, evidence);
   const timeSlicer = createTimeSlicer();
 

@@ -3,6 +3,7 @@ import { rankKeySentences } from '@/lib/answering/evidence/key-sentences';
 import type { Line } from '@/lib/documents/page';
 import { rankSentences, type RankedSentence } from '@/lib/retrieval/rank-sentences';
 import type { AppContext } from '@/lib/runtime/app-context';
+import { splitSentences } from '@/lib/text/split-sentences';
 import { intersectSpans, shiftSpan, type TextSpan } from '@/lib/text/text-span';
 import type { AnswerBlock } from '@/lib/threads/message';
 import type { SentenceCheck } from '@/lib/verification/sentence-check';
@@ -21,6 +22,7 @@ type Quote = Pick<RankedSentence<EvidencePassage>, 'passage' | 'span'>;
 
 // A further quote must score this share of the first, or it is likely about something else.
 const MIN_RELATIVE_SCORE = 0.7;
+const MAX_LIST_ITEM_COUNT = 4;
 
 /** Returns `quote` blocks without text: a quote is its citation's span. */
 export async function quotePassages(
@@ -62,9 +64,21 @@ async function selectQuotes(
       ...candidate.span,
     });
     const kind = lines.at(-1)?.kind;
-    if (kind !== 'heading' && kind !== 'tableHeader') quotes.push(candidate);
+    if (kind !== 'heading' && kind !== 'tableHeader') quotes.push(extendIntroduction(candidate));
   }
   return quotes.length > 0 ? quotes : candidates.slice(0, 1);
+}
+
+/** A sentence that ends in a colon says nothing without the items after it. */
+function extendIntroduction<Item extends Quote>(quote: Item): Item {
+  const { text, startOffset } = quote.passage;
+  const endOffset = quote.span.endOffset - startOffset;
+  if (text[endOffset - 1] !== ':') return quote;
+  const lastItem = splitSentences(text.slice(endOffset)).slice(0, MAX_LIST_ITEM_COUNT).at(-1);
+  return {
+    ...quote,
+    span: { ...quote.span, endOffset: quote.span.endOffset + (lastItem?.endOffset ?? 0) },
+  };
 }
 
 /** Puts a table's header before its first quoted row, whose cells mean nothing without it. */
@@ -73,7 +87,10 @@ async function addTableHeaders(context: AppContext, quotes: Quote[]): Promise<Qu
   for (const quote of quotes) {
     const lines = await listLinesUpTo(context.database, { ...quote.passage, ...quote.span });
     const span = findTableHeader(lines);
-    const additions = span ? [{ passage: quote.passage, span }, quote] : [quote];
+    const additions =
+      span && span.endOffset <= quote.span.startOffset
+        ? [{ passage: quote.passage, span }, quote]
+        : [quote];
     allQuotes.push(...additions.filter((addition) => !isQuoted(addition, allQuotes)));
   }
   return allQuotes;

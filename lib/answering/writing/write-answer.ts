@@ -2,7 +2,7 @@ import { writeInCloud } from '@/lib/answering/cloud/write-in-cloud';
 import type { Evidence } from '@/lib/answering/evidence/evidence';
 import { createDraft, type AnswerDraft } from '@/lib/answering/run/answer-draft';
 import type { AnswerRun } from '@/lib/answering/run/answer-run';
-import { listCitedLabels } from '@/lib/threads/answer-blocks';
+import { listCitedLabels, listSentences } from '@/lib/threads/answer-blocks';
 import { verifyAnswer } from '@/lib/verification/verify-answer';
 
 import { completeSections } from './complete-sections';
@@ -80,10 +80,14 @@ async function verifyText(
     const counts = { usedCount: readPassages.length, retrievedCount: job.passages.length };
     run.warnings.push({ kind: 'fewerPassages', ...counts });
   }
+  const answerBlocks = await completeSections(run, evidence, { blocks, readPassages });
+  const hasUncheckedQuote = listSentences(answerBlocks).some(
+    ({ check }) => check?.status === 'notChecked',
+  );
   return {
     route,
-    verification: status,
-    blocks: await completeSections(run, evidence, { blocks, readPassages }),
+    verification: status === 'verified' && hasUncheckedQuote ? 'notChecked' : status,
+    blocks: answerBlocks,
     coverage: evidence.measureCoverage(readPassages),
   };
 }

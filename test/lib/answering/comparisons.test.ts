@@ -47,13 +47,14 @@ it('files each sentence under the document that it cites', async () => {
   ]);
 });
 
-it('quotes a strong match that the model leaves out', async () => {
+it('quotes a strong match that the model leaves out, and is then Not Checked', async () => {
   const { getAnswerTo, model } = await createChat(DATASHEETS);
   model.queueReplies('comparison', 'The warranty ends after 18 months. [S1]');
 
-  const { text } = await getAnswerTo('Compare the warranty in Flow and Vortex');
+  const { text, verification } = await getAnswerTo('Compare the warranty in Flow and Vortex');
 
   expect(text).toContain('Vortex.txt\n“The warranty is 12 months.” [S2]');
+  expect(verification).toBe('notChecked');
 });
 
 it('abstains without a model call when no document covers the topic', async () => {

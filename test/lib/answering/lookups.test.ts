@@ -29,6 +29,16 @@ describe('a location', () => {
     expect((await getAnswerTo('When was the typo on page 12 corrected?')).text).toContain(note);
   });
 
+  it('is searched as a time of day when no recording is that long', async () => {
+    const agenda = 'The budget review starts at 14:30.';
+    const files = { 'Biology.mp3': RECORDING_BYTES, 'Agenda.txt': agenda };
+    const { getAnswerTo } = await createChat(files, {
+      services: { transcriber: createLectureTranscriber(1) },
+    });
+
+    expect((await getAnswerTo('What happens at 14:30?')).text).toContain(agenda);
+  });
+
   it('reads only the passages at a minute of a recording', async () => {
     const services = { transcriber: createLectureTranscriber(45) };
     const { getAnswerTo, model } = await createChat(

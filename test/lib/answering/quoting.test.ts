@@ -27,6 +27,14 @@ describe('without a model', () => {
     );
   });
 
+  it('quotes the items of a list with the sentence that introduces them', async () => {
+    const note = 'Bring these to the appointment:\n• Passport\n• Two photos';
+    const { getAnswerTo, model } = await createChat({ 'Visa.txt': note });
+    model.status = 'notSupported';
+
+    expect((await getAnswerTo('What do I bring to the appointment?')).text).toBe(`“${note}” [S1]`);
+  });
+
   it('quotes the header above a table row', async () => {
     const { getAnswerTo, model } = await createChat({ 'Orders.csv': createOrdersCsv(200) });
     model.status = 'notSupported';

@@ -49,6 +49,7 @@ it.each([
   'How long does each lecture last?',
   'Is there a 10 minute grace period?',
   'Is the fee due at 10:00 p.m.?',
+  'Does the pool open at 9:00?',
   'Who signed the lease?',
 ])('searches every document for "%s"', (question) => {
   expect(classifyQuestion(question)).toMatchObject({ kind: 'search', documentIds: [] });
