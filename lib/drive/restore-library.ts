@@ -1,4 +1,4 @@
-import { getLibraryRow, setLibraryRestoring } from '@/lib/database/library-repository';
+import { setLibraryRestoring } from '@/lib/database/library-repository';
 import { isCausedByFullDisk } from '@/lib/importing/disk-space';
 import { addLibraryWithinLimit } from '@/lib/libraries/library-operations';
 import { countRows, getCurrentLimits } from '@/lib/plans/limit-checks';

@@ -14,6 +14,7 @@ export async function askTestQuestion(
 ) {
   const result = await askQuestion(context, { libraryId, threadId, question, mode: 'standard' });
   if (result.kind === 'rejected') throw new Error(`askQuestion was rejected with ${result.reason}`);
+  if (result.error !== undefined) throw result.error;
   return result.message;
 }
 
