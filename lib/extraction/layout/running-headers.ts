@@ -7,6 +7,7 @@ import { getPitchEm } from './text-run';
 const OUTER_MARGIN_SHARE = 0.092;
 const INNER_MARGIN_SHARE = 0.18;
 const MAX_INNER_SIZE_RATIO = 1.05;
+const MAX_TABLE_HEADER_SIZE_RATIO = 1.3;
 const MIN_OUTER_BODY_PITCH_EM = 1.6;
 const MIN_INNER_BODY_PITCH_EM = 2.4;
 const MAX_HEADER_ROW_COUNT = 4;
@@ -87,6 +88,16 @@ function isRunningRow({ text, fragments }: Row, { pageIndex, neighbors }: PageCo
   );
 }
 
+/** Near the body, "Invoice 1002" after "Invoice 1001" is a title, as is the first of a series. */
+function isFirstOccurrence({ fragments }: Row, neighbors: NeighborPage[]): boolean {
+  const earlierFragments = neighbors
+    .filter(({ distance }) => distance < 0)
+    .flatMap(listMarginFragments);
+  return fragments.every(
+    ({ text }) => !PAGE_NUMBER.test(text) && !earlierFragments.some((other) => other.text === text),
+  );
+}
+
 /** Counts the running rows at the start of `rows`, which are ordered from the page edge inward. */
 function countRunningRows(rows: Row[], bodyFontSize: number, context: PageContext): number {
   let runningCount = 0;
@@ -96,10 +107,14 @@ function countRunningRows(rows: Row[], bodyFontSize: number, context: PageContex
     const isOuter = edgeDistance < OUTER_MARGIN_SHARE;
     const isInner =
       edgeDistance < INNER_MARGIN_SHARE && row.fontSize < MAX_INNER_SIZE_RATIO * bodyFontSize;
-    if (!(isOuter || isInner) || !isRunningRow(row, context)) break;
+    if (!isOuter && (!isInner || isFirstOccurrence(row, context.neighbors))) break;
+    if (!isRunningRow(row, context)) break;
 
     // The header row of a long table repeats too, but it stays close to its rows.
-    const isTableHeader = row.fragments.length > 1 && innerRow.fragments.length > 1;
+    const isTableHeader =
+      row.fragments.length > 1 &&
+      innerRow.fragments.length > 1 &&
+      row.fontSize < MAX_TABLE_HEADER_SIZE_RATIO * innerRow.fontSize;
     const minPitchEm =
       isOuter && !isTableHeader ? MIN_OUTER_BODY_PITCH_EM : MIN_INNER_BODY_PITCH_EM;
     if (Math.abs(getPitchEm(row, innerRow)) >= minPitchEm) runningCount = index + 1;

@@ -64,3 +64,21 @@ test('keeps the only line of a page', async () => {
 
   expect(pages.flatMap((page) => listLineTexts(page, 'runningHeader'))).toEqual([]);
 });
+
+test('marks a large header directly above a table', async () => {
+  const lines = await listRunningLines((pageNumber) => [
+    createRun('Parts list', 50, 40, { fontSize: 14 }),
+    createRun(`page ${pageNumber}`, 500, 40),
+    ...typesetLines([`Part ${pageNumber * 7}     ${pageNumber * 15}.00`], { top: 64 }),
+  ]);
+
+  expect(lines[1]).toEqual(['Parts list page 2']);
+});
+
+test('keeps consecutively numbered titles below the margin', async () => {
+  const lines = await listRunningLines((pageNumber) => [
+    createRun(`Invoice ${1000 + pageNumber}`, 50, 100),
+  ]);
+
+  expect(lines.flat()).toEqual([]);
+});
