@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -36,6 +36,8 @@ export function SwipeableRow({
   footer,
   children,
 }: SwipeableRowProps): ReactElement {
+  // A press on a row that is swiped open only closes it.
+  const swipedItemIdRef = useRef<string | null>(null);
   const allActions: MenuAction[] = [
     ...actions,
     { label: 'Delete', icon: 'delete-outline', isDestructive: true, onPress: onDelete },
@@ -44,6 +46,8 @@ export function SwipeableRow({
     <ReanimatedSwipeable
       key={itemId}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (swipedItemIdRef.current = itemId)}
+      onSwipeableClose={() => (swipedItemIdRef.current = null)}
       renderRightActions={(_progress, _translation, swipeable) => (
         <DeleteAction swipeable={swipeable} onDelete={onDelete} />
       )}
@@ -55,7 +59,7 @@ export function SwipeableRow({
             onAccessibilityAction={({ nativeEvent }) =>
               allActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
             }
-            onPress={onPress}
+            onPress={() => swipedItemIdRef.current !== itemId && onPress()}
             style={styles.content}
           >
             {children}

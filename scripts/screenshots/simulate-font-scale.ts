@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '@/constants/typography';
+// The app caps the scale of its display face at about this value (constants/typography.ts).
+const DISPLAY_FONT_SCALE = 1.2;
 
-/** Approximates the system text size setting, which a browser lacks, by zooming each text style. */
+/** Approximates the system text size setting, which a browser lacks, by zooming each text node. */
 export function simulateFontScale(page: Page, fontScale: number): void {
-  const rules = Object.entries(TEXT_STYLES).map(([variant, { fontFamily, fontSize }]) => {
-    const zoom = Math.min(fontScale, MAX_FONT_SCALE[variant as TextVariant] ?? Infinity);
-    return `:not(span)[style*="${fontFamily}"][style*="font-size: ${fontSize}px"] { zoom: ${zoom} }`;
-  });
-  const content = `${rules.join('\n')} input, textarea { font-size: ${fontScale}rem !important }`;
+  const content = `
+    :not(span):is([style*='Inter_'], [style*='Archivo_800']) { zoom: ${fontScale} }
+    [role='heading'][style*='Archivo_900'] { zoom: ${DISPLAY_FONT_SCALE} }
+    input, textarea { font-size: ${fontScale}rem !important }`;
   page.on('domcontentloaded', () => void page.addStyleTag({ content }));
 }
