@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { showFailureToast } from '@/hooks/show-failure-toast';
@@ -12,10 +12,11 @@ import {
   type Runtime,
 } from '@/lib/runtime/runtime';
 import type { Services } from '@/lib/services/services';
-import { reloadTopic } from '@/hooks/use-live-query';
+import { reloadTopics } from '@/hooks/use-live-query';
 import { useImportProgressStore } from '@/stores/import-progress-store';
 import { loadModelStatus, refreshModelStatus } from '@/stores/model-status-store';
 
+import { createQueryClient } from './create-query-client';
 import type { RecoveryReason } from './screens/recovery-screen';
 
 export type StartupResult =
@@ -36,15 +37,7 @@ export async function startApp(services: Services): Promise<StartupResult> {
 
 /** Forwards runtime events to the screens, and foreground changes to the runtime. */
 function connectRuntime(runtime: Runtime): StartupResult {
-  // Every query reads local storage: it runs offline and is reloaded only by `dataChanged`.
-  // With gcTime 0, no document text stays cached after its screen closes.
-  const queryClient = new QueryClient({
-    defaultOptions: {
-      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
-    },
-  });
-
-  runtime.events.on('dataChanged', (topic) => void reloadTopic(queryClient, topic));
+  const queryClient = createQueryClient(runtime);
   runtime.events.on('importProgressed', ({ documentId, progress }) =>
     useImportProgressStore.setState({ [documentId]: progress }),
   );
@@ -57,7 +50,7 @@ function connectRuntime(runtime: Runtime): StartupResult {
     if (state !== 'active') return;
     void refreshRuntime(runtime);
     // Timers do not run in the background, so local midnight may have passed unnoticed.
-    void reloadTopic(queryClient, 'plan');
+    void reloadTopics(queryClient, ['plan']);
     void refreshModelStatus(runtime.services.localModel);
   });
 

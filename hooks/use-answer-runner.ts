@@ -12,7 +12,7 @@ import { refreshModelStatus } from '@/stores/model-status-store';
 import { showFailureToast } from './show-failure-toast';
 import { showToast, type ToastContent } from './show-toast';
 import { useAppNavigation } from './use-app-navigation';
-import { reloadTopic } from './use-live-query';
+import { reloadTopics } from './use-live-query';
 
 const REJECTION_TOASTS: Partial<Record<AskRejectionReason, ToastContent>> = {
   questionTooLong: {
@@ -51,7 +51,7 @@ export function useAnswerRunner(): AnswerRunner {
     const releaseLock = wakeLock.acquireLock();
     const result = await trackAnswerRun(threadId, (options) =>
       // The streamed text stays on screen until the saved answer has loaded.
-      operation(options).finally(() => reloadTopic(queryClient, 'threads')),
+      operation(options).finally(() => reloadTopics(queryClient, ['threads'])),
     ).catch((error: unknown) => showFailureToast('The answer wasn’t saved', error));
     releaseLock();
     void refreshModelStatus(localModel);

@@ -1,4 +1,4 @@
-import type { LibraryDocument } from '@/lib/documents/document';
+import { formatSummaryRequest } from '@/lib/formatting/format-summary-request';
 import type { Link, LinkAction } from '@/lib/links/parse-link';
 import type { LinkTarget } from '@/lib/links/resolve-link';
 
@@ -49,9 +49,4 @@ export function useLinkRunner(): (link: Link, target: LinkTarget) => void {
         return openLibrary(libraryId);
     }
   };
-}
-
-function formatSummaryRequest(documents: LibraryDocument[] | null): string {
-  if (documents === null) return 'Summarize this library';
-  return `Summarize ${documents.length === 1 ? documents[0].fileName : 'these documents'}`;
 }

@@ -39,11 +39,14 @@ export function useLiveQuery<Data>(options: LiveQueryOptions<Data>): LiveQuery<D
   });
 }
 
-/** Resolves once every mounted query of `topic` holds data read after this call. */
-export async function reloadTopic(queryClient: QueryClient, topic: DataTopic): Promise<void> {
+/** Resolves once every mounted query of `changedTopics` holds data read after this call. */
+export async function reloadTopics(
+  queryClient: QueryClient,
+  changedTopics: DataTopic[],
+): Promise<void> {
   const predicate = (query: Query): boolean => {
     const topics = query.meta?.topics;
-    return Array.isArray(topics) && topics.includes(topic);
+    return Array.isArray(topics) && changedTopics.some((topic) => topics.includes(topic));
   };
   // Invalidation alone would reuse a first load that began before the write.
   await queryClient.cancelQueries({ predicate });

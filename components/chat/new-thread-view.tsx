@@ -15,6 +15,10 @@ import type { QuestionHandler } from '@/hooks/use-ask-question';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { suggestQuestions } from '@/lib/answering/suggest-questions';
 import type { LibraryDocument } from '@/lib/documents/document';
+import {
+  formatSourceSelection,
+  formatSummaryRequest,
+} from '@/lib/formatting/format-summary-request';
 
 import { SourcesSheet, type SourceSelection } from './sources-sheet';
 
@@ -32,7 +36,7 @@ export function NewThreadView(props: NewThreadViewProps): ReactElement {
 
   function requestSummary(selectedIds: string[] | null): void {
     void onAsk({
-      question: `Summarize ${describeSelection(documents, selectedIds)}`,
+      question: formatSummaryRequest(selectDocuments(documents, selectedIds)),
       documentIds: selectedIds,
     });
   }
@@ -53,7 +57,7 @@ export function NewThreadView(props: NewThreadViewProps): ReactElement {
     <ScreenBody>
       <Hero
         title="What do you need to know?"
-        message={`Answers come only from ${describeSelection(documents, documentIds)}.`}
+        message={`Answers come only from ${formatSourceSelection(selectDocuments(documents, documentIds))}.`}
       />
       <Row gap="lg" style={styles.tiles}>
         <ActionTile
@@ -89,10 +93,13 @@ export function NewThreadView(props: NewThreadViewProps): ReactElement {
   );
 }
 
-function describeSelection(documents: LibraryDocument[], documentIds: string[] | null): string {
-  const selectedDocuments = documents.filter(({ id }) => documentIds?.includes(id) ?? true);
-  if (selectedDocuments.length === 1) return selectedDocuments[0].fileName;
-  return documentIds ? 'these documents' : 'this library';
+/** Returns null for a whole library of several documents. */
+function selectDocuments(
+  documents: LibraryDocument[],
+  documentIds: string[] | null,
+): LibraryDocument[] | null {
+  if (documentIds) return documents.filter(({ id }) => documentIds.includes(id));
+  return documents.length === 1 ? documents : null;
 }
 
 interface ActionTileProps {

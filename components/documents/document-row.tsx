@@ -18,6 +18,7 @@ import { useAction } from '@/hooks/use-action';
 import { useOpenSources } from '@/hooks/use-open-sources';
 import { useStartThread } from '@/hooks/use-start-thread';
 import type { ImportFailureReason, LibraryDocument } from '@/lib/documents/document';
+import { formatSummaryRequest } from '@/lib/formatting/format-summary-request';
 import { retryImport } from '@/lib/importing/retry-import';
 import { useImportProgressStore } from '@/stores/import-progress-store';
 
@@ -59,7 +60,7 @@ export function DocumentRow({ document, onDelete }: DocumentRowProps): ReactElem
       label: 'Summarize',
       icon: 'summarize',
       onPress: () =>
-        startThread({ libraryId, documentIds: [id], question: `Summarize ${fileName}` }),
+        startThread({ libraryId, documentIds: [id], question: formatSummaryRequest([document]) }),
     },
   ];
 
