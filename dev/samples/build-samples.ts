@@ -8,12 +8,22 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import type { TranscriptSegment } from '@/lib/services/transcriber';
+import { createPptx, createShape } from '@/test/fixtures/create-pptx';
 
 import { createDocx } from './create-docx';
+import slides from './sources/membranes.json';
 
 const SENTENCE_PAUSE_SEC = 0.7;
 const SCAN_EFFECTS =
   '-background white -rotate 0.4 +repage +level-colors #14141c,#f7f4ec -seed 1 -attenuate 0.15 +noise Gaussian -blur 0x0.5 -quality 60';
+
+const PDF_SOURCES = {
+  'Lease agreement.pdf': 'lease-agreement.html',
+  'AX-200 datasheet.pdf': 'ax-200.html',
+  'Flowline 7 manual.pdf': 'flowline-7.html',
+  'Vortex mini flyer.pdf': 'vortex-mini.html',
+};
+const RECORDING_SOURCES = { 'Walkthrough.ogg': 'walkthrough.txt', 'Lecture 4.ogg': 'lecture.txt' };
 
 const workDirectory = mkdtempSync(path.join(tmpdir(), 'ibid-samples-'));
 
@@ -67,18 +77,28 @@ function synthesizeRecording(sourcePath: string, outputPath: string): object {
   return { sha256, durationSec: roundTime(elapsedSec), segments };
 }
 
+function createSlideDeck(): Uint8Array {
+  return createPptx(
+    slides.map(({ title, points }) => ({
+      shapes: [createShape(title, 'title'), ...points.map((point) => createShape(point))],
+    })),
+  );
+}
+
 try {
-  printToPdf(getSourcePath('lease-agreement.html'), getOutputPath('Lease agreement.pdf'));
+  for (const [outputName, sourceName] of Object.entries(PDF_SOURCES)) {
+    printToPdf(getSourcePath(sourceName), getOutputPath(outputName));
+  }
   printToScan(getSourcePath('addendum.html'), getOutputPath('Addendum scan.jpg'));
   const houseRules = readFileSync(getSourcePath('house-rules.md'), 'utf8');
   writeFileSync(getOutputPath('House rules.docx'), createDocx(houseRules));
-  const transcript = synthesizeRecording(
-    getSourcePath('walkthrough.txt'),
-    getOutputPath('Walkthrough.ogg'),
+  writeFileSync(getOutputPath('Membranes.pptx'), createSlideDeck());
+  const transcripts = Object.entries(RECORDING_SOURCES).map(([outputName, sourceName]) =>
+    synthesizeRecording(getSourcePath(sourceName), getOutputPath(outputName)),
   );
   writeFileSync(
     path.join(__dirname, 'transcripts.json'),
-    `${JSON.stringify([transcript], null, 2)}\n`,
+    `${JSON.stringify(transcripts, null, 2)}\n`,
   );
 } finally {
   rmSync(workDirectory, { recursive: true });
