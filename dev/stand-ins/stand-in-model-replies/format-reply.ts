@@ -4,6 +4,7 @@ import { tokenizeText } from '@/lib/indexing/tokenize';
 import type { Candidate, Cell } from './list-candidates';
 
 const MAX_CELL_COUNT = 6;
+const YEAR = /^(?:19|20)\d\d$/;
 const FINAL_PUNCTUATION = /[.!?:。！？]["'”’)]?$/;
 
 /** Writes each candidate as a sentence with its label, and several table rows as a list. */
@@ -38,5 +39,6 @@ function formatRow(cells: Cell[], question: string): string {
 }
 
 function formatCell({ header, value }: Cell): string {
+  if (YEAR.test(header)) return `${value} in ${header}`;
   return header ? `${header}: ${value}` : value;
 }

@@ -75,7 +75,10 @@ function addContext(candidate: Candidate, candidates: Candidate[], question: str
   );
   const index = siblings.indexOf(candidate);
   const startIndex = DEPENDENT_START.test(text) ? Math.max(0, index - 1) : index;
-  if (text.endsWith(':')) return siblings.slice(startIndex, index + 1 + MAX_LIST_ITEM_COUNT);
+  if (text.endsWith(':')) {
+    const items = siblings.slice(index + 1, index + 1 + MAX_LIST_ITEM_COUNT);
+    return items.length > 0 ? [candidate, ...items] : [];
+  }
   const needsNextSentence =
     REASON_REQUEST.test(question) &&
     !hasRequestedValue(question, text) &&

@@ -21,8 +21,8 @@ const THESIS_WEIGHT = 1.5;
 const OPENING_WEIGHT = 1.2;
 
 const STATEMENT_END = /[.!。！]["'”’)]?$/;
-// Dot leaders, table cells, blanks of a form, code and addresses.
-const NON_PROSE = /\.\s?\.\s?\.\s?\.| \| |___|[{}=\\©]|https?:/;
+// Dot leaders, table cells, blanks of a form, code, links and bibliography entries.
+const NON_PROSE = /\.\s?\.\s?\.\s?\.| \| |___|[{}=\\©]|https?:|\b(?:vol|pp)\. \d/;
 const DEPENDENT_START =
   /^(?:[a-z]|(?:It|They|He|She|These|Those|Such|But|And|However|Also|Then|Thus|See|Note|For example|Otherwise)\b)/;
 const THESIS_CUES =

@@ -4,7 +4,7 @@ import type { StoredPage } from '@/lib/documents/page';
 import type { SqlExecutor } from '@/lib/services/sqlite-driver';
 import { sliceSpan } from '@/lib/text/text-span';
 
-import { isApparatusHeading } from './sample-passages';
+import { isReferenceHeading } from './reference-sections';
 
 const PAGE_RANGE = { startPageIndex: 0, pageCount: 20 };
 
@@ -26,7 +26,7 @@ export async function listTopics(
     .flatMap(listSectionHeadings)
     .map((heading) => heading.replace(HEADING_NUMBER, '').replace(HEADING_END, ''))
     .filter((topic) => TOPIC.test(topic) && !GENERIC_HEADING.test(topic))
-    .filter((topic) => !isApparatusHeading(topic));
+    .filter((topic) => !isReferenceHeading(topic));
   return [...new Set(topics.map(toRunningCase))];
 }
 

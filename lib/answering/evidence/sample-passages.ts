@@ -9,9 +9,6 @@ import { splitEvenly } from './order-items';
 // Doubling steps get past a table of contents or an index without reading all of it.
 const CANDIDATE_INDEXES = [0, 1, 2, 4, 8, 16, 32, 64];
 
-const APPARATUS_HEADING =
-  /^\W*(?:[\dA-Z]{1,3}\W+)?(?:(?:table of |short )?contents|references|bibliography|works cited|(?:\w+ )?index|acknowledge?ments?|signatures?)\W*$/i;
-
 /**
  * Returns up to `count` evenly spread passages of one document, in order. Each is the first prose
  * of its part of `outlines`. With `shouldReachEnd`, the last is the final prose: a conclusion.
@@ -21,7 +18,7 @@ export async function samplePassages(
   outlines: ChunkOutline[],
   { count, shouldReachEnd }: { count: number; shouldReachEnd: boolean },
 ): Promise<Passage[]> {
-  const parts = splitEvenly(outlines.length > count ? removeApparatus(outlines) : outlines, count);
+  const parts = splitEvenly(outlines, count);
   if (parts.length === 0) return [];
   if (shouldReachEnd && parts.length > 1) parts[parts.length - 1].reverse();
 
@@ -45,14 +42,4 @@ function clipPassage(passage: Passage, outline: ChunkOutline): Passage {
   const text = sliceSpan(passage.text, shiftSpan(outline, -passage.startOffset));
   const startsLater = outline.startOffset > passage.startOffset;
   return { ...passage, ...outline, text, ...(startsLater && { heading: null, tableHeader: null }) };
-}
-
-export function isApparatusHeading(heading: string): boolean {
-  return APPARATUS_HEADING.test(heading);
-}
-
-/** Drops contents, references and indexes, unless nothing else is left. */
-function removeApparatus(outlines: ChunkOutline[]): ChunkOutline[] {
-  const content = outlines.filter(({ heading }) => !isApparatusHeading(heading ?? ''));
-  return content.length > 0 ? content : outlines;
 }

@@ -6,6 +6,7 @@ import { isSlideDeck } from '@/lib/extraction/file-format';
 import type { Passage } from '@/lib/retrieval/passage';
 
 import { createDocumentHeading, type Section, type SectionHeading } from './evidence';
+import { cutAtReferenceHeading, isReferenceHeading } from './reference-sections';
 import { splitEvenly, spreadItems } from './order-items';
 import { samplePassages } from './sample-passages';
 
@@ -25,10 +26,12 @@ const MIN_PASSAGES_PER_SECTION = 3;
 /** Several documents get a section each. One document is divided by page, slide or time. */
 export async function createSummarySections(
   run: AnswerRun,
-  ranges: DocumentRange[],
+  fullRanges: DocumentRange[],
   passageCount: number,
 ): Promise<Section<Passage>[]> {
   const { sectionCount } = MODE_LIMITS[run.mode].summary;
+  const canReadAll = fullRanges.flatMap(({ outlines }) => outlines).length <= passageCount;
+  const ranges = canReadAll ? fullRanges : fullRanges.map(removeReferenceSections);
   const sectionOutlines =
     ranges.length === 1
       ? divideRange(ranges[0], sectionCount)
@@ -46,12 +49,18 @@ export async function createSummarySections(
       count: counts[index],
       shouldReachEnd: ranges.length === sizes.length || isLastSection,
     };
-    const passages = await samplePassages(run.context.database, outlines, sample);
+    const samples = await samplePassages(run.context.database, outlines, sample);
+    const passages = canReadAll ? samples : samples.map(cutAtReferenceHeading);
     // A small window keeps only each section's first passage, which must include the very end.
     if (ranges.length === 1 && isLastSection) passages.reverse();
     sections.push({ heading, passages: spreadItems(passages) });
   }
   return sections;
+}
+
+function removeReferenceSections({ document, outlines }: DocumentRange): DocumentRange {
+  const content = outlines.filter(({ heading }) => !isReferenceHeading(heading ?? ''));
+  return { document, outlines: content.length > 0 ? content : outlines };
 }
 
 /** Shares `totalCount` equally, and passes on what exceeds a capacity. */

@@ -85,6 +85,15 @@ describe('a summary in Maximum', () => {
   });
 });
 
+it('spends no passage of a partial summary on the references', async () => {
+  const paper = `## Method\n\n${createManual(12)}\n\n## References\n\n${createManual(6).replaceAll('pump', 'Zanzibar')}`;
+  const { getAnswerTo, model } = await createChat({ 'Paper.md': paper });
+
+  await getAnswerTo('Summarize the paper');
+
+  expect(model.takeInputs('summary')[0]).not.toContain('Zanzibar');
+});
+
 it('divides a recording by time and states its minutes', async () => {
   const services = { transcriber: createLectureTranscriber(20) };
   const { getAnswerTo } = await createChat(
