@@ -50,7 +50,8 @@ export function Navigation(): ReactElement | null {
       onReady={handleReady}
     >
       <PaperProvider theme={createPaperTheme(colors, isDark)}>
-        <View aria-hidden={hasOverlay} style={layoutStyles.fill}>
+        {/* If collapsable, each change of aria-hidden would reparent the native stack. */}
+        <View collapsable={false} aria-hidden={hasOverlay} style={layoutStyles.fill}>
           <RootStack initialRouteName={isFirstLaunch ? 'CapabilityGate' : 'Libraries'} />
         </View>
         {isReady && !isFirstLaunch && <GlobalHandlers />}

@@ -30,7 +30,12 @@ export function RootStack({
   return (
     <Stack.Navigator
       initialRouteName={initialRouteName}
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'fade' : 'default',
+        // iOS 26 would take swipes on rows, pages and the timeline as a back gesture.
+        fullScreenGestureEnabled: false,
+      }}
     >
       <Stack.Screen name="Libraries" component={LibrariesScreen} />
       <Stack.Screen name="CapabilityGate" component={CapabilityGateScreen} />

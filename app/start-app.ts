@@ -54,6 +54,9 @@ function connectRuntime(runtime: Runtime): StartupResult {
     void refreshModelStatus(runtime.services.localModel);
   });
 
+  // The first reading may have been taken before the app became active.
+  void refreshModelStatus(runtime.services.localModel);
+
   async function stopApp(): Promise<void> {
     appStateSubscription.remove();
     await stopRuntime(runtime);

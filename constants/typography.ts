@@ -54,3 +54,6 @@ export const MAX_FONT_SCALE: Partial<Record<TextVariant, number>> = {
   sheetTitle: 1.5,
   figure: 1.3,
 };
+
+/** Headers, tabs and mode controls do not scroll, so they scale less and leave space for content. */
+export const MAX_CHROME_FONT_SCALE = 1.25;

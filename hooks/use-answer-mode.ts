@@ -1,5 +1,5 @@
 import type { AnswerMode } from '@/lib/threads/message';
-import { useChatStore } from '@/stores/chat-store';
+import { useThreadModeStore } from '@/stores/thread-mode-store';
 
 import { usePlanUsage } from './use-plan-usage';
 import { useSettings } from './use-settings';
@@ -11,7 +11,7 @@ export function useDefaultMode(): AnswerMode {
 /** The mode in which the thread's next question runs. */
 export function useThreadMode(threadId: string): AnswerMode {
   const defaultMode = useDefaultMode();
-  const selectedMode = useChatStore((composers) => composers[threadId]?.mode);
+  const selectedMode = useThreadModeStore((modes) => modes[threadId]);
   return useAvailableMode(selectedMode ?? defaultMode);
 }
 

@@ -4,24 +4,22 @@ import type { LibraryDocument } from '@/lib/documents/document';
 
 import { useLiveQuery, type LiveQuery } from './use-live-query';
 
+export interface ListedDocument extends LibraryDocument {
+  /** Also true during a rebuild, while the document's old index still serves. */
+  isSearchable: boolean;
+}
+
 /** Newest first, so that a running import is at the top of the list. */
-export function useDocuments(libraryId: string): LiveQuery<LibraryDocument[]> {
+export function useDocuments(libraryId: string): LiveQuery<ListedDocument[]> {
   return useLiveQuery({
     key: ['documents', libraryId],
     topics: ['documents'],
-    load: async ({ database }) => (await listDocuments(database, libraryId)).reverse(),
-  });
-}
-
-/** The documents that questions can use, including those whose old index serves during a rebuild. */
-export function useSearchableDocuments(libraryId: string): LiveQuery<LibraryDocument[]> {
-  return useLiveQuery({
-    key: ['searchableDocuments', libraryId],
-    topics: ['documents'],
     async load({ database }) {
-      const searchableIds = new Set(await listSearchableDocumentIds(database, libraryId));
       const documents = await listDocuments(database, libraryId);
-      return documents.filter((document) => searchableIds.has(document.id));
+      const searchableIds = new Set(await listSearchableDocumentIds(database, libraryId));
+      return documents
+        .reverse()
+        .map((document) => ({ ...document, isSearchable: searchableIds.has(document.id) }));
     },
   });
 }

@@ -3,7 +3,7 @@ import { StackActions } from '@react-navigation/native';
 import type { RootStackParamList } from '@/constants/routes';
 import { useRuntime } from '@/contexts/runtime-context';
 import { askQuestion } from '@/lib/answering/ask-question';
-import { updateComposer } from '@/stores/chat-store';
+import { selectThreadMode } from '@/stores/thread-mode-store';
 
 import { useDefaultMode } from './use-answer-mode';
 import { useAnswerRunner } from './use-answer-runner';
@@ -26,13 +26,16 @@ export function useStartThread(): (start: ThreadStart) => void {
   const defaultMode = useDefaultMode();
 
   return ({ libraryId, documentIds, question, isFromLink }) => {
+    // The first tap of a double tap has already moved the focus to Chat.
+    if (!isFromLink && !navigation.isFocused()) return;
+
     const threadId = runtime.services.createUuid();
     const params: RootStackParamList['Chat'] = { libraryId, threadId, documentIds };
     navigation.dispatch(StackActions.push('Chat', params));
     if (question === undefined) return;
 
     const mode = isFromLink ? 'standard' : defaultMode;
-    updateComposer(threadId, { mode });
+    selectThreadMode(threadId, mode);
     void runAnswer(threadId, (options) =>
       askQuestion(
         runtime,

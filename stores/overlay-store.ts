@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-/** Counts open sheets and dialogs, so that screen readers skip the screen behind them. */
+/** Counts open sheets, dialogs and menus, so that screen readers skip the screen behind them. */
 export const useOverlayStore = create(() => ({ overlayCount: 0 }));
 
 /** Returns the function to call when the overlay closes. */

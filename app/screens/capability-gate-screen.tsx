@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { UnavailableModelContent } from '@/components/gate/unavailable-model-content';
 import { WelcomeContent } from '@/components/gate/welcome-content';
 import { Button } from '@/components/ui/button';
+import { Header } from '@/components/ui/header';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/screen';
 import type { ScreenProps } from '@/constants/routes';
 import { useRuntime } from '@/contexts/runtime-context';
@@ -42,6 +43,7 @@ export function CapabilityGateScreen({ navigation }: ScreenProps<'CapabilityGate
   const readyLabel = isFirstLaunch ? 'Get started' : 'Continue';
   return (
     <Screen>
+      {!isFirstLaunch && <Header />}
       <ScreenBody>
         {status === 'ready' ? <WelcomeContent /> : <UnavailableModelContent status={status} />}
       </ScreenBody>

@@ -68,7 +68,8 @@ function Chat({
       )}
       <Composer
         threadId={threadId}
-        placeholder={isNewThread ? 'Ask your files' : 'Ask a follow-up'}
+        libraryId={library.id}
+        isNewThread={isNewThread}
         onAsk={askQuestion}
       />
     </>

@@ -6,7 +6,6 @@ import { LatestThreadSection } from '@/components/libraries/latest-thread-sectio
 import { LibraryCard } from '@/components/libraries/library-card';
 import { NewLibrarySheet } from '@/components/libraries/new-library-sheet';
 import { RestoreSheet } from '@/components/libraries/restore-sheet';
-import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { HeaderBar } from '@/components/ui/header';
@@ -16,6 +15,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { OverflowMenu, type MenuAction } from '@/components/ui/overflow-menu';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/screen';
+import { ScreenTitle } from '@/components/ui/screen-title';
 import { Touchable } from '@/components/ui/touchable';
 import type { ScreenProps } from '@/constants/routes';
 import { useLibraries } from '@/hooks/use-libraries';
@@ -79,9 +79,7 @@ export function LibrariesScreen({ navigation }: ScreenProps<'Libraries'>): React
 function LibraryList({ libraries }: { libraries: Library[] }): ReactElement {
   return (
     <ScreenBody>
-      <AppText role="heading" variant="screenTitle">
-        Libraries
-      </AppText>
+      <ScreenTitle title="Libraries" />
       {libraries.map((library) => (
         <LibraryCard key={library.id} library={library} />
       ))}

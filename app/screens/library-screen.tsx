@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { DocumentsTab } from '@/components/documents/documents-tab';
 import { LibraryMenu } from '@/components/libraries/library-menu';
 import { LibraryTabBar } from '@/components/libraries/library-tab-bar';
-import { formatDocumentCount, STORAGE_MODE_BADGES } from '@/components/libraries/library-text';
+import { formatLibraryFacts } from '@/components/libraries/library-text';
 import { ThreadsTab } from '@/components/threads/threads-tab';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
@@ -40,7 +40,7 @@ function LibraryHeader({ library }: { library: Library }): ReactElement {
   return (
     <Header
       title={library.name}
-      subtitle={`${formatDocumentCount(library)} · ${STORAGE_MODE_BADGES[library.storageMode].label}`}
+      subtitle={formatLibraryFacts(library)}
       actions={
         <>
           {library.readyDocumentCount > 0 && (

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import catalog from '@/assets/licenses/licenses.json';
-import { ScreenTitle } from '@/components/settings/screen-title';
+import { ScreenTitle } from '@/components/ui/screen-title';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Header } from '@/components/ui/header';

@@ -6,7 +6,7 @@ import { LocalDataCard } from '@/components/privacy/local-data-card';
 import { OutboundItemCard } from '@/components/privacy/outbound-item-card';
 import { OutboundOptions } from '@/components/privacy/outbound-options';
 import { NO_OUTBOUND_DATA_TEXT } from '@/components/privacy/summarize-outbound-data';
-import { ScreenTitle } from '@/components/settings/screen-title';
+import { ScreenTitle } from '@/components/ui/screen-title';
 import { Card } from '@/components/ui/card';
 import { Header } from '@/components/ui/header';
 import { Column } from '@/components/ui/layout';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { CloudPolicySection } from '@/components/settings/cloud-policy-section';
 import { DefaultModeSection } from '@/components/settings/default-mode-section';
 import { DeviceSection } from '@/components/settings/device-section';
-import { ScreenTitle } from '@/components/settings/screen-title';
+import { ScreenTitle } from '@/components/ui/screen-title';
 import { AppText } from '@/components/ui/app-text';
 import { Header } from '@/components/ui/header';
 import { Column, layoutStyles } from '@/components/ui/layout';

@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 
-import { ScreenTitle } from '@/components/settings/screen-title';
+import { ScreenTitle } from '@/components/ui/screen-title';
 import { SHORTCUT_CATALOG } from '@/components/shortcuts/shortcut-catalog';
 import { ShortcutRow } from '@/components/shortcuts/shortcut-row';
 import { AppText } from '@/components/ui/app-text';

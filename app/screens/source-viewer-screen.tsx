@@ -8,6 +8,7 @@ import { layoutStyles, Row } from '@/components/ui/layout';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/screen';
 import { SourceContent } from '@/components/viewer/source-content';
+import { DELETED_SOURCE_NOTICE } from '@/constants/answer-labels';
 import type { ScreenProps, SourceTarget } from '@/constants/routes';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { openSource } from '@/lib/viewing/open-source';
@@ -66,12 +67,7 @@ function SourceLoader({ target }: { target: SourceTarget }): ReactElement {
       <QueryView query={sourceQuery}>
         {() => (
           <ScreenBody>
-            <Hero
-              icon="delete-outline"
-              accent="warning"
-              title="Source deleted"
-              message="This document is no longer in the library."
-            />
+            <Hero accent="warning" {...DELETED_SOURCE_NOTICE} />
           </ScreenBody>
         )}
       </QueryView>

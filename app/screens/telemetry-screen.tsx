@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { ScreenTitle } from '@/components/settings/screen-title';
+import { ScreenTitle } from '@/components/ui/screen-title';
 import { TelemetryCharts } from '@/components/telemetry/telemetry-charts';
 import { TelemetryIntro } from '@/components/telemetry/telemetry-intro';
 import { Button } from '@/components/ui/button';
@@ -58,7 +58,7 @@ export function TelemetryScreen(): ReactElement {
 function ClearTelemetryButton(): ReactElement {
   const runtime = useRuntime();
   const [isConfirming, setIsConfirming] = useState(false);
-  const clearRuns = useAction(async () => {
+  const clearAction = useAction(async () => {
     setIsConfirming(false);
     await clearTelemetry(runtime);
   }, 'Telemetry wasn’t cleared');
@@ -74,7 +74,7 @@ function ClearTelemetryButton(): ReactElement {
           title="Clear telemetry?"
           message="This erases the recorded timings and counts. Your threads and files stay."
           confirmLabel="Clear"
-          onConfirm={clearRuns.run}
+          onConfirm={clearAction.run}
           onCancel={() => setIsConfirming(false)}
         />
       )}

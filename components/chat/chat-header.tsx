@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { DeleteThreadDialog, RenameThreadSheet } from '@/components/threads/thread-dialogs';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
-import { OverflowMenu, type MenuAction } from '@/components/ui/overflow-menu';
+import { createDeleteAction, OverflowMenu, type MenuAction } from '@/components/ui/overflow-menu';
 import { useRuntime } from '@/contexts/runtime-context';
 import { useAction } from '@/hooks/use-action';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -82,12 +82,7 @@ function ThreadMenu({ thread }: { thread: Thread }): ReactElement {
     { label: 'Rename', icon: 'edit', onPress: () => setOverlay('rename') },
     { label: 'Export as Markdown', icon: 'ios-share', onPress: () => exportAction.run(thread) },
     ...(thread.cloudAlways ? [withdrawMenuAction] : []),
-    {
-      label: 'Delete',
-      icon: 'delete-outline',
-      isDestructive: true,
-      onPress: () => setOverlay('delete'),
-    },
+    createDeleteAction(() => setOverlay('delete')),
   ];
 
   return (

@@ -13,24 +13,35 @@ import { StatTile } from '@/components/ui/stat-tile';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { useConversation } from '@/hooks/use-threads';
 import { formatNumber } from '@/lib/formatting/format-quantity';
-import { useAnswerRunStore, type PendingConsent } from '@/stores/answer-run-store';
+import { useConsentStore, type PendingConsent } from '@/stores/consent-store';
 
 /** Shows the consent request of any running answer, also after its Chat screen was left. */
 export function CloudConsentHost(): ReactElement | null {
-  const consent = useAnswerRunStore(
-    (runs) => Object.values(runs).find((run) => run?.consent)?.consent,
-  );
+  const consent = useConsentStore(({ queue }) => queue.at(0));
   return consent ? <CloudConsentSheet key={consent.threadId} {...consent} /> : null;
 }
 
-function CloudConsentSheet({ request, resolveConsent }: PendingConsent): ReactElement {
+function CloudConsentSheet({ threadId, request, resolveConsent }: PendingConsent): ReactElement {
+  const messages = useConversation(threadId).data?.messages ?? [];
+  const question =
+    messages[
+      messages.findIndex(
+        (message) => message.role === 'assistant' && message.status === 'pending',
+      ) - 1
+    ];
   return (
     <Sheet accent="cloud" onClose={() => resolveConsent('notNow')}>
       <Row gap="md">
         <IconTile icon="cloud-upload" tone="cloud" />
         <SheetTitle>Use the private cloud?</SheetTitle>
       </Row>
+      {question && (
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          “{question.text}”
+        </AppText>
+      )}
       <AppText>
         This question needs more evidence than the model on this phone can read at once. Apple’s
         Private Cloud Compute can read it all.

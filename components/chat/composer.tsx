@@ -1,46 +1,47 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, layoutStyles, Row } from '@/components/ui/layout';
 import { ScreenFooter } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
+import { useServices } from '@/contexts/services-context';
 import type { QuestionHandler } from '@/hooks/use-ask-question';
 import { useDictation } from '@/hooks/use-dictation';
 import { stopAnswerRun, useIsAnswering } from '@/stores/answer-run-store';
-import { updateComposer, useChatStore } from '@/stores/chat-store';
+import { getDraft, setDraft, useDraft } from '@/stores/draft-store';
 
 import { ModeSelector } from './mode-selector';
-import { useRef } from 'react';
-import { useServices } from '@/contexts/services-context';
 
 // Stop replaces Send under the finger, so the second tap of a double tap must not cancel the run.
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface ComposerProps {
+  libraryId: string;
   threadId: string;
-  placeholder: string;
+  isNewThread: boolean;
   onAsk: QuestionHandler;
 }
 
-export function Composer({ threadId, placeholder, onAsk }: ComposerProps): ReactElement {
+export function Composer({ libraryId, threadId, isNewThread, onAsk }: ComposerProps): ReactElement {
   const { clock } = useServices();
-  const draft = useChatStore((composers) => composers[threadId]?.draft ?? '');
+  // A thread without messages cannot be reopened, so its draft belongs to the library.
+  const draftKey = isNewThread ? libraryId : threadId;
+  const draft = useDraft(draftKey);
   const isAnswering = useIsAnswering(threadId);
   const dictation = useDictation();
   const sentAtMsRef = useRef(-Infinity);
-  const setDraft = (text: string): void => updateComposer(threadId, { draft: text });
-  const getDraft = (): string => useChatStore.getState()[threadId]?.draft ?? '';
+  const placeholder = isNewThread ? 'Ask your files' : 'Ask a follow-up';
 
   async function sendDraft(): Promise<void> {
     if (dictation.isListening) return dictation.stopListening();
-    const question = getDraft();
+    const question = getDraft(draftKey);
     if (isAnswering || question.trim() === '') return;
     sentAtMsRef.current = clock.getMonotonicMs();
-    setDraft('');
+    setDraft(draftKey, '');
     Keyboard.dismiss();
     const isSaved = await onAsk({ question });
-    if (!isSaved && getDraft() === '') setDraft(question);
+    if (!isSaved && getDraft(draftKey) === '') setDraft(draftKey, question);
   }
 
   function stopAnswer(): void {
@@ -59,7 +60,9 @@ export function Composer({ threadId, placeholder, onAsk }: ComposerProps): React
     <IconButton
       icon="mic-none"
       label="Ask by voice"
-      onPress={() => dictation.startListening((text) => setDraft(`${draft} ${text}`.trim()))}
+      onPress={() =>
+        dictation.startListening((text) => setDraft(draftKey, `${draft} ${text}`.trim()))
+      }
     />
   );
 
@@ -77,7 +80,7 @@ export function Composer({ threadId, placeholder, onAsk }: ComposerProps): React
               blurOnSubmit
               value={draft}
               trailing={microphoneButton}
-              onChangeText={setDraft}
+              onChangeText={(text) => setDraft(draftKey, text)}
               onSubmitEditing={sendDraft}
             />
           </View>

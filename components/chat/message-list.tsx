@@ -26,6 +26,8 @@ export function MessageList({ messages, onAsk }: MessageListProps): ReactElement
     <ScreenList
       {...scrollProps}
       data={messages}
+      // Corrects the offset as the rows above are measured for the first time.
+      maintainVisibleContentPosition={{ disabled: false }}
       keyboardDismissMode="on-drag"
       keyExtractor={(message) => message.id}
       getItemType={(message) => message.role}

@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Column, layoutStyles } from '@/components/ui/layout';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { ANSWER_MODE_TEXT } from '@/constants/answer-modes';
+import { SPACING } from '@/constants/theme';
+import { MAX_CHROME_FONT_SCALE } from '@/constants/typography';
 import { useThreadMode } from '@/hooks/use-answer-mode';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { usePlanUsage } from '@/hooks/use-plan-usage';
 import { ANSWER_MODES } from '@/lib/threads/message';
-import { updateComposer } from '@/stores/chat-store';
-import { Pressable } from 'react-native';
-import { SPACING } from '@/constants/theme';
-
-// The composer shares the screen with the keyboard, so its chrome scales less than the messages.
-const MAX_HINT_FONT_SCALE = 1.3;
+import { selectThreadMode } from '@/stores/thread-mode-store';
 
 export function ModeSelector({ threadId }: { threadId: string }): ReactElement {
   const navigation = useAppNavigation();
@@ -32,7 +30,7 @@ export function ModeSelector({ threadId }: { threadId: string }): ReactElement {
 
   const hintProps = {
     variant: 'caption',
-    maxFontSizeMultiplier: MAX_HINT_FONT_SCALE,
+    maxFontSizeMultiplier: MAX_CHROME_FONT_SCALE,
     style: layoutStyles.centerText,
   } as const;
   return (
@@ -56,7 +54,7 @@ export function ModeSelector({ threadId }: { threadId: string }): ReactElement {
         label="Answer mode"
         segments={segments}
         selectedValue={mode}
-        onSelect={(value) => updateComposer(threadId, { mode: value })}
+        onSelect={(value) => selectThreadMode(threadId, value)}
       />
     </Column>
   );

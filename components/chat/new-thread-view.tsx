@@ -154,6 +154,6 @@ function SuggestedQuestions({
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexWrap: 'wrap', alignItems: 'stretch', marginBottom: SPACING.sm },
+  tiles: { flexWrap: 'wrap', marginBottom: SPACING.sm },
   tile: { flexGrow: 1, minWidth: '46%' },
 });

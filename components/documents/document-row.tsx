@@ -15,6 +15,7 @@ import { useRuntime } from '@/contexts/runtime-context';
 import { useServices } from '@/contexts/services-context';
 import { showToast } from '@/hooks/show-toast';
 import { useAction } from '@/hooks/use-action';
+import type { ListedDocument } from '@/hooks/use-documents';
 import { useOpenSources } from '@/hooks/use-open-sources';
 import { useStartThread } from '@/hooks/use-start-thread';
 import type { ImportFailureReason, LibraryDocument } from '@/lib/documents/document';
@@ -26,26 +27,27 @@ import { describeImportFailure } from './describe-import-failure';
 import { DOCUMENT_STATUS_BADGES, formatDocumentFacts } from './document-text';
 
 interface DocumentRowProps {
-  document: LibraryDocument;
+  document: ListedDocument;
   onDelete: (document: LibraryDocument) => void;
 }
 
 export function DocumentRow({ document, onDelete }: DocumentRowProps): ReactElement {
   const openSources = useOpenSources();
   const startThread = useStartThread();
-  const { id, libraryId, fileName, sha256, status, error } = document;
-  const isReady = status === 'ready';
+  const { id, libraryId, fileName, sha256, status, error, isSearchable } = document;
   const isInProgress =
     status === 'extracting' || status === 'transcribing' || status === 'indexing';
 
   function openDocument(): void {
-    if (isReady)
+    if (isSearchable)
       openSources([{ documentId: id, sha256, label: null, passageSpan: null, supportSpan: null }]);
     else
       showToast({
         icon: 'hourglass-empty',
         title: 'This file isn’t ready',
-        message: 'It opens once Ibid has read it.',
+        message: error
+          ? describeImportFailure(error, document.format)
+          : 'It opens once Ibid has read it.',
       });
   }
 
@@ -68,7 +70,7 @@ export function DocumentRow({ document, onDelete }: DocumentRowProps): ReactElem
     <SwipeableRow
       itemId={id}
       itemName={fileName}
-      actions={isReady ? readyActions : []}
+      actions={isSearchable ? readyActions : []}
       onPress={openDocument}
       onDelete={() => onDelete(document)}
       footer={

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatDocumentCount, STORAGE_MODE_BADGES } from '@/components/libraries/library-text';
+import { formatLibraryFacts } from '@/components/libraries/library-text';
 import { NewLibrarySheet } from '@/components/libraries/new-library-sheet';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
@@ -69,7 +69,7 @@ function LibraryOption({
   library: Library;
   onPress: () => void;
 }): ReactElement {
-  const subtitle = `${formatDocumentCount(library)} · ${STORAGE_MODE_BADGES[library.storageMode].label}`;
+  const subtitle = formatLibraryFacts(library);
   return (
     <Card aria-label={`${library.name}, ${subtitle}`} onPress={onPress}>
       <ListRow

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
+import { CheckList } from '@/components/ui/check-list';
 import { Hero } from '@/components/ui/hero';
 import { Icon } from '@/components/ui/icon';
 import { Divider, layoutStyles, Row } from '@/components/ui/layout';
@@ -28,12 +29,7 @@ export function UnavailableModelContent({ status }: { status: UnavailableStatus 
       />
       <Card accent="brand">
         <Section label="What still works">
-          {WORKING_FEATURES.map((feature) => (
-            <Row key={feature}>
-              <Icon name="check-circle" size={22} color="successText" />
-              <AppText style={layoutStyles.fill}>{feature}</AppText>
-            </Row>
-          ))}
+          <CheckList items={WORKING_FEATURES} />
           <Divider />
           <Row accessible aria-label="Not available: written answers and summaries">
             <Icon

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
-import { OverflowMenu, type MenuAction } from '@/components/ui/overflow-menu';
+import { createDeleteAction, OverflowMenu, type MenuAction } from '@/components/ui/overflow-menu';
 import { RenameSheet } from '@/components/ui/rename-sheet';
 import { useRuntime } from '@/contexts/runtime-context';
 import { useAction } from '@/hooks/use-action';
@@ -36,12 +36,7 @@ export function LibraryMenu({ library }: { library: Library }): ReactElement {
     library.storageMode === 'local'
       ? { label: 'Use cloud drive', icon: 'cloud', onPress: requestCloudDrive }
       : { label: 'Make Local Only', icon: 'lock', onPress: () => setOverlay('storageMode') },
-    {
-      label: 'Delete',
-      icon: 'delete-outline',
-      isDestructive: true,
-      onPress: () => setOverlay('delete'),
-    },
+    createDeleteAction(() => setOverlay('delete')),
   ];
 
   return (

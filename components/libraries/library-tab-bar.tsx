@@ -3,24 +3,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { playPressHaptic } from '@/components/ui/haptics';
 import { Icon } from '@/components/ui/icon';
 import { layoutStyles } from '@/components/ui/layout';
 import { Touchable } from '@/components/ui/touchable';
 import { BORDER_WIDTH, SPACING } from '@/constants/theme';
+import { MAX_CHROME_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
-
-// "DOCUMENTS" and its icon fill half of a 320 pt screen at this scale.
-const MAX_LABEL_FONT_SCALE = 1.25;
 
 export function LibraryTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const colors = useColors();
-
-  function selectTab(routeName: string): void {
-    playPressHaptic();
-    navigation.navigate(routeName);
-  }
-
   return (
     <View role="tablist" style={layoutStyles.row}>
       {state.routes.map((route, index) => {
@@ -35,7 +26,7 @@ export function LibraryTabBar({ state, navigation }: BottomTabBarProps): ReactEl
             role="tab"
             aria-label={route.name}
             aria-selected={isSelected}
-            onPress={() => selectTab(route.name)}
+            onPress={() => navigation.navigate(route.name)}
             style={[layoutStyles.row, styles.tab]}
           >
             <Icon
@@ -46,7 +37,7 @@ export function LibraryTabBar({ state, navigation }: BottomTabBarProps): ReactEl
             <AppText
               variant="label"
               color={color}
-              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
               style={styles.label}
             >
               {route.name}

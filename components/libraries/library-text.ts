@@ -21,6 +21,11 @@ export function formatDocumentCount(library: Library): string {
     : formatCount(library.documentCount, 'document');
 }
 
+/** Returns "4 documents · Local Only". */
+export function formatLibraryFacts(library: Library): string {
+  return `${formatDocumentCount(library)} · ${STORAGE_MODE_BADGES[library.storageMode].label}`;
+}
+
 /** While building, names the document in progress: "Building 31 of 38". */
 export function formatIndexState({
   indexState,

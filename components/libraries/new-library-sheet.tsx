@@ -13,7 +13,9 @@ import { useLibraryFailureReporter } from '@/hooks/use-library-failure-reporter'
 import { usePlanUsage } from '@/hooks/use-plan-usage';
 import { MAX_LIBRARY_NAME_LENGTH, type Library, type StorageMode } from '@/lib/libraries/library';
 import { createLibrary } from '@/lib/libraries/library-operations';
-import { useLibraryDraftStore } from '@/stores/library-draft-store';
+import { setDraft, useDraft } from '@/stores/draft-store';
+
+const NAME_DRAFT_KEY = 'newLibraryName';
 
 interface NewLibrarySheetProps {
   onCreated: (library: Library) => void;
@@ -34,12 +36,12 @@ function NewLibraryForm({ onCreated, onClose }: NewLibrarySheetProps): ReactElem
   const driveName = useDriveName();
   const reportFailure = useLibraryFailureReporter();
   const hasCloudDrive = usePlanUsage().data?.limits.hasCloudDrive;
-  const name = useLibraryDraftStore((draft) => draft.name);
+  const name = useDraft(NAME_DRAFT_KEY);
   const [storageMode, setStorageMode] = useState<StorageMode>('local');
   const [isNameInvalid, setIsNameInvalid] = useState(false);
 
   function changeName(newName: string): void {
-    useLibraryDraftStore.setState({ name: newName });
+    setDraft(NAME_DRAFT_KEY, newName);
     setIsNameInvalid(false);
   }
 

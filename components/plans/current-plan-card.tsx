@@ -51,7 +51,7 @@ export function CurrentPlanCard({ usage }: { usage: PlanUsage }): ReactElement {
 
 function SubscriptionRow({ usage }: { usage: PlanUsage }): ReactElement {
   const { billing, clock } = useServices();
-  const openSettings = useAction(() => billing.openSubscriptionSettings(), 'The store didn’t open');
+  const manageAction = useAction(() => billing.openSubscriptionSettings(), 'The store didn’t open');
   return (
     <Column gap="xs" style={styles.subscriptionRow}>
       <Divider />
@@ -59,7 +59,7 @@ function SubscriptionRow({ usage }: { usage: PlanUsage }): ReactElement {
         <AppText variant="caption" color="textMuted">
           {describeBillingPeriod(usage, clock.getCurrentDate())}
         </AppText>
-        <LinkButton label="Manage" aria-label="Manage subscriptions" onPress={openSettings.run} />
+        <LinkButton label="Manage" aria-label="Manage subscriptions" onPress={manageAction.run} />
       </Row>
     </Column>
   );

@@ -7,14 +7,16 @@ import { showToast } from '@/hooks/show-toast';
 import { useAction } from '@/hooks/use-action';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { deleteAllData } from '@/lib/importing/deletion';
+import { clearDrafts } from '@/stores/draft-store';
 
 export function DeleteAllDataButton({ hasDriveCopies }: { hasDriveCopies: boolean }): ReactElement {
   const runtime = useRuntime();
   const navigation = useAppNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const deletion = useAction(async () => {
+  const deleteAction = useAction(async () => {
     await deleteAllData(runtime).finally(() => setIsConfirming(false));
+    clearDrafts();
     navigation.reset({ routes: [{ name: 'Libraries' }] });
     showToast({ icon: 'check-circle', title: 'All data deleted' });
   }, 'Not everything was deleted');
@@ -29,7 +31,7 @@ export function DeleteAllDataButton({ hasDriveCopies }: { hasDriveCopies: boolea
         icon="delete-forever"
         variant="outline"
         tone="error"
-        isBusy={deletion.isPending}
+        isBusy={deleteAction.isPending}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
@@ -37,8 +39,8 @@ export function DeleteAllDataButton({ hasDriveCopies }: { hasDriveCopies: boolea
           title="Delete all data?"
           message={`This erases every library, document, thread and setting in Ibid ${location}. It can’t be undone. Your original files and your plan stay.`}
           confirmLabel="Delete everything"
-          isBusy={deletion.isPending}
-          onConfirm={deletion.run}
+          isBusy={deleteAction.isPending}
+          onConfirm={deleteAction.run}
           onCancel={() => setIsConfirming(false)}
         />
       )}

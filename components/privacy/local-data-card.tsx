@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
-import { Divider, layoutStyles, Row } from '@/components/ui/layout';
+import { CheckList } from '@/components/ui/check-list';
+import { Divider } from '@/components/ui/layout';
 import { Section } from '@/components/ui/section';
 
 const LOCAL_DATA_KINDS = [
@@ -17,12 +17,7 @@ export function LocalDataCard(): ReactElement {
   return (
     <Card accent="brand">
       <Section label="What stays on this phone">
-        {LOCAL_DATA_KINDS.map((dataKind) => (
-          <Row key={dataKind}>
-            <Icon name="check-circle" size={22} color="successText" />
-            <AppText style={layoutStyles.fill}>{dataKind}</AppText>
-          </Row>
-        ))}
+        <CheckList items={LOCAL_DATA_KINDS} />
         <Divider />
         <AppText variant="caption" color="textMuted">
           Local Only libraries are left out of your phone’s cloud backup, so keep your original

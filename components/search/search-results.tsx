@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SourceCaption } from '@/components/sources/source-row';
@@ -58,9 +59,13 @@ function ResultList({ results }: { results: SearchResult[] }): ReactElement {
     createSourceTarget(passage, null, sentenceSpan),
   );
   const matchStyle = { backgroundColor: colors.highlight };
+  const listRef = useRef<FlashListRef<SearchResult>>(null);
+
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [results]);
 
   return (
     <ScreenList
+      ref={listRef}
       data={results}
       keyboardDismissMode="on-drag"
       keyExtractor={({ passage }) => passage.chunkId}

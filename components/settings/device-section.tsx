@@ -35,7 +35,7 @@ export function DeviceSection({ telemetryOn }: { telemetryOn: boolean }): ReactE
           onPress={() => navigation.navigate('Telemetry')}
           control={
             <Switch
-              aria-label="Record telemetry"
+              accessibilityLabel="Record telemetry"
               value={telemetryOn}
               onValueChange={(isOn: boolean) => updateSettings({ telemetryOn: isOn })}
             />

@@ -13,7 +13,7 @@ import type { Shortcut } from './shortcut-catalog';
 export function ShortcutRow({ shortcut }: { shortcut: Shortcut }): ReactElement {
   const { platform } = useServices().appInfo;
   const isCompactLayout = useIsCompactLayout();
-  const copyLink = useAction(async () => {
+  const copyAction = useAction(async () => {
     await setStringAsync(shortcut.url);
     showToast({ icon: 'link', title: 'Link copied', message: shortcut.url });
   }, 'The link wasn’t copied');
@@ -28,7 +28,7 @@ export function ShortcutRow({ shortcut }: { shortcut: Shortcut }): ReactElement 
           icon="link"
           color="primary"
           label={`Copy link: ${shortcut.title}`}
-          onPress={copyLink.run}
+          onPress={copyAction.run}
         />
       }
     />

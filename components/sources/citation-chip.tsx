@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { MIN_TOUCH_SIZE, OPACITY, RADIUS } from '@/constants/theme';
@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
   },
   label: { letterSpacing: 0 },
   deletedLabel: { textDecorationLine: 'line-through' },
-  // iOS and Android put the bottom edge of an inline view on the text baseline.
-  inline: { transform: [{ translateY: Platform.select({ ios: 4, android: 4, default: 0 }) }] },
+  // The bottom edge of an inline view is on the text baseline.
+  inline: { transform: [{ translateY: 4 }] },
 });

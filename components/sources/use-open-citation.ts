@@ -1,3 +1,4 @@
+import { DELETED_SOURCE_NOTICE } from '@/constants/answer-labels';
 import { showToast } from '@/hooks/show-toast';
 import { useOpenSources } from '@/hooks/use-open-sources';
 import type { SentenceCitation } from '@/lib/answer-text/text-block';
@@ -13,11 +14,6 @@ export function useOpenCitation(answer: AnswerMessage): CitationHandler {
     const targets = listAnswerTargets(answer, citation);
     const targetIndex = targets.findIndex((target) => target.label === citation.label);
     if (targetIndex >= 0) openSources(targets, targetIndex);
-    else
-      showToast({
-        icon: 'delete-outline',
-        title: 'Source deleted',
-        message: 'This document is no longer in the library.',
-      });
+    else showToast(DELETED_SOURCE_NOTICE);
   };
 }

@@ -43,7 +43,6 @@ export function Card({ accent, onPress, style, ...contentProps }: CardProps): Re
       onPress={onPress}
       shadowColor={accent}
       borderRadius={RADIUS.card}
-      style={styles.pressable}
       surfaceStyle={cardStyle}
       {...contentProps}
     />
@@ -52,5 +51,4 @@ export function Card({ accent, onPress, style, ...contentProps }: CardProps): Re
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.md, gap: SPACING.sm, borderRadius: RADIUS.card },
-  pressable: { flexGrow: 1 },
 });

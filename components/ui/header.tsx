@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { MAX_CHROME_FONT_SCALE } from '@/constants/typography';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 import { AppText } from './app-text';
@@ -36,12 +37,22 @@ export function Header({
       <View style={styles.titles}>
         {children}
         {title !== undefined && (
-          <AppText role="heading" variant="title" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}
         {subtitle !== undefined && (
-          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         )}

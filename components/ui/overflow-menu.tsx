@@ -6,6 +6,7 @@ import type { IconName } from '@/constants/icons';
 import { BORDER_WIDTH, formatHardShadow, RADIUS, SPACING } from '@/constants/theme';
 import { TEXT_STYLES } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
+import { useOverlay } from '@/hooks/use-overlay';
 
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -29,14 +30,29 @@ export function OverflowMenu({
   icon = 'more-vert',
   actions,
 }: OverflowMenuProps): ReactElement {
-  const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
   const button = <IconButton icon={icon} label={label} onPress={() => setIsOpen(true)} />;
   // Each mounted Menu registers keyboard listeners, so list rows mount theirs on demand.
   if (!isOpen) return button;
+  return <OpenMenu anchor={button} actions={actions} onDismiss={() => setIsOpen(false)} />;
+}
+
+export function createDeleteAction(onPress: () => void): MenuAction {
+  return { label: 'Delete', icon: 'delete-outline', isDestructive: true, onPress };
+}
+
+interface OpenMenuProps {
+  anchor: ReactElement;
+  actions: MenuAction[];
+  onDismiss: () => void;
+}
+
+function OpenMenu({ anchor, actions, onDismiss }: OpenMenuProps): ReactElement {
+  const colors = useColors();
+  useOverlay(onDismiss);
 
   function runAction(action: MenuAction): void {
-    setIsOpen(false);
+    onDismiss();
     action.onPress();
   }
 
@@ -49,9 +65,11 @@ export function OverflowMenu({
     <Menu
       visible
       mode="flat"
-      anchor={button}
+      anchor={anchor}
       anchorPosition="bottom"
-      onDismiss={() => setIsOpen(false)}
+      // In an edge-to-edge window the anchor's position already includes the status bar.
+      statusBarHeight={0}
+      onDismiss={onDismiss}
       contentStyle={[styles.menu, colorStyle]}
     >
       {actions.map((action) => {

@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     right: -SHADOW_OFFSET,
     bottom: -SHADOW_OFFSET,
   },
-  surface: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE },
+  surface: { minHeight: MIN_TOUCH_SIZE },
 });

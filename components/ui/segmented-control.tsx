@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
+import { MAX_CHROME_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 
 import { AppText } from './app-text';
-import { playPressHaptic } from './haptics';
 import { layoutStyles, Row } from './layout';
 import { Touchable } from './touchable';
 
@@ -32,12 +32,6 @@ export function SegmentedControl<Value extends string>({
   onSelect,
 }: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
-
-  function selectValue(value: Value): void {
-    playPressHaptic();
-    onSelect(value);
-  }
-
   return (
     <View
       role="radiogroup"
@@ -54,7 +48,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={segment.detail ? `${segment.label}, ${segment.detail}` : segment.label}
             aria-checked={isSelected}
             disabled={segment.isDisabled}
-            onPress={() => selectValue(segment.value)}
+            onPress={() => onSelect(segment.value)}
             style={styles.segment}
           >
             <Row
@@ -65,12 +59,17 @@ export function SegmentedControl<Value extends string>({
                 isSelected && { backgroundColor: colors.text },
               ]}
             >
-              <AppText variant="badge" color={textColor}>
+              <AppText
+                variant="badge"
+                color={textColor}
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+              >
                 {segment.label}
               </AppText>
               {segment.detail !== undefined && (
                 <AppText
                   variant="captionStrong"
+                  maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
                   color={isSelected ? 'background' : 'text'}
                   style={styles.detail}
                 >

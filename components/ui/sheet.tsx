@@ -10,9 +10,8 @@ import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATION_MS, SPACING, type ColorName } from '@/constants/theme';
-import { useBackHandler } from '@/hooks/use-back-handler';
 import { useColors } from '@/hooks/use-colors';
-import { registerOverlay } from '@/stores/overlay-store';
+import { useOverlay } from '@/hooks/use-overlay';
 
 import { AppText } from './app-text';
 import { Column, layoutStyles } from './layout';
@@ -36,16 +35,24 @@ export function SheetFrame({
 }: SheetFrameProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  useBackHandler(onClose);
-  useEffect(() => {
-    Keyboard.dismiss();
-    return registerOverlay();
-  }, []);
+  useOverlay(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  // While the user is typing, a tap outside must not discard the text.
+  function handleBackdropPress(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
 
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
-        <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={layoutStyles.fill}>
+      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+        <View
+          role="dialog"
+          accessibilityViewIsModal
+          onAccessibilityEscape={onClose}
+          style={styles.layer}
+        >
           <BottomSheet
             accessible={false}
             enablePanDownToClose
@@ -53,7 +60,9 @@ export function SheetFrame({
             snapPoints={height && [height]}
             topInset={insets.top + SPACING.lg}
             animationConfigs={{ duration: DURATION_MS.enter }}
-            backdropComponent={SheetBackdrop}
+            backdropComponent={(props) => (
+              <SheetBackdrop {...props} onPress={handleBackdropPress} />
+            )}
             backgroundStyle={[
               styles.background,
               { backgroundColor: colors.surface, borderTopColor: colors[accent] },
@@ -96,7 +105,7 @@ export function SheetTitle({ children }: { children: string }): ReactElement {
   );
 }
 
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+function SheetBackdrop(props: BottomSheetBackdropProps & { onPress: () => void }): ReactElement {
   const colors = useColors();
   return (
     <BottomSheetBackdrop
@@ -106,6 +115,8 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
+      // Snapping to the current index leaves the decision to `onPress`.
+      pressBehavior={0}
       style={[props.style, { backgroundColor: colors.scrim }]}
     />
   );
@@ -122,6 +133,7 @@ export const sheetStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
+  layer: { flex: 1, pointerEvents: 'box-none' },
   background: {
     borderTopWidth: 4,
     borderRadius: 0,

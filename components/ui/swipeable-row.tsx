@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -11,7 +11,7 @@ import { AppText } from './app-text';
 import { Card } from './card';
 import { Icon } from './icon';
 import { Column, layoutStyles } from './layout';
-import { OverflowMenu, type MenuAction } from './overflow-menu';
+import { createDeleteAction, OverflowMenu, type MenuAction } from './overflow-menu';
 import { Touchable } from './touchable';
 
 interface SwipeableRowProps {
@@ -36,18 +36,26 @@ export function SwipeableRow({
   footer,
   children,
 }: SwipeableRowProps): ReactElement {
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipedRef = useRef(false);
+  const allActions = [...actions, createDeleteAction(onDelete)];
+
+  useEffect(() => {
+    if (isSwipedRef.current) swipeableRef.current?.reset();
+    isSwipedRef.current = false;
+  }, [itemId]);
+
   // A press on a row that is swiped open only closes it.
-  const swipedItemIdRef = useRef<string | null>(null);
-  const allActions: MenuAction[] = [
-    ...actions,
-    { label: 'Delete', icon: 'delete-outline', isDestructive: true, onPress: onDelete },
-  ];
+  function handlePress(): void {
+    if (!isSwipedRef.current) onPress();
+  }
+
   return (
     <ReanimatedSwipeable
-      key={itemId}
+      ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => (swipedItemIdRef.current = itemId)}
-      onSwipeableClose={() => (swipedItemIdRef.current = null)}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
       renderRightActions={(_progress, _translation, swipeable) => (
         <DeleteAction swipeable={swipeable} onDelete={onDelete} />
       )}
@@ -59,7 +67,7 @@ export function SwipeableRow({
             onAccessibilityAction={({ nativeEvent }) =>
               allActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
             }
-            onPress={() => swipedItemIdRef.current !== itemId && onPress()}
+            onPress={handlePress}
             style={styles.content}
           >
             {children}

@@ -5,9 +5,6 @@ import { BORDER_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme
 import { FONT_FAMILY } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 
-// Grows with its text up to about five lines, then scrolls.
-const MULTILINE_STYLE = { maxHeight: 124, fieldSizing: 'content' };
-
 export interface TextFieldProps extends TextInputProps {
   /** Read by screen readers. */
   label: string;
@@ -35,12 +32,7 @@ export function TextField({
         cursorColor={colors.primary}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[
-          styles.input,
-          inputProps.multiline && MULTILINE_STYLE,
-          { color: colors.text },
-          style,
-        ]}
+        style={[styles.input, { color: colors.text }, style]}
         {...inputProps}
       />
       {trailing}
@@ -59,11 +51,10 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
+    // A multiline field grows to about five lines, then scrolls.
+    maxHeight: 124,
     padding: SPACING.md,
     fontFamily: FONT_FAMILY.regular,
     fontSize: 16,
-    // The frame's border shows focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -22,12 +23,15 @@ const TOAST_CONFIG: ToastConfig = {
 /** Shows `showToast` messages above the screen's main action. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={insets.bottom + TWO_BUTTON_FOOTER_HEIGHT}
+      // The library's own keyboard avoidance works only on iOS.
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + TWO_BUTTON_FOOTER_HEIGHT}
     />
   );
 }

@@ -6,13 +6,13 @@ import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { layoutStyles, Row } from '@/components/ui/layout';
-import { Notice } from '@/components/ui/notice';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { formatTimestamp } from '@/lib/threads/format-location';
 import type { OpenedSource } from '@/lib/viewing/open-source';
 
 const ACCESSIBILITY_STEP_SEC = 10;
+const END_TOLERANCE_SEC = 0.25;
 
 interface PlayerControlsProps {
   player: VideoPlayer;
@@ -23,16 +23,14 @@ interface PlayerControlsProps {
 export function PlayerControls(props: PlayerControlsProps): ReactElement {
   const { player } = props;
   const isPlaying = useEvent(player, 'playingChange')?.isPlaying;
-  const status = useEvent(player, 'statusChange')?.status;
-  if (status === 'error') {
-    return (
-      <Notice
-        tone="warning"
-        icon="volume-off"
-        message="This phone can’t play this file. Its transcript is below."
-      />
-    );
+
+  function togglePlayback(): void {
+    if (isPlaying) player.pause();
+    else if (player.duration > 0 && player.duration - player.currentTime < END_TOLERANCE_SEC)
+      props.onSeek(0);
+    else player.play();
   }
+
   return (
     <Row gap="lg">
       <IconButton
@@ -40,7 +38,7 @@ export function PlayerControls(props: PlayerControlsProps): ReactElement {
         icon={isPlaying ? 'pause' : 'play-arrow'}
         iconSize={30}
         label={isPlaying ? 'Pause' : 'Play'}
-        onPress={() => (isPlaying ? player.pause() : player.play())}
+        onPress={togglePlayback}
       />
       <Timeline {...props} />
     </Row>
@@ -57,14 +55,14 @@ function Timeline({
   const [trackWidth, setTrackWidth] = useState(1);
   const currentSec = useEvent(player, 'timeUpdate')?.currentTime ?? timeRange?.startSec ?? 0;
   const durationSec = Math.max(1, document.durationSec ?? 0);
-  const toPercentage = (timeSec: number): DimensionValue => `${(timeSec / durationSec) * 100}%`;
+  const formatPercentage = (timeSec: number): DimensionValue => `${(timeSec / durationSec) * 100}%`;
   const seekWithinFile = (timeSec: number): void =>
     onSeek(Math.min(durationSec, Math.max(0, timeSec)));
 
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label="Position"
       aria-valuetext={`${formatTimestamp(currentSec)} of ${formatTimestamp(durationSec)}`}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
@@ -86,8 +84,8 @@ function Timeline({
             style={[
               styles.range,
               {
-                left: toPercentage(timeRange.startSec),
-                width: toPercentage(timeRange.endSec - timeRange.startSec),
+                left: formatPercentage(timeRange.startSec),
+                width: formatPercentage(timeRange.endSec - timeRange.startSec),
                 minWidth: 8,
                 backgroundColor: colors.citation,
               },
@@ -95,7 +93,10 @@ function Timeline({
           />
         )}
         <View
-          style={[styles.range, { width: toPercentage(currentSec), backgroundColor: colors.brand }]}
+          style={[
+            styles.range,
+            { width: formatPercentage(currentSec), backgroundColor: colors.brand },
+          ]}
         />
       </View>
       <Row style={layoutStyles.spaceBetween}>

@@ -1,10 +1,10 @@
-import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
-import { useEventListener } from 'expo';
-import { useRef, type ReactElement } from 'react';
+import { useVideoPlayer, VideoView, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
+import { useEffect, useRef, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
 import { SectionLabel } from '@/components/ui/section';
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { OpenedSource } from '@/lib/viewing/open-source';
@@ -23,14 +23,16 @@ export function RecordingView({
   fileUri: string;
 }): ReactElement {
   const player = useVideoPlayer(fileUri);
-  const hasLoadedRef = useRef(false);
+  const status = usePlayerStatus(player);
+  const hasPreparedRef = useRef(false);
+  const startSec = source.timeRange?.startSec ?? 0;
 
-  // A seek is reliable only once the file has loaded.
-  useEventListener(player, 'statusChange', ({ status }) => {
-    if (status !== 'readyToPlay' || hasLoadedRef.current) return;
-    hasLoadedRef.current = true;
-    preparePlayer(player, source.timeRange?.startSec ?? 0);
-  });
+  // A seek is reliable only once the file has loaded. Later seeks report `readyToPlay` again.
+  useEffect(() => {
+    if (status !== 'readyToPlay' || hasPreparedRef.current) return;
+    hasPreparedRef.current = true;
+    preparePlayer(player, startSec);
+  }, [player, status, startSec]);
 
   return (
     <>
@@ -42,16 +44,35 @@ export function RecordingView({
             nativeControls={false}
             style={source.document.format === 'video' ? styles.video : styles.hidden}
           />
-          <PlayerControls
-            player={player}
-            source={source}
-            onSeek={(timeSec) => playFromTime(player, timeSec)}
-          />
+          {status === 'error' ? (
+            <Notice
+              tone="warning"
+              icon="volume-off"
+              message="This phone can’t play this file. Its transcript is below."
+            />
+          ) : (
+            <PlayerControls
+              player={player}
+              source={source}
+              onSeek={(timeSec) => playFromTime(player, timeSec)}
+            />
+          )}
         </Card>
         <SectionLabel>Transcript</SectionLabel>
       </Column>
       <TextView source={source} onSeek={(timeSec) => playFromTime(player, timeSec)} />
     </>
+  );
+}
+
+/** Reads the status after subscribing, since a local file can load before the first effect runs. */
+function usePlayerStatus(player: VideoPlayer): VideoPlayerStatus {
+  return useSyncExternalStore(
+    (onChange) => {
+      const subscription = player.addListener('statusChange', onChange);
+      return () => subscription.remove();
+    },
+    () => player.status,
   );
 }
 

@@ -73,7 +73,12 @@ export function ZoomView({
   const handleViewportChange = useEffectEvent(scrollToAnchor);
   useEffect(() => handleViewportChange(), [viewport]);
 
+  // Without these, a scroll that starts with the first finger cancels the pinch on Android.
+  const verticalScrollGesture = Gesture.Native();
+  const horizontalScrollGesture =
+    Gesture.Native().simultaneousWithExternalGesture(verticalScrollGesture);
   const pinchGesture = Gesture.Pinch()
+    .simultaneousWithExternalGesture(verticalScrollGesture, horizontalScrollGesture)
     .runOnJS(true)
     .onStart((event) => anchor.set({ x: event.focalX / width, y: event.focalY / height }))
     .onUpdate((event) => pinchScale.set(clampZoom(zoom * event.scale) / zoom))
@@ -100,23 +105,24 @@ export function ZoomView({
 
   return (
     <View style={layoutStyles.fill} onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}>
-      <ScrollView ref={verticalScrollRef} onContentSizeChange={scrollToAnchor}>
-        <ScrollView
-          ref={horizontalScrollRef}
-          horizontal
-          contentContainerStyle={styles.content}
-          onContentSizeChange={scrollToAnchor}
-        >
-          <GestureDetector
-            gesture={Gesture.Race(pinchGesture, doubleTapGesture)}
-            touchAction="auto"
-          >
-            <Animated.View style={[{ width, height }, pinchStyle]}>
-              {children({ width, height })}
-            </Animated.View>
+      <GestureDetector gesture={verticalScrollGesture}>
+        <ScrollView ref={verticalScrollRef} onContentSizeChange={scrollToAnchor}>
+          <GestureDetector gesture={horizontalScrollGesture}>
+            <ScrollView
+              ref={horizontalScrollRef}
+              horizontal
+              contentContainerStyle={styles.content}
+              onContentSizeChange={scrollToAnchor}
+            >
+              <GestureDetector gesture={Gesture.Race(pinchGesture, doubleTapGesture)}>
+                <Animated.View style={[{ width, height }, pinchStyle]}>
+                  {children({ width, height })}
+                </Animated.View>
+              </GestureDetector>
+            </ScrollView>
           </GestureDetector>
         </ScrollView>
-      </ScrollView>
+      </GestureDetector>
     </View>
   );
 }

@@ -16,6 +16,20 @@
       [role='dialog'] > div {
         overflow: clip !important;
       }
+      /* The rules below give inputs, inline views and scroll views their phone behavior. */
+      input,
+      textarea {
+        outline: none;
+      }
+      textarea {
+        field-sizing: content;
+      }
+      [dir='auto'] > [role='button'] {
+        vertical-align: 4px;
+      }
+      div {
+        touch-action: manipulation !important;
+      }
     </style>
   </head>
   <body>

@@ -1,5 +1,9 @@
 import { CELL_SEPARATOR, type Line, type StoredPage } from '@/lib/documents/page';
+import { splitSentences } from '@/lib/text/split-sentences';
 import { shiftSpan, sliceSpan } from '@/lib/text/text-span';
+
+// The viewer scrolls to the start of a line, so a line must fit on one screen.
+const MAX_DISPLAY_LENGTH = 600;
 
 /** A line ready for display. Its span is in document offsets. */
 export interface SourceLine extends Line {
@@ -20,7 +24,8 @@ export function listSourceLines(pages: StoredPage[]): SourceLine[] {
   const sourceLines: SourceLine[] = [];
   let columnNames: string[] = [];
   for (const page of pages) {
-    for (const [index, line] of page.lines.entries()) {
+    const lines = page.lines.flatMap((line) => splitLongLine(page.text, line));
+    for (const [index, line] of lines.entries()) {
       const text = sliceSpan(page.text, line);
       if (line.kind !== 'tableRow')
         columnNames = line.kind === 'tableHeader' ? text.split(CELL_SEPARATOR) : [];
@@ -48,4 +53,19 @@ export function splitIntoCells(line: SourceLine): SourceCell[] {
     startOffset += text.length + CELL_SEPARATOR.length;
   }
   return cells;
+}
+
+function splitLongLine(pageText: string, line: Line): Line[] {
+  if (line.kind !== 'paragraph' || line.endOffset - line.startOffset <= MAX_DISPLAY_LENGTH)
+    return [line];
+
+  const parts: Line[] = [];
+  for (const relativeSpan of splitSentences(sliceSpan(pageText, line))) {
+    const sentence = shiftSpan(relativeSpan, line.startOffset);
+    const lastPart = parts.at(-1);
+    if (lastPart && sentence.endOffset - lastPart.startOffset <= MAX_DISPLAY_LENGTH)
+      lastPart.endOffset = sentence.endOffset;
+    else parts.push({ ...line, ...sentence });
+  }
+  return parts;
 }

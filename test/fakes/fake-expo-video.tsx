@@ -5,6 +5,7 @@ import { View } from 'react-native';
 class FakeVideoPlayer {
   currentTime = 0;
   playing = false;
+  status = 'loading';
   private readonly emitter = new EventEmitter();
 
   addListener(eventName: string, listener: (payload: unknown) => void) {
@@ -13,6 +14,7 @@ class FakeVideoPlayer {
   }
 
   setStatus(status: 'readyToPlay' | 'error') {
+    this.status = status;
     this.emitter.emit('statusChange', { status });
   }
 

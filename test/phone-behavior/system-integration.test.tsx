@@ -77,6 +77,15 @@ describe('a sheet', () => {
   });
 });
 
+test('a menu hides the screen behind it from screen readers', async () => {
+  await renderApp();
+
+  await pressButton('Menu');
+
+  await screen.findByRole('menuitem', { name: 'Settings' });
+  expect(screen.queryByRole('button', { name: 'New library' })).toBeNull();
+});
+
 test('a button press plays a light haptic', async () => {
   await renderApp();
   jest.mocked(impactAsync).mockClear();

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { TERMINATION_CLAUSE, TERMINATION_QUESTION } from '@/test/fixtures/lease';
 import { pauseModel } from '@/test/support/pause-model';
@@ -9,6 +9,7 @@ import {
   enterText,
   pressButton,
   pressControl,
+  pressTwice,
   sendQuestion,
   waitForAnswer,
 } from '@/test/support/user-actions';
@@ -74,10 +75,7 @@ describe('composer', () => {
     await enterText('Question', TERMINATION_QUESTION);
     const sendButton = screen.getByRole('button', { name: 'Send' });
 
-    await act(async () => {
-      fireEvent.press(sendButton);
-      fireEvent.press(sendButton);
-    });
+    await pressTwice(sendButton);
 
     await screen.findByText('Verified');
     expect(screen.getAllByText(TERMINATION_QUESTION)).toHaveLength(1);
@@ -100,6 +98,16 @@ describe('composer', () => {
 
     expect(await screen.findByText('That question is too long')).toBeOnTheScreen();
     expect(await screen.findByDisplayValue(question)).toBeOnTheScreen();
+  });
+
+  test('restores the draft of a new thread after Back', async () => {
+    await renderChat();
+    await enterText('Question', 'When is');
+    await pressButton('Back');
+
+    await pressButton('Ask');
+
+    expect(await screen.findByDisplayValue('When is')).toBeOnTheScreen();
   });
 
   test('inserts dictated text', async () => {
@@ -126,12 +134,10 @@ describe('answer', () => {
 
   test('gives the reason for an unsupported sentence', async () => {
     const app = await renderChat();
-    jest
-      .spyOn(app.services.localModel, 'generateText')
-      .mockResolvedValueOnce({
-        kind: 'success',
-        value: `${TERMINATION_CLAUSE.replace('60', '90')} [S1]`,
-      });
+    jest.spyOn(app.services.localModel, 'generateText').mockResolvedValueOnce({
+      kind: 'success',
+      value: `${TERMINATION_CLAUSE.replace('60', '90')} [S1]`,
+    });
 
     await askAndWait(TERMINATION_QUESTION);
 

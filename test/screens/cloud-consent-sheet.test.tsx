@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createLongLeaseFiles, LONG_QUESTION } from '@/test/fixtures/lease';
 import { renderChat } from '@/test/support/render-chat';
@@ -7,6 +7,7 @@ import {
   chooseMenuItem,
   pressButton,
   pressControl,
+  pressTwice,
   sendQuestion,
   waitForAnswer,
 } from '@/test/support/user-actions';
@@ -23,10 +24,7 @@ test('sends one request on a double tap of Just Once', async () => {
   const writeAnswer = await renderConsentSheet();
   const button = screen.getByRole('button', { name: 'Just Once' });
 
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await pressTwice(button);
 
   expect(await screen.findByText('Private cloud')).toBeOnTheScreen();
   expect(writeAnswer).toHaveBeenCalledTimes(1);

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { COLORS } from '@/constants/theme';
 import { createLeaseFiles } from '@/test/fixtures/lease';
 import { renderApp } from '@/test/support/render-app';
-import { enterText, openLibrary, pressButton } from '@/test/support/user-actions';
+import { enterText, openLibrary, pressButton, pressTwice } from '@/test/support/user-actions';
 
 async function searchLease(query: string) {
   await renderApp({ files: await createLeaseFiles(), options: { modelStatus: 'notSupported' } });
@@ -32,4 +32,14 @@ test('says when no passage matches', async () => {
   await searchLease('zeppelin');
 
   expect(await screen.findByText('No passages found')).toBeOnTheScreen();
+});
+
+test('starts one thread on a double tap of Ask about this', async () => {
+  await searchLease('animals');
+  const askButton = await screen.findByRole('button', { name: 'Ask about this' });
+
+  await pressTwice(askButton);
+
+  await screen.findByRole('button', { name: 'Details' });
+  expect(screen.getAllByLabelText('Question', { includeHiddenElements: true })).toHaveLength(1);
 });

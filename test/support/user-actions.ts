@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createIncomingTestFile, type TestFiles } from './import-test-files';
 import type { TestApp } from './render-app';
@@ -11,6 +11,14 @@ export async function pressControl(role: string, name: AccessibleName) {
 
 export function pressButton(name: AccessibleName) {
   return pressControl('button', name);
+}
+
+/** A double tap: both presses arrive before the screen re-renders. */
+export function pressTwice(element: Parameters<typeof fireEvent.press>[0]) {
+  return act(async () => {
+    fireEvent.press(element);
+    fireEvent.press(element);
+  });
 }
 
 export async function chooseMenuItem(menuName: AccessibleName, itemName: string) {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/app-text';
-import { Column } from '@/components/ui/layout';
+import { AppText } from './app-text';
+import { Column } from './layout';
 
 interface ScreenTitleProps {
   title: string;
