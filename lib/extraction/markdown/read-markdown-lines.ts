@@ -1,6 +1,6 @@
 import type { LineBatch } from '@/lib/extraction/build-segments';
 import type { SourceFile } from '@/lib/extraction/source-file';
-import { readTextLines } from '@/lib/extraction/text/read-text';
+import { readTextLines } from '@/lib/extraction/text/read-text-lines';
 
 import { convertMarkdown } from './convert-markdown';
 

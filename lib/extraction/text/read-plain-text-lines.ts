@@ -4,7 +4,7 @@ import type { SourceFile } from '@/lib/extraction/source-file';
 import { createTableLines } from '@/lib/extraction/tables/table-builder';
 
 import { isListItem, joinWrappedLines } from './join-wrapped-lines';
-import { readTextLines } from './read-text';
+import { readTextLines } from './read-text-lines';
 
 // Bounds the work per block in a file that has no blank lines.
 const MAX_BLOCK_LENGTH = 16_000;

@@ -17,6 +17,25 @@ describe('encodings', () => {
     expect(await extractTexts('a.txt', encodeText(text, encoding))).toEqual([text]);
   });
 
+  describe.each(['utf-8', 'windows-1252'])('%s with one character outside ASCII', (encoding) => {
+    test.each(['café', 'città', 'Straße 12', 'København', '© 2025 Acme', 'Rent: 950 €'])(
+      'reads %s',
+      async (text) => {
+        expect(await extractTexts('a.txt', encodeText(text, encoding))).toEqual([text]);
+      },
+    );
+
+    test('reads a CSV file', async () => {
+      const bytes = encodeText('Item;Price\r\nRent;1\u00a0200,00\r\n', encoding);
+      expect(await extractTexts('a.csv', bytes, 'tableRow')).toEqual(['Rent | 1 200,00']);
+    });
+  });
+
+  test('reads UTF-8 that follows a NUL byte', async () => {
+    const text = `Started\0\n${'The job is done.\n'.repeat(200)}Meet at the café.`;
+    expect((await extractTexts('a.log', text)).at(-1)).toBe('Meet at the café.');
+  });
+
   test.each(['utf-8', 'utf-16le', 'utf-16be'])(
     'reads %s with a byte order mark',
     async (encoding) => {
