@@ -4,6 +4,7 @@ import type { SpeechFailureReason } from '@/lib/services/transcriber';
 export type ExtractionFailureReason =
   | 'passwordProtected'
   | 'corrupted'
+  | 'word95Format'
   | 'tooManyPages'
   | 'tooManyCells'
   | 'tooMuchText'

@@ -3,6 +3,8 @@ import { ExtractionError } from '@/lib/extraction/extraction-error';
 
 // Structure names and offsets in this directory are those of Microsoft's [MS-DOC] specification.
 const WORD_97_IDENTIFIER = 0xa5ec;
+// Also that of Word 6.
+const WORD_95_IDENTIFIER = 0xa5dc;
 const FLAGS_OFFSET = 0x0a;
 const ENCRYPTED_FLAG = 0x0100;
 const SECOND_TABLE_STREAM_FLAG = 0x0200;
@@ -26,8 +28,8 @@ export interface WordBinary {
 
 export function openWordBinary(document: DataView, findStream: StreamFinder): WordBinary {
   const identifier = document.getUint16(0, true);
-  if (identifier !== WORD_97_IDENTIFIER)
-    throw new Error(`Unsupported Word identifier ${identifier}`);
+  if (identifier === WORD_95_IDENTIFIER) throw new ExtractionError('word95Format');
+  if (identifier !== WORD_97_IDENTIFIER) throw new Error(`Unknown Word identifier ${identifier}`);
 
   const flags = document.getUint16(FLAGS_OFFSET, true);
   if (flags & ENCRYPTED_FLAG) throw new ExtractionError('passwordProtected');

@@ -1,6 +1,7 @@
+import { createCompoundFile } from '@/test/fixtures/create-compound-file';
 import { createDoc, createDocRow, DOC_PROPERTIES } from '@/test/fixtures/create-doc';
 
-import { extractLines, extractTexts } from './extract-test-file';
+import { expectFailure, extractLines, extractTexts } from './extract-test-file';
 
 test('reads headings, paragraphs and table rows', async () => {
   const doc = createDoc([
@@ -36,4 +37,9 @@ test('omits tracked deletions', async () => {
 test('keeps the result of a field and omits its instruction', async () => {
   const doc = createDoc([{ text: 'See \x13HYPERLINK "x"\x14the rules\x15.\r' }]);
   expect(await extractTexts('a.doc', doc)).toEqual(['See the rules.']);
+});
+
+test('fails a Word 95 file with word95Format', async () => {
+  const doc = createCompoundFile({ WordDocument: Uint8Array.of(0xdc, 0xa5, 0x68, 0x00) });
+  await expectFailure('a.doc', doc, 'word95Format');
 });
