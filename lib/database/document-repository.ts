@@ -12,6 +12,12 @@ import { hasRows, selectFirstRow } from './database';
 export type NewDocument = StoredFile &
   Pick<LibraryDocument, 'id' | 'libraryId' | 'fileName' | 'importedAt'>;
 
+/** One document, the documents of one library or, with neither field, every document. */
+export interface DocumentScope {
+  libraryId?: string;
+  documentId?: string;
+}
+
 const SELECT_DOCUMENTS = `
   SELECT id, library_id AS libraryId, file_name AS fileName, file_path AS filePath, format,
     mime_type AS mimeType, byte_count AS byteCount, sha256, status, error,
@@ -128,10 +134,10 @@ export async function deleteDocumentRow(
   await transaction.runStatement('DELETE FROM documents WHERE id = ?', [documentId]);
 }
 
-/** The files of documents and of their pending edits. Without a `scope`, every file in use. */
+/** The files of documents and of their pending edits. */
 export async function listFilePaths(
   executor: SqlExecutor,
-  scope: { libraryId?: string; documentId?: string } = {},
+  scope: DocumentScope = {},
 ): Promise<string[]> {
   const rows = await executor.selectRows<{ filePath: string; editFilePath: string | null }>(
     `SELECT documents.file_path AS filePath,

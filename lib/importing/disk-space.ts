@@ -19,9 +19,12 @@ export function isDiskFullError(error: unknown): boolean {
   return error instanceof Error && error.cause !== undefined && isDiskFullError(error.cause);
 }
 
-/** iOS localizes its error messages, so the free space decides when the message does not. */
-export async function isCausedByFullDisk(fileStore: FileStore, error: unknown): Promise<boolean> {
-  if (isDiskFullError(error)) return true;
+export async function isBelowReservedSpace(fileStore: FileStore): Promise<boolean> {
   const freeByteCount = await fileStore.getFreeByteCount().catch(() => Infinity);
   return freeByteCount < RESERVED_BYTE_COUNT;
+}
+
+/** iOS localizes its error messages, so the free space decides when the message does not. */
+export async function isCausedByFullDisk(fileStore: FileStore, error: unknown): Promise<boolean> {
+  return isDiskFullError(error) || (await isBelowReservedSpace(fileStore));
 }
