@@ -74,6 +74,7 @@ export async function deleteCopyRow(executor: SqlExecutor, copy: DriveCopy): Pro
 export async function listSyncedLibraryIds(executor: SqlExecutor): Promise<string[]> {
   const rows = await executor.selectRows<{ id: string }>(
     `SELECT id FROM drive_libraries
+     UNION SELECT id FROM libraries WHERE is_restoring
      UNION SELECT library_id FROM drive_copies
      UNION SELECT library_id FROM drive_originals`,
   );

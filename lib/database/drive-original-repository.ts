@@ -1,5 +1,7 @@
 import type { SqlExecutor } from '@/lib/services/sqlite-driver';
 
+import { hasRows } from './database';
+
 /** The drive copy of a document's file. */
 export interface DriveOriginal {
   documentId: string;
@@ -77,6 +79,23 @@ export async function claimDriveName(
   return rowCount > 0;
 }
 
+/** Records that the document's file was downloaded from `driveName`. */
+export async function insertRestoredOriginal(
+  executor: SqlExecutor,
+  {
+    documentId,
+    driveName,
+    changeToken,
+  }: Pick<UploadedOriginal, 'documentId' | 'driveName' | 'changeToken'>,
+): Promise<void> {
+  await executor.runStatement(
+    `REPLACE INTO drive_originals
+       (document_id, library_id, drive_name, local_sha256, drive_sha256, change_token)
+     SELECT id, library_id, ?, sha256, sha256, ? FROM documents WHERE id = ?`,
+    [driveName, changeToken, documentId],
+  );
+}
+
 export async function saveDriveContent(
   executor: SqlExecutor,
   documentId: string,
@@ -97,6 +116,10 @@ export async function listEditedFileNames(
     [libraryId],
   );
   return rows.map((row) => row.fileName);
+}
+
+export function hasOriginalRow(executor: SqlExecutor, documentId: string): Promise<boolean> {
+  return hasRows(executor, 'SELECT 1 FROM drive_originals WHERE document_id = ?', [documentId]);
 }
 
 export async function deleteOriginalRow(executor: SqlExecutor, documentId: string): Promise<void> {

@@ -19,6 +19,10 @@ export async function getLibraryRow(
   return libraries[0] ?? null;
 }
 
+export function hasLibraryRow(executor: SqlExecutor, libraryId: string): Promise<boolean> {
+  return hasRows(executor, 'SELECT 1 FROM libraries WHERE id = ?', [libraryId]);
+}
+
 export async function insertLibrary(transaction: SqlExecutor, library: NewLibrary): Promise<void> {
   await transaction.runStatement(
     'INSERT INTO libraries (id, name, storage_mode, created_at) VALUES (?, ?, ?, ?)',

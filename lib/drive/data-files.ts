@@ -4,7 +4,7 @@ import type { ExtractedPage } from '@/lib/documents/page';
 import { isValidLibraryName } from '@/lib/libraries/library-name';
 import type { DriveDirectory } from '@/lib/services/drive-directory';
 
-import { getDataPath, getRecordPath, type LocatedContext } from './drive-layout';
+import { getDataPath, getRecordPath, listCopiesInDrive, type LocatedContext } from './drive-layout';
 import { isSingleSegment } from './drive-names';
 
 const DRIVE_FORMAT_VERSION = 1;
@@ -13,10 +13,12 @@ const versionSchema = z.object({ formatVersion: z.literal(DRIVE_FORMAT_VERSION) 
 
 const manifestSchema = z.object({
   name: z.string().refine(isValidLibraryName),
+  /** The directory that the manifest was written to. A duplicate of it has another name. */
+  directory: z.string(),
   createdAt: z.iso.datetime(),
   savedAt: z.iso.datetime(),
 });
-export type LibraryManifest = z.infer<typeof manifestSchema>;
+type LibraryManifest = z.infer<typeof manifestSchema>;
 
 /** The format, size and hash are not recorded: a restore reads them from the file itself. */
 const recordSchema = z.object({
@@ -63,11 +65,13 @@ export function writeDataFile(
   return drive.writeText(drivePath, text);
 }
 
-export function readManifest(
-  context: LocatedContext,
-  dataPath: string,
-): Promise<LibraryManifest | null> {
-  return readDataFile(context, getDataPath(context, dataPath), manifestSchema);
+export async function readLatestManifest(context: LocatedContext): Promise<LibraryManifest | null> {
+  let latestManifest: LibraryManifest | null = null;
+  for (const { dataPath } of await listCopiesInDrive(context, 'manifest')) {
+    const manifest = await readDataFile(context, getDataPath(context, dataPath), manifestSchema);
+    if (manifest && manifest.savedAt >= (latestManifest?.savedAt ?? '')) latestManifest = manifest;
+  }
+  return latestManifest;
 }
 
 export function readRecord(

@@ -22,7 +22,7 @@ export async function downloadEdits(
   libraryId: string,
   signal: AbortSignal,
 ): Promise<DownloadedEdit[]> {
-  const directory = (await locateLibraries(runtime.services.driveDirectory)).get(libraryId);
+  const directory = (await locateLibraries(runtime)).get(libraryId);
   if (directory === undefined) throw new Error(`libraryId ${libraryId} is not in the drive`);
 
   const context = { ...runtime, libraryId, directory, signal };

@@ -1,25 +1,30 @@
 import { findUnusedName } from '@/lib/documents/file-names';
+import type { AppContext } from '@/lib/runtime/app-context';
 import type { DriveDirectory } from '@/lib/services/drive-directory';
 
-import { DATA_DIRECTORY_NAME, LIBRARY_ID_PATTERN } from './drive-layout';
+import { readLatestManifest } from './data-files';
+import { DATA_DIRECTORY_NAME, LIBRARY_ID_PATTERN, type LocatedContext } from './drive-layout';
 import { getNameKey, sanitizeDriveName } from './drive-names';
 
 /**
  * Maps each libraryId in the drive to its directory. The name is looked up and not stored, so the
  * user can rename the directory, and the database keeps no name of a deleted library.
  */
-export async function locateLibraries(drive: DriveDirectory): Promise<Map<string, string>> {
+export async function locateLibraries(context: AppContext): Promise<Map<string, string>> {
+  const drive = context.services.driveDirectory;
   const directories = (await drive.listEntries(''))
     .filter((entry) => entry.isDirectory)
     .map((entry) => entry.name)
-    // A duplicate that the user made, such as `Lease copy`, has the longer name, and is left alone.
+    // Of a renamed directory and its duplicate, such as `Lease copy`, the shorter name is used.
     .sort((first, second) => first.length - second.length || first.localeCompare(second));
 
   const directoriesByLibraryId = new Map<string, string>();
   for (const directory of directories) {
-    for (const { name } of await drive.listEntries(`${directory}/${DATA_DIRECTORY_NAME}`)) {
-      if (LIBRARY_ID_PATTERN.test(name) && !directoriesByLibraryId.has(name)) {
-        directoriesByLibraryId.set(name, directory);
+    const entries = await drive.listEntries(`${directory}/${DATA_DIRECTORY_NAME}`);
+    for (const { name: libraryId } of entries.filter(({ name }) => LIBRARY_ID_PATTERN.test(name))) {
+      const isFirstMatch = !directoriesByLibraryId.has(libraryId);
+      if (isFirstMatch || (await isNamedInManifest({ ...context, libraryId, directory }))) {
+        directoriesByLibraryId.set(libraryId, directory);
       }
     }
   }
@@ -32,4 +37,10 @@ export async function chooseDirectoryName(
 ): Promise<string> {
   const takenKeys = new Set((await drive.listEntries('')).map((entry) => getNameKey(entry.name)));
   return findUnusedName(sanitizeDriveName(libraryName), (name) => takenKeys.has(getNameKey(name)));
+}
+
+/** False for a duplicate that the user made, which Ibid must neither change nor remove. */
+async function isNamedInManifest(context: LocatedContext): Promise<boolean> {
+  const manifest = await readLatestManifest(context);
+  return manifest !== null && getNameKey(manifest.directory) === getNameKey(context.directory);
 }

@@ -1,5 +1,6 @@
-import { assertNotAborted } from '@/lib/async/abort';
+import { AbortError, assertNotAborted } from '@/lib/async/abort';
 import { saveCopy, type DriveCopy } from '@/lib/database/drive-copy-repository';
+import { isDriveLibrary } from '@/lib/database/library-repository';
 import { appendPage, getPageTotals, listPages } from '@/lib/database/page-repository';
 import {
   discardRevision,
@@ -16,21 +17,28 @@ import { getDataPath, listDataNames, type DriveContext } from './drive-layout';
 // Bounds the memory and the uninterrupted time that one JSON file needs.
 export const PAGES_PER_PART = 20;
 
-const PART_NAME_PATTERN = /^\d+\.json$/;
+// A drive that resolves a conflict appends to the name, as in `0 2.json`.
+const PART_NAME_PATTERN = /^\d.*\.json$/;
 
 export function getCopiedRevision(copy: DriveCopy): DocumentRevision {
   const [documentId, sha256] = copy.sourceId.split('.');
   return { documentId, sha256 };
 }
 
+export function filterByDocument(pageCopies: DriveCopy[], documentId: string): DriveCopy[] {
+  return pageCopies.filter((copy) => getCopiedRevision(copy).documentId === documentId);
+}
+
 /** With these pages a restore repeats no OCR or transcription, and citation offsets stay exact. */
 export async function writePageCopy(context: DriveContext, copy: DriveCopy): Promise<void> {
-  const { database, services, signal } = context;
+  const { database, services, libraryId, signal } = context;
   const revision = getCopiedRevision(copy);
   const { pageCount } = await getPageTotals(database, revision);
   const durationSec = await getRevisionDuration(database, revision);
   for (let partIndex = 0; partIndex * PAGES_PER_PART < pageCount; partIndex++) {
     assertNotAborted(signal);
+    // The library may have returned to Local Only since the previous part.
+    if (!(await isDriveLibrary(database, libraryId))) throw new AbortError();
     const range = { startPageIndex: partIndex * PAGES_PER_PART, pageCount: PAGES_PER_PART };
     const pages = await listPages(database, revision, range);
     const drivePath = getDataPath(context, copy.dataPath, `${partIndex}.json`);

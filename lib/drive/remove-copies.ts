@@ -27,7 +27,7 @@ import {
   type DriveContext,
 } from './drive-layout';
 import { compareWithFile, getDriveSha256 } from './inspect-original';
-import { deletePageParts } from './page-copies';
+import { deletePageParts, filterByDocument } from './page-copies';
 
 /**
  * Removes the ledger's copies of deleted or Local Only data. A ledger row is deleted after its
@@ -62,8 +62,11 @@ async function removeObsoleteOriginals(context: DriveContext): Promise<void> {
 
   const recordedIds = await listRecordedDocumentIds(context);
   const entries = await listOriginalEntries(context);
+  const pageCopies = await listCopiesInDrive(context, 'pages');
   await attemptEach(originals, signal, async (original) => {
     const { documentId } = original;
+    // The pages that a restore skipped are not in the ledger, but hold the document's text.
+    for (const copy of filterByDocument(pageCopies, documentId)) await removeCopy(context, copy);
     // Without its record, a file of that name may be another document's by now.
     const record = recordedIds.has(documentId) ? await readRecord(context, documentId) : null;
     const entry = record && findFileEntry(entries, original.driveName ?? record.driveName);

@@ -1,8 +1,8 @@
 import { listDocuments } from '@/lib/database/document-repository';
 import { getLibraryRow } from '@/lib/database/library-repository';
 
-import { readManifest, type LibraryManifest } from './data-files';
-import { listCopiesInDrive, listRecordedDocumentIds, type LocatedContext } from './drive-layout';
+import { readLatestManifest } from './data-files';
+import { listRecordedDocumentIds, type LocatedContext } from './drive-layout';
 import { hasObsoleteCopies, listUnknownCopies } from './pending-work';
 
 export interface RestorableLibrary {
@@ -47,13 +47,4 @@ async function countNewDocuments(context: LocatedContext): Promise<number> {
 async function countNewThreads(context: LocatedContext): Promise<number> {
   const copies = await listUnknownCopies(context, 'thread');
   return new Set(copies.map((copy) => copy.sourceId)).size;
-}
-
-async function readLatestManifest(context: LocatedContext): Promise<LibraryManifest | null> {
-  let latestManifest: LibraryManifest | null = null;
-  for (const copy of await listCopiesInDrive(context, 'manifest')) {
-    const manifest = await readManifest(context, copy.dataPath);
-    if (manifest && manifest.savedAt >= (latestManifest?.savedAt ?? '')) latestManifest = manifest;
-  }
-  return latestManifest;
 }

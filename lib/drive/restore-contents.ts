@@ -1,7 +1,8 @@
 import { AbortError, assertNotAborted } from '@/lib/async/abort';
 import { getDocument } from '@/lib/database/document-repository';
 import { saveCopy, type DriveCopy } from '@/lib/database/drive-copy-repository';
-import { isDriveLibrary, setLibraryRestoring } from '@/lib/database/library-repository';
+import { hasOriginalRow } from '@/lib/database/drive-original-repository';
+import { hasLibraryRow, setLibraryRestoring } from '@/lib/database/library-repository';
 import { isRevisionExtracted } from '@/lib/database/revision-repository';
 import type { LibraryDocument } from '@/lib/documents/document';
 import { importThreadArchive } from '@/lib/threads/thread-archive';
@@ -16,7 +17,7 @@ import {
   listRecordedDocumentIds,
   type DriveContext,
 } from './drive-layout';
-import { getCopiedRevision, restorePageCopy } from './page-copies';
+import { filterByDocument, getCopiedRevision, restorePageCopy } from './page-copies';
 import { listUnknownCopies } from './pending-work';
 import { restoreDocument } from './restore-document';
 
@@ -47,12 +48,14 @@ async function restoreDocuments(context: DriveContext): Promise<string[]> {
 
   for (const documentId of await listRecordedDocumentIds(context)) {
     await assertRestoreActive(context);
-    const pageCopies = allPageCopies.filter((copy) => copy.sourceId.startsWith(documentId));
+    const pageCopies = filterByDocument(allPageCopies, documentId);
     const document = await getDocument(context.database, documentId);
     if (document) {
       await restoreEarlierRevisions(context, document, pageCopies);
       continue;
     }
+    // A ledger row without a document: the user deleted it, and its removal is pending.
+    if (await hasOriginalRow(context.database, documentId)) continue;
 
     const record = await readRecord(context, documentId);
     const entry = record && findFileEntry(entries, record.driveName);
@@ -72,8 +75,8 @@ async function restoreEarlierRevisions(
   for (const copy of pageCopies) {
     const revision = getCopiedRevision(copy);
     if (revision.sha256 === document.sha256) continue;
-    if (!(await isRevisionExtracted(context.database, revision)))
-      await restorePageCopy(context, copy);
+    if (await isRevisionExtracted(context.database, revision)) continue;
+    await restorePageCopy(context, copy);
   }
 }
 
@@ -101,8 +104,8 @@ async function restoreThread(context: DriveContext, copy: DriveCopy): Promise<bo
   return true;
 }
 
-/** The user may delete the library, or return it to Local Only, while it is being restored. */
+/** The user may delete the library while it is being restored. */
 async function assertRestoreActive({ database, libraryId, signal }: DriveContext): Promise<void> {
   assertNotAborted(signal);
-  if (!(await isDriveLibrary(database, libraryId))) throw new AbortError();
+  if (!(await hasLibraryRow(database, libraryId))) throw new AbortError();
 }

@@ -1,6 +1,6 @@
 import { insertDocument, type NewDocument } from '@/lib/database/document-repository';
 import type { DriveCopy } from '@/lib/database/drive-copy-repository';
-import { claimDriveName, saveDriveContent } from '@/lib/database/drive-original-repository';
+import { insertRestoredOriginal } from '@/lib/database/drive-original-repository';
 import { insertJob } from '@/lib/database/index-job-repository';
 import { discardFiles } from '@/lib/importing/discard-files';
 import { emitDocumentChange } from '@/lib/importing/emit-document-change';
@@ -47,16 +47,16 @@ export async function restoreDocument(
 async function addDocument(
   transaction: SqlExecutor,
   document: NewDocument,
-  { driveName, entry }: DocumentInDrive,
+  { documentId, driveName, entry }: DocumentInDrive,
 ): Promise<void> {
   if (!(await canAddDocument(transaction))) {
-    throw new Error(`Imports during the restore left no room for documentId ${document.id}`);
+    throw new Error(`Restoring documentId ${documentId} would exceed maxDocumentCount`);
   }
   await insertDocument(transaction, document);
   await insertJob(transaction, document.id, document);
-  await claimDriveName(transaction, document.id, driveName);
-  await saveDriveContent(transaction, document.id, {
-    driveSha256: document.sha256,
+  await insertRestoredOriginal(transaction, {
+    documentId,
+    driveName,
     changeToken: entry.changeToken,
   });
 }

@@ -30,7 +30,7 @@ export async function listRestorableLibraries(
   try {
     if (!(await connectDrive(drive))) return { kind: 'failure', reason: 'driveUnavailable' };
     const libraries: RestorableLibrary[] = [];
-    for (const [libraryId, directory] of await locateLibraries(drive)) {
+    for (const [libraryId, directory] of await locateLibraries(context)) {
       const library = await readRestorableLibrary({ ...context, libraryId, directory });
       if (library) libraries.push(library);
     }
@@ -65,7 +65,7 @@ async function runRestore(
   libraryId: string,
   signal: AbortSignal,
 ): Promise<RestoreResult> {
-  const directory = (await locateLibraries(runtime.services.driveDirectory)).get(libraryId);
+  const directory = (await locateLibraries(runtime)).get(libraryId);
   if (directory === undefined) return { kind: 'failure', reason: 'notFound' };
   const context = { ...runtime, libraryId, directory, signal };
   const library = await readRestorableLibrary(context);

@@ -41,24 +41,22 @@ const UPLOAD_STEPS: SyncStep[] = [
 export async function syncLibrary(context: SyncContext, request: SyncRequest): Promise<void> {
   const { database, services } = context;
   const { libraryId, shouldCheck, signal } = request;
-  const isActive =
-    (await isDriveLibrary(database, libraryId)) && (await canUseCloudDrive(database));
-  const isRestoring = await isLibraryRestoring(database, libraryId);
+  const hasPaidPlan = await canUseCloudDrive(database);
+  const isCopying = hasPaidPlan && (await isDriveLibrary(database, libraryId));
+  const isRestoring = hasPaidPlan && (await isLibraryRestoring(database, libraryId));
   const hasWork =
-    (isActive && (shouldCheck || isRestoring || (await hasPendingUploads(database, libraryId)))) ||
+    isRestoring ||
+    (isCopying && (shouldCheck || (await hasPendingUploads(database, libraryId)))) ||
     (await hasObsoleteCopies(database, libraryId));
   if (!hasWork || (await services.driveDirectory.getStatus()) !== 'available') return;
 
-  const locatedDirectory = (await locateLibraries(services.driveDirectory)).get(libraryId);
-  if (isActive && isRestoring && locatedDirectory === undefined) {
-    throw new Error(`libraryId ${libraryId} is being restored but is no longer in the drive`);
-  }
-
-  const steps: SyncStep[] = [removeObsoleteCopies];
-  if (isActive) {
+  const locatedDirectory = (await locateLibraries(context)).get(libraryId);
+  // A restore continues after a return to Local Only, or its remainder would stay in the drive.
+  const steps: SyncStep[] = isRestoring ? [restoreContents] : [];
+  steps.push(removeObsoleteCopies);
+  if (isCopying) {
     // A directory that has disappeared, as after a change of account, is filled again.
     if (shouldCheck || locatedDirectory === undefined) steps.push(...CHECK_STEPS);
-    if (isRestoring) steps.push(restoreContents);
     steps.push(...UPLOAD_STEPS);
   }
   const directory = locatedDirectory ?? (await chooseNewDirectory(context, libraryId));

@@ -54,6 +54,7 @@ async function writeManifestCopy(context: DriveContext, copy: DriveCopy): Promis
   if (!library) return;
   await writeDataFile(driveDirectory, getDataPath(context, copy.dataPath), {
     name: library.name,
+    directory: context.directory,
     createdAt: library.createdAt,
     savedAt: clock.getCurrentDate().toISOString(),
   });

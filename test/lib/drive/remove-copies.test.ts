@@ -1,23 +1,32 @@
-import { cpSync, readdirSync } from 'node:fs';
+import { appendFileSync, cpSync, readdirSync } from 'node:fs';
+import path from 'node:path';
 
 import { changeStorageMode } from '@/lib/drive/change-storage-mode';
+import { PAGES_PER_PART } from '@/lib/drive/page-copies';
 import { deleteAllData, deleteDocument, deleteLibrary } from '@/lib/importing/deletion';
 import { rebuildIndex } from '@/lib/importing/rebuild-index';
 import type { Runtime } from '@/lib/runtime/runtime';
 import { deleteThread } from '@/lib/threads/thread-operations';
+import { PausableTranscriber, RECORDING_BYTES } from '@/test/fakes/pausable-transcriber';
 import { readCitedText } from '@/test/support/ask-test-question';
 import {
   createDriveRuntime,
   createDriveRuntimeWithThread,
+  createNewPhone,
   EDITED_LEASE_TEXT,
   LEASE_TEXT,
   refreshAndWait,
   RENT_QUESTION,
+  restoreAndWait,
 } from '@/test/support/drive-runtime';
 import { expectConsistentStorage } from '@/test/support/expect-consistent-storage';
 import { findMarker, listFilesBelow } from '@/test/support/find-marker';
 import { importTestFiles } from '@/test/support/import-test-files';
-import { relaunchRuntime, waitUntilRuntimeIdle } from '@/test/support/library-runtime';
+import {
+  createLibraryRuntime,
+  relaunchRuntime,
+  waitUntilRuntimeIdle,
+} from '@/test/support/library-runtime';
 
 describe.each<[string, (runtime: Runtime, libraryId: string) => Promise<unknown>]>([
   ['returning to Local Only', (runtime, id) => changeStorageMode(runtime, id, 'local')],
@@ -81,15 +90,36 @@ describe('returning to Local Only', () => {
     expect(readdirSync(driveRoot)).toEqual([]);
   });
 
-  it("keeps the user's duplicate of the directory", async () => {
-    const { runtime, library, driveRoot, libraryDirectory } = await createDriveRuntime();
-    const expectedPaths = listFilesBelow(libraryDirectory);
-    cpSync(libraryDirectory, `${driveRoot}/A copy of Apartment`, { recursive: true });
+  it.each(['A copy of Apartment', 'Backup'])(
+    "keeps the user's duplicate named %s",
+    async (name) => {
+      const { runtime, library, driveRoot, libraryDirectory } = await createDriveRuntime();
+      const expectedPaths = listFilesBelow(libraryDirectory);
+      cpSync(libraryDirectory, path.join(driveRoot, name), { recursive: true });
 
-    await changeStorageMode(runtime, library.id, 'local');
-    await refreshAndWait(runtime);
+      await changeStorageMode(runtime, library.id, 'local');
+      await refreshAndWait(runtime);
 
-    expect(listFilesBelow(`${driveRoot}/A copy of Apartment`)).toEqual(expectedPaths);
+      expect(readdirSync(driveRoot)).toEqual([name]);
+      expect(listFilesBelow(path.join(driveRoot, name))).toEqual(expectedPaths);
+    },
+  );
+
+  it('writes no further pages of a long document', async () => {
+    const transcriber = new PausableTranscriber(2 * PAGES_PER_PART * 60);
+    const setup = { files: { 'talk.mp3': RECORDING_BYTES }, services: { transcriber } };
+    const { runtime, library, services } = await createLibraryRuntime(setup);
+    const partNames: string[] = [];
+    jest.spyOn(services.driveDirectory, 'writeText').mockImplementation(async (drivePath) => {
+      if (!drivePath.includes('/pages/')) return;
+      partNames.push(path.basename(drivePath));
+      await changeStorageMode(runtime, library.id, 'local');
+    });
+
+    await changeStorageMode(runtime, library.id, 'cloudDrive');
+    await waitUntilRuntimeIdle(runtime);
+
+    expect(partNames).toEqual(['0.json']);
   });
 });
 
@@ -103,6 +133,30 @@ describe('deleting a document', () => {
 
     expect(listOriginals()).toEqual(['lease.txt']);
     expect(findMarker(driveRoot, 'secret')).toEqual([]);
+  });
+
+  it('removes the second copy of its pages that a sync conflict created', async () => {
+    const { runtime, documents, driveRoot, listDataPaths } = await createDriveRuntime();
+    const [pageDirectory] = listDataPaths('pages');
+    cpSync(path.join(pageDirectory, '0.json'), path.join(pageDirectory, '0 2.json'));
+
+    await deleteDocument(runtime, documents[0].id);
+    await waitUntilRuntimeIdle(runtime);
+
+    expect(findMarker(driveRoot, LEASE_TEXT)).toEqual([]);
+  });
+
+  it('removes the damaged pages of an earlier revision that a restore skipped', async () => {
+    const { library, documents, driveRoot, ...drive } = await createDriveRuntime();
+    drive.writeOriginal('lease.txt', EDITED_LEASE_TEXT);
+    appendFileSync(path.join(drive.listDataPaths('pages')[0], '0.json'), '}');
+    const newPhone = await createNewPhone(driveRoot);
+    await restoreAndWait(newPhone, library.id);
+
+    await deleteDocument(newPhone, documents[0].id);
+    await waitUntilRuntimeIdle(newPhone);
+
+    expect(findMarker(driveRoot, LEASE_TEXT)).toEqual([]);
   });
 
   it('leaves no file name in the database while its removal is pending', async () => {
