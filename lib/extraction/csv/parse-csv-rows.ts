@@ -3,6 +3,9 @@ import Papa from 'papaparse';
 // Three times Excel's limit for one cell. A quote that stays open for longer is not a field's quote.
 const MAX_ROW_LENGTH = 100_000;
 
+// As in `Ana, "12 Main St, Salem"`. Papa Parse sees a quote only directly after the delimiter.
+const SPACES_BEFORE_OPENING_QUOTE = /([,;|\t]) +(?="[^"])/g;
+
 interface ParsedRows {
   rows: string[][];
   /** The start of a row that may continue in the next chunk. */
@@ -40,7 +43,9 @@ function parseWellFormedRows(
  */
 export function parseCsvRows(text: string, delimiter: string, isLastChunk: boolean): ParsedRows {
   const rowGroups: string[][][] = [];
-  let unparsedText = text;
+  let unparsedText = text.replace(SPACES_BEFORE_OPENING_QUOTE, (match, character) =>
+    character === delimiter ? delimiter : match,
+  );
   for (;;) {
     const { rows, remainder, isMalformed } = parseWellFormedRows(unparsedText, delimiter);
     rowGroups.push(rows);

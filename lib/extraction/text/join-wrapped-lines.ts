@@ -7,7 +7,7 @@ const MIN_FULL_LINE_SHARE = 0.85;
 const LIST_MARKER =
   /^([-*+•◦▪–—]|\d{1,3}(\.\d{1,3})*[.)]|\(?([a-z]|[ivx]{1,4})\)|[a-z]\.|\(\d\))\s/i;
 const FIELD_LABEL = /^[*_]*([A-Z][^\s:]*( [^\s:]+){0,2}|[^\s:]+):[*_]*\s/;
-const TIMESTAMP = /^\[?(\d{4}-\d\d-\d\d|\d\d:\d\d:\d\d)/;
+const TIMESTAMP = /^\[?(\d{4}-\d\d-\d\d|\d\d:\d\d:\d\d|\d\d?[./]\d\d?[./]\d{2,4},? \d\d?:\d\d)/;
 
 const CJK_CHARACTERS = /[\u3000-\u30ff\u3400-\u9fff\uff00-\uff60]/g;
 const SENTENCE_END = /[.!?:;。！？：]["'”’)」]?$/;

@@ -18,6 +18,7 @@ function createLongCsv(rowCount: number) {
 
 test.each([
   ['commas', 'Item,Amount\nRent,"1850,50"\nWater,"40,25"\n'],
+  ['a space after each comma', 'Item, Amount\nRent, "1850,50"\nWater, "40,25"\n'],
   ['semicolons and decimal commas', 'Item;Amount\r\nRent;1850,50\r\nWater;40,25'],
   ['tabs', 'Item\tAmount\rRent\t1850,50\rWater\t40,25'],
   ['pipes', 'Item|Amount\nRent|1850,50\nWater|40,25'],

@@ -91,6 +91,15 @@ describe('plain text', () => {
     expect(await extractTexts('a.txt', lines.join('\n'))).toEqual(lines);
   });
 
+  test('keeps the messages of a chat export separate when one has two lines', async () => {
+    const lines = [
+      '12/03/2025, 10:16 - Ben: the deposit is 300 and I will pay',
+      'before friday, if that is fine with you and the landlord',
+      '12/03/2025, 10:17 - Ana: that is too late',
+    ];
+    expect((await extractTexts('a.txt', lines.join('\n'))).at(-1)).toBe(lines[2]);
+  });
+
   test('marks an underlined line as a heading', async () => {
     expect(await extractTexts('a.txt', 'Parking\n=======\nOne space.', 'heading')).toEqual([
       'Parking',
