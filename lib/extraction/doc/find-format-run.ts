@@ -9,6 +9,8 @@ const TABLE_DEFINITION_CODE = 0xd608;
 
 export const PROPERTY_CODES = {
   isDeleted: 0x0800,
+  isStrikethrough: 0x0837,
+  isDoubleStrikethrough: 0x2a53,
   isHidden: 0x083c,
   verticalAlignment: 0x2a48,
   styleIndex: 0x4600,

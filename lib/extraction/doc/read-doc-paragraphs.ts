@@ -1,7 +1,7 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 
 import { sliceBytes } from '@/lib/extraction/archive/data-view';
-import { appendSuperscript } from '@/lib/extraction/text/append-superscript';
+import { appendFormattedText } from '@/lib/extraction/text/append-formatted-text';
 
 import { findFormatRun, PROPERTY_CODES, type Properties } from './find-format-run';
 import { locateStructure, type WordBinary } from './word-binary';
@@ -97,8 +97,12 @@ function appendToken(text: string, token: string, properties: Properties): strin
   if (isToggleOn(properties, PROPERTY_CODES.isDeleted)) return text;
   if (isToggleOn(properties, PROPERTY_CODES.isHidden)) return text;
   if (token < ' ') return text + (CONTROL_CHARACTER_TEXTS.get(token) ?? '');
-  const isSuperscript = properties.get(PROPERTY_CODES.verticalAlignment) === SUPERSCRIPT_ALIGNMENT;
-  return isSuperscript ? appendSuperscript(text, token) : text + token;
+  return appendFormattedText(text, token, {
+    isSuperscript: properties.get(PROPERTY_CODES.verticalAlignment) === SUPERSCRIPT_ALIGNMENT,
+    isStrikethrough:
+      isToggleOn(properties, PROPERTY_CODES.isStrikethrough) ||
+      isToggleOn(properties, PROPERTY_CODES.isDoubleStrikethrough),
+  });
 }
 
 /** Yields the paragraphs of the body, followed by those of notes, headers and text boxes. */

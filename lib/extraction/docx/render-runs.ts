@@ -1,4 +1,4 @@
-import { appendSuperscript } from '@/lib/extraction/text/append-superscript';
+import { appendFormattedText } from '@/lib/extraction/text/append-formatted-text';
 import {
   findChild,
   getAttribute,
@@ -76,13 +76,17 @@ function renderLeaf(element: XmlElement): string | undefined {
 function appendChildren(output: RenderedRuns, element: XmlElement): void {
   const runProperties = findChild(element, 'rPr');
   if (isPropertyOn(runProperties, 'vanish')) return;
-  const isSuperscript = getProperty(runProperties, 'vertAlign') === 'superscript';
+  const format = {
+    isSuperscript: getProperty(runProperties, 'vertAlign') === 'superscript',
+    isStrikethrough:
+      isPropertyOn(runProperties, 'strike') || isPropertyOn(runProperties, 'dstrike'),
+  };
 
   output.text += EQUATION_OPERATORS.get(element.name) ?? '';
   for (const child of listChildren(element).filter(isDisplayed)) {
     const text = renderLeaf(child);
     if (text !== undefined) {
-      output.text = isSuperscript ? appendSuperscript(output.text, text) : output.text + text;
+      output.text = appendFormattedText(output.text, text, format);
     } else if (ANCHOR_ELEMENTS.has(child.name)) {
       output.anchors.push(child);
     } else {

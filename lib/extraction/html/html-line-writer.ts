@@ -5,7 +5,7 @@ import {
   prefixFirstLine,
   type LineDraft,
 } from '@/lib/extraction/page-builder';
-import { appendSuperscript } from '@/lib/extraction/text/append-superscript';
+import { appendFormattedText } from '@/lib/extraction/text/append-formatted-text';
 import { createParagraphLines } from '@/lib/extraction/text/create-paragraph-lines';
 
 import { BLOCK_ELEMENTS, isExcludedElement } from './html-elements';
@@ -45,9 +45,7 @@ export class HtmlLineWriter {
 
   appendText(text: string): void {
     if (this.scope.isExcluded) return;
-    this.pendingText = this.scope.isSuperscript
-      ? appendSuperscript(this.pendingText, text)
-      : this.pendingText + text;
+    this.pendingText = appendFormattedText(this.pendingText, text, this.scope);
     if (this.pendingText.length <= MAX_SEGMENT_LENGTH) return;
 
     const { pendingText } = this;

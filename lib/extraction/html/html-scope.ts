@@ -10,18 +10,18 @@ import {
   type DocumentCell,
 } from '@/lib/extraction/tables/document-table-builder';
 import type { TableBuilder } from '@/lib/extraction/tables/table-builder';
+import type { TextFormat } from '@/lib/extraction/text/append-formatted-text';
 
 import { HEADING_ELEMENTS } from './html-elements';
 
 export type Attributes = Record<string, string>;
 
 /** The state inside one open element. A child starts with a copy of its parent's. */
-export interface HtmlScope {
+export interface HtmlScope extends TextFormat {
   /** The output, or the lines of the enclosing table cell. */
   lines: LineDraft[];
   lineKind: LineKind;
   isExcluded?: boolean;
-  isSuperscript?: boolean;
   list?: { nextValue: number; step: number; numberFormat: string };
   table?: TableBuilder<DocumentCell>;
   row?: { cells: DocumentCell[]; hasDataCell: boolean };
@@ -58,6 +58,10 @@ export function createChildScope(
       return { ...parent, lineKind: 'code' };
     case 'sup':
       return { ...parent, isSuperscript: true };
+    case 'del':
+    case 's':
+    case 'strike':
+      return { ...parent, isStrikethrough: true };
     case 'ol':
       return { ...parent, list: createOrderedList(attributes) };
     case 'ul':

@@ -5,6 +5,7 @@ import {
   type ListCounter,
   type ListLevel,
 } from '@/lib/extraction/lists/list-counter';
+import type { TextFormat } from '@/lib/extraction/text/append-formatted-text';
 import {
   findChild,
   getAttribute,
@@ -19,7 +20,7 @@ export const STYLE_ELEMENTS = ['style', 'list-style', 'outline-style'];
 const RAISED_TEXT_POSITION = /^(super|[1-9])/;
 
 export interface OdfContext {
-  superscriptStyleNames: Set<string>;
+  textFormatsByStyleName: Map<string, TextFormat>;
   listLevelsByStyleName: Map<string, ListCounter['levels']>;
   /** Numbers the headings. */
   outlineCounter: ListCounter;
@@ -29,7 +30,7 @@ export interface OdfContext {
 
 export function createOdfContext(): OdfContext {
   return {
-    superscriptStyleNames: new Set(),
+    textFormatsByStyleName: new Map(),
     listLevelsByStyleName: new Map(),
     outlineCounter: createListCounter([]),
     listValuesByKey: new Map(),
@@ -68,10 +69,20 @@ function parseLevels(listStyle: XmlElement): ListCounter['levels'] {
   });
 }
 
+/** Omits the properties that `style` does not set, which text inherits from the enclosing element. */
+function parseTextFormat(style: XmlElement): TextFormat {
+  const properties = findChild(style, 'text-properties');
+  const textPosition = getAttribute(properties, 'text-position');
+  const lineThroughStyle = getAttribute(properties, 'text-line-through-style');
+  const format: TextFormat = {};
+  if (textPosition) format.isSuperscript = RAISED_TEXT_POSITION.test(textPosition);
+  if (lineThroughStyle) format.isStrikethrough = lineThroughStyle !== 'none';
+  return format;
+}
+
 export function registerStyle(context: OdfContext, style: XmlElement): void {
   const styleName = getAttribute(style, 'name') ?? '';
-  const textPosition = getAttribute(findChild(style, 'text-properties'), 'text-position') ?? '';
-  if (RAISED_TEXT_POSITION.test(textPosition)) context.superscriptStyleNames.add(styleName);
+  if (style.name === 'style') context.textFormatsByStyleName.set(styleName, parseTextFormat(style));
   if (style.name === 'list-style') context.listLevelsByStyleName.set(styleName, parseLevels(style));
   if (style.name === 'outline-style') context.outlineCounter.levels = parseLevels(style);
 }

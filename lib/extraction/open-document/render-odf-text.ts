@@ -1,4 +1,4 @@
-import { appendSuperscript } from '@/lib/extraction/text/append-superscript';
+import { appendFormattedText, type TextFormat } from '@/lib/extraction/text/append-formatted-text';
 import { getAttribute, listChildren, type XmlElement } from '@/lib/extraction/xml/xml-element';
 
 import type { OdfContext } from './odf-context';
@@ -30,23 +30,21 @@ function isAnchor(element: XmlElement): boolean {
 export function renderOdfText(context: OdfContext, paragraph: XmlElement): RenderedText {
   const output: RenderedText = { text: '', anchors: [] };
 
-  function appendChildren(element: XmlElement): void {
-    const isSuperscript = context.superscriptStyleNames.has(
-      getAttribute(element, 'style-name') ?? '',
-    );
+  function appendChildren(element: XmlElement, inheritedFormat: TextFormat): void {
+    const styleName = getAttribute(element, 'style-name') ?? '';
+    const format = { ...inheritedFormat, ...context.textFormatsByStyleName.get(styleName) };
     for (const child of element.children) {
       if (typeof child === 'string') {
-        const text = child.replaceAll('\n', ' ');
-        output.text = isSuperscript ? appendSuperscript(output.text, text) : output.text + text;
+        output.text = appendFormattedText(output.text, child.replaceAll('\n', ' '), format);
       } else if (isAnchor(child)) {
         output.anchors.push(child);
       } else if (!UNDISPLAYED_ELEMENTS.includes(child.name)) {
         output.text += CHARACTER_ELEMENTS.get(child.name) ?? '';
-        appendChildren(child);
+        appendChildren(child, format);
       }
     }
   }
 
-  appendChildren(paragraph);
+  appendChildren(paragraph, {});
   return output;
 }

@@ -7,7 +7,7 @@ import {
   type ListLevel,
 } from '@/lib/extraction/lists/list-counter';
 import { prefixFirstLine, type LineDraft } from '@/lib/extraction/page-builder';
-import { appendSuperscript } from '@/lib/extraction/text/append-superscript';
+import { appendFormattedText } from '@/lib/extraction/text/append-formatted-text';
 import { createParagraphLines } from '@/lib/extraction/text/create-paragraph-lines';
 import {
   findChild,
@@ -52,8 +52,11 @@ function createMarker(counter: ListCounter, properties: XmlElement | undefined):
 function appendRun(text: string, run: XmlElement): string {
   if (run.name === 'br') return `${text}\n`;
   const runText = listDescendants(run, 't').map(getTextContent).join('');
-  const isSuperscript = Boolean(getIntegerAttribute(findChild(run, 'rPr'), 'baseline'));
-  return isSuperscript ? appendSuperscript(text, runText) : text + runText;
+  const properties = findChild(run, 'rPr');
+  return appendFormattedText(text, runText, {
+    isSuperscript: Boolean(getIntegerAttribute(properties, 'baseline')),
+    isStrikethrough: (properties?.attributes.strike ?? 'noStrike') !== 'noStrike',
+  });
 }
 
 /** Converts the text of a shape or a table cell. */
