@@ -17,7 +17,9 @@ export async function embedChunks(
   const tokenLists = chunks.map(({ bodyText, heading, tableHeader }) =>
     listIndexTokens([bodyText, title, heading, tableHeader].join(' ')),
   );
-  const entries = await lexicon.getEntries(new Set(tokenLists.flat()));
+  const distinctTokens = new Set<string>();
+  for (const tokens of tokenLists) tokens.forEach((token) => distinctTokens.add(token));
+  const entries = await lexicon.getEntries(distinctTokens);
   return chunks.map((chunk, index) => ({
     chunk,
     tokens: tokenLists[index],

@@ -8,8 +8,8 @@ const MAX_REFILLED_BLOCK_COUNT = 16;
 
 /**
  * FTS5 deletes a token by writing a marker that repeats it. One `optimize` drops the markers only
- * if the segments lie on different levels. After it there is a single segment, so a small new one
- * lands on another level, and a second `optimize` drops them all. In a tiny index FTS5 would move
+ * if the segments lie on different levels. After it there is a single segment, so deleting a dummy
+ * row adds one on another level, and a second `optimize` drops them all. In a tiny index FTS5 would move
  * both to one level, so that is refilled instead, which at scale would take several times longer.
  */
 export async function eraseDeletedTerms(
@@ -18,7 +18,10 @@ export async function eraseDeletedTerms(
 ): Promise<void> {
   const indexTable = getIndexTableName(libraryId);
   const optimizeSql = `INSERT INTO ${indexTable} (${indexTable}) VALUES ('optimize');`;
-  await transaction.executeScript(optimizeSql);
+  await transaction.executeScript(`
+    INSERT INTO ${indexTable} (rowid, tokens) VALUES (0, 'x');
+    ${optimizeSql}
+  `);
 
   const size = await selectFirstRow<{ blockCount: number }>(
     transaction,
@@ -26,7 +29,6 @@ export async function eraseDeletedTerms(
   );
   if (size && size.blockCount > MAX_REFILLED_BLOCK_COUNT) {
     await transaction.executeScript(`
-      INSERT INTO ${indexTable} (rowid, tokens) VALUES (0, 'x');
       INSERT INTO ${indexTable} (${indexTable}, rowid, tokens) VALUES ('delete', 0, 'x');
       ${optimizeSql}
     `);

@@ -13,25 +13,19 @@ export function getIndexTableName(libraryId: string): string {
   return `chunk_index_${libraryId.replace(/\W/g, '_')}`;
 }
 
-export function getVocabularyTableName(libraryId: string): string {
-  return `${getIndexTableName(libraryId)}_vocabulary`;
-}
-
 export function createLibraryIndex(transaction: SqlExecutor, libraryId: string): Promise<void> {
   const indexTable = getIndexTableName(libraryId);
-  // The tokens are already stems, so the FTS5 tokenizer must split at spaces only.
+  // The tokens are already stems, so the FTS5 tokenizer must split at spaces only. A question looks
+  // up dozens of tokens in every index segment, so segments are merged as early as FTS5 allows.
   return transaction.executeScript(`
     CREATE VIRTUAL TABLE ${indexTable}
       USING fts5(tokens, content = '', tokenize = "ascii tokenchars '.'");
-    CREATE VIRTUAL TABLE ${getVocabularyTableName(libraryId)} USING fts5vocab(${indexTable}, row);
+    INSERT INTO ${indexTable} (${indexTable}, rank) VALUES ('automerge', 2);
   `);
 }
 
 export function dropLibraryIndex(transaction: SqlExecutor, libraryId: string): Promise<void> {
-  return transaction.executeScript(`
-    DROP TABLE IF EXISTS ${getVocabularyTableName(libraryId)};
-    DROP TABLE IF EXISTS ${getIndexTableName(libraryId)};
-  `);
+  return transaction.executeScript(`DROP TABLE IF EXISTS ${getIndexTableName(libraryId)}`);
 }
 
 /** Replaces the document's live chunks by its staged ones. */

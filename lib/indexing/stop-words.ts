@@ -40,6 +40,7 @@ const OTHER_STOP_WORDS = new Set(OTHER_STOP_WORD_SETS.flatMap((stopWords) => [..
 
 // One such word is as likely to be an English word or abbreviation: "war", "son", "MIT", "mA".
 const MIN_LANGUAGE_EVIDENCE = 2;
+const LANGUAGE_SAMPLE_WORD_COUNT = 20;
 // "Did the man die in the war?" has three English stop words and four German ones.
 const MIN_RATIO_TO_ENGLISH = 2;
 
@@ -62,7 +63,8 @@ export function isOtherLanguage(words: string[]): boolean {
 }
 
 function hasLanguageEvidence(contentWords: string[]): boolean {
-  const evidence = new Set(contentWords.filter((word) => OTHER_STOP_WORDS.has(word)));
+  const sample = contentWords.slice(0, LANGUAGE_SAMPLE_WORD_COUNT);
+  const evidence = new Set(sample.filter((word) => OTHER_STOP_WORDS.has(word)));
   return evidence.size >= MIN_LANGUAGE_EVIDENCE;
 }
 

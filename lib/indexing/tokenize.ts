@@ -7,8 +7,11 @@ export { isStopWord } from './stop-words';
 const NON_ASCII_CHARACTER = /[^\0-\x7f]/;
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const MICRO_PREFIXES = /μ(?=[a-z])/g;
+const DIGIT_GROUP_COMMAS = /,(?=\d)(?<=\d,)/g;
 // Unicode property classes are five times slower on Hermes, so only non-ASCII runs go through them.
-const NUMBERS_AND_RUNS = /[a-z\x80-\uffff]+|\d+(?:[.,]\d+)*/g;
+// The gap from U+2000 holds the quotes, dashes and symbols that English text contains.
+const NUMBERS_AND_RUNS = /[a-z\xc0-\u1fff\u2c00-\uffff]+|\d+(?:\.\d+)*/g;
+const NON_ASCII_RUN_CHARACTER = /[\xc0-\u1fff\u2c00-\uffff]/;
 const LETTER_RUNS = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
 const SCRIPT_RUNS = /[\u3040-\u30ff\u3400-\u9fff]+|[^\u3040-\u30ff\u3400-\u9fff]+/g;
 const CJK_START = /^[\u3040-\u30ff\u3400-\u9fff]/;
@@ -33,15 +36,9 @@ export function normalizeText(text: string): string {
  * its commas, a run of letters ("3.3V" gives "3.3" and "v"), or a pair of adjacent CJK characters.
  */
 export function splitWords(text: string): string[] {
-  const normalizedText = normalizeText(text);
-  const isAscii = !NON_ASCII_CHARACTER.test(normalizedText);
-  const words: string[] = [];
-  for (const run of normalizedText.match(NUMBERS_AND_RUNS) ?? []) {
-    if (isNumber(run)) words.push(run.replaceAll(',', ''));
-    else if (isAscii || !NON_ASCII_CHARACTER.test(run)) words.push(run);
-    else splitNonAsciiRun(run).forEach((word) => words.push(word));
-  }
-  return words;
+  const normalizedText = normalizeText(text).replace(DIGIT_GROUP_COMMAS, '');
+  const runs: string[] = normalizedText.match(NUMBERS_AND_RUNS) ?? [];
+  return NON_ASCII_RUN_CHARACTER.test(normalizedText) ? runs.flatMap(splitRun) : runs;
 }
 
 /** Returns the Porter2 stem of a word from `splitWords`. The stem of "300.00" is "300". */
@@ -68,7 +65,8 @@ export function isCjk(word: string): boolean {
   return CJK_START.test(word);
 }
 
-function splitNonAsciiRun(run: string): string[] {
+function splitRun(run: string): string | string[] {
+  if (!NON_ASCII_CHARACTER.test(run)) return run;
   // NFKD took kana and Hangul syllables apart, and has no decomposition for "ß".
   const composedRun = run.normalize('NFC').replaceAll('ß', 'ss');
   return (composedRun.match(LETTER_RUNS) ?? [])

@@ -1,12 +1,10 @@
 import type { SqlExecutor, SqliteDriver } from '@/lib/services/sqlite-driver';
 
+import { createCachedLookup } from './cached-lookup';
 import { decodeVector, type QuantizedVector } from './vector';
 
 export const LEXICON_WORD_COUNT = 50_000;
 export const WORD_VECTOR_LENGTH = 100;
-
-// Holds the vocabulary of a long book in about 5 MB.
-const MAX_CACHED_ENTRY_COUNT = 16_000;
 
 export interface StemEntry {
   /** The frequency rank in English of the stem's most common word, from 1. */
@@ -54,33 +52,6 @@ export async function openLexicon(
     getEntries: createCachedLookup((stems) => selectEntries(connection, stems), UNKNOWN_STEM_ENTRY),
     getRelatedStems: createCachedLookup((stems) => selectRelatedStems(connection, stems), []),
     closeConnection: () => connection.closeConnection(),
-  };
-}
-
-/** The returned function reads all uncached stems with one call to `selectValues`. */
-function createCachedLookup<Value>(
-  selectValues: (stems: string[]) => Promise<Map<string, Value>>,
-  defaultValue: Value,
-): (stems: Iterable<string>) => Promise<Map<string, Value>> {
-  const cache = new Map<string, Value>();
-  return async (stems) => {
-    const values = new Map<string, Value>();
-    const uncachedStems: string[] = [];
-    for (const stem of stems) {
-      const value = cache.get(stem);
-      if (value === undefined) uncachedStems.push(stem);
-      else values.set(stem, value);
-    }
-    if (uncachedStems.length === 0) return values;
-
-    const selectedValues = await selectValues(uncachedStems);
-    for (const stem of uncachedStems) {
-      const value = selectedValues.get(stem) ?? defaultValue;
-      if (cache.size >= MAX_CACHED_ENTRY_COUNT) cache.clear();
-      cache.set(stem, value);
-      values.set(stem, value);
-    }
-    return values;
   };
 }
 

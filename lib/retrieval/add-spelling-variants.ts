@@ -1,4 +1,4 @@
-import { getStemEntry, type Query } from './query';
+import { getStemEntry, type Query, type QueryTerm } from './query';
 
 const TYPO_WEIGHT = 0.9;
 const INFLECTION_WEIGHT = 0.8;
@@ -6,10 +6,11 @@ const INFLECTION_WEIGHT = 0.8;
 // Shorter words are one edit away from many unrelated ones. Codes and numbers must match exactly.
 const CORRECTABLE_WORD = /^\D{5,}$/;
 const MAX_CORRECTED_TERM_COUNT = 12;
-const SHARED_PREFIX_LENGTH = 3;
 
 const MIN_ROOT_LENGTH = 5;
 const MAX_ENDING_LENGTH = 2;
+// The shorter prefix finds a typo near the start of the word.
+const PREFIX_LENGTHS = [MIN_ROOT_LENGTH, 3];
 
 /**
  * Adds alternatives from the corpus's vocabulary to the terms that the lexicon lacks. Such a term
@@ -22,13 +23,20 @@ export async function addSpellingVariants(
   const unknownTerms = query.terms
     .filter(({ stem }) => getStemEntry(query, stem).vector === null && CORRECTABLE_WORD.test(stem))
     .slice(0, MAX_CORRECTED_TERM_COUNT);
-  for (const { stem, alternatives } of unknownTerms) {
-    const tokens = await listTokensByPrefix(stem.slice(0, SHARED_PREFIX_LENGTH));
-    const isIndexed = tokens.includes(stem);
-    for (const token of tokens.filter((candidate) => !alternatives.has(candidate))) {
-      if (!isIndexed && isOneEditApart(stem, token)) alternatives.set(token, TYPO_WEIGHT);
-      else if (sharesRoot(stem, token)) alternatives.set(token, INFLECTION_WEIGHT);
+  for (const term of unknownTerms) {
+    for (const prefixLength of PREFIX_LENGTHS) {
+      const tokens = await listTokensByPrefix(term.stem.slice(0, prefixLength));
+      addVariants(term, tokens);
+      if (tokens.some((token) => term.alternatives.has(token))) break;
     }
+  }
+}
+
+function addVariants({ stem, alternatives }: QueryTerm, tokens: string[]): void {
+  const isIndexed = tokens.includes(stem);
+  for (const token of tokens.filter((candidate) => !alternatives.has(candidate))) {
+    if (!isIndexed && isOneEditApart(stem, token)) alternatives.set(token, TYPO_WEIGHT);
+    else if (sharesRoot(stem, token)) alternatives.set(token, INFLECTION_WEIGHT);
   }
 }
 

@@ -20,16 +20,16 @@ interface CandidateRow extends Pick<Candidate, 'rowId' | 'chunkId'> {
 }
 
 /**
- * Returns the chunks that are worth an exact score: the best matches of `tokenFactors`, and those
+ * Returns the chunks that are worth an exact score: the best matches of `valuesByToken`, and those
  * in `spans`. In a small scope every chunk is one, so it can be found by meaning alone.
  */
 export async function findCandidates(
   executor: SqlExecutor,
   scope: SearchScope,
-  tokenFactors: Map<string, number>,
+  valuesByToken: Map<string, number>,
   spans: readonly DocumentSpan[],
 ): Promise<Candidate[]> {
-  const rowIds = await listBestMatches(executor, scope, tokenFactors);
+  const rowIds = await listBestMatches(executor, scope, valuesByToken);
   if (rowIds.length < CANDIDATE_COUNT) rowIds.push(...(await listFirstChunks(executor, scope)));
   if (spans.length > 0) rowIds.push(...(await listChunksInSpans(executor, scope, spans)));
 
@@ -49,20 +49,23 @@ export async function findCandidates(
 function listBestMatches(
   executor: SqlExecutor,
   scope: SearchScope,
-  tokenFactors: Map<string, number>,
+  valuesByToken: Map<string, number>,
 ): Promise<number[]> {
   const indexTable = getIndexTableName(scope.libraryId);
   const condition = buildPostingCondition(scope);
-  // json_quote makes each token an FTS5 string, never an operator. bm25() is negative, and cannot
-  // run inside an aggregate unless its rows are materialized first.
+  const [firstToken = ''] = valuesByToken.keys();
+  // json_quote makes each token an FTS5 string, never an operator. bm25() doubles the cost of a
+  // token, so only the first one has it, to break ties. It cannot run inside an aggregate unless
+  // its rows are materialized, and a lower rank is better.
   return selectRowIds(
     executor,
     `WITH matches AS MATERIALIZED (
-       SELECT posting.rowid AS rowId, -bm25(${indexTable}) * token.value AS score
+       SELECT posting.rowid AS rowId, token.value,
+         iif(token.key = ?, bm25(${indexTable}), 0) AS rank
        FROM json_each(?) AS token CROSS JOIN ${indexTable}(json_quote(token.key)) AS posting
        WHERE ${condition.sql})
-     SELECT rowId FROM matches GROUP BY rowId ORDER BY sum(score) DESC`,
-    [JSON.stringify(Object.fromEntries(tokenFactors)), ...condition.parameters],
+     SELECT rowId FROM matches GROUP BY rowId ORDER BY sum(value) DESC, min(rank)`,
+    [firstToken, JSON.stringify(Object.fromEntries(valuesByToken)), ...condition.parameters],
   );
 }
 

@@ -91,7 +91,9 @@ function weighHistory(
 }
 
 async function buildTerms(lexicon: Lexicon, weights: Map<string, number>): Promise<QueryTerm[]> {
-  const relatedStems = await lexicon.getRelatedStems(weights.keys());
+  const relatedStems = await lexicon.getRelatedStems(
+    [...weights.keys()].filter((stem) => !isGenericStem(stem)),
+  );
   return [...weights].map(([stem, weight]) => ({
     stem,
     weight,

@@ -5,14 +5,12 @@ import type { SqlExecutor } from '@/lib/services/sqlite-driver';
 import { addSpellingVariants } from './add-spelling-variants';
 import { findCandidates } from './find-candidates';
 import { getCorpusStatistics } from './get-corpus-statistics';
+import { listTokensByPrefix } from './list-tokens-by-prefix';
 import type { ScoredPassage } from './passage';
 import { listQueryTokens, type Query } from './query';
 import { scoreTexts } from './score-texts';
 import type { SearchScope } from './search-scope';
 import { selectSearchTokens } from './select-search-tokens';
-import { listTokensByPrefix } from './vocabulary';
-
-const MAX_COMPARED_TOKEN_COUNT = 1000;
 
 interface RankingRequest {
   scope: SearchScope;
@@ -30,12 +28,10 @@ export async function rankChunks(
   { scope, query, limit, candidateSpans = [] }: RankingRequest,
 ): Promise<ScoredPassage[]> {
   if (scope.chunkCount === 0) return [];
-  await addSpellingVariants(query, (prefix) =>
-    listTokensByPrefix(transaction, scope.libraryId, prefix, MAX_COMPARED_TOKEN_COUNT),
-  );
+  await addSpellingVariants(query, (prefix) => listTokensByPrefix(transaction, scope, prefix));
   const statistics = await getCorpusStatistics(transaction, scope, listQueryTokens(query));
-  const tokenFactors = selectSearchTokens(query, statistics);
-  const candidates = await findCandidates(transaction, scope, tokenFactors, candidateSpans);
+  const valuesByToken = selectSearchTokens(query, statistics);
+  const candidates = await findCandidates(transaction, scope, valuesByToken, candidateSpans);
 
   const ranking = scoreTexts(query, statistics, candidates)
     .map((scores, index) => ({ scores, candidate: candidates[index] }))

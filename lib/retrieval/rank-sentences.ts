@@ -12,7 +12,7 @@ import { scoreTexts } from './score-texts';
 import type { CorpusStatistics } from './term-values';
 
 // A sentence often leaves its subject to the text around it, which the passage's rank reflects.
-const PASSAGE_RANK_EXPONENT = -0.15;
+const PASSAGE_RANK_EXPONENT = -0.2;
 
 export interface RankedSentence<Source extends Passage = Passage> {
   passage: Source;

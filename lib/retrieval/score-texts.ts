@@ -11,9 +11,9 @@ const KEYWORD_SHARE = 0.5;
 const SEMANTIC_SHARE = 0.5;
 
 // The best chance match grows with the corpus, and so does the share of the question that a text
-// must match for a keyword score of 1: 0.47 among 10 chunks, 0.66 among 100, and at most 0.95.
+// must match for a keyword score of 1: 0.46 among 10 chunks, 0.64 among 100, and at most 0.93.
 // docs/retrieval.md has the abstention rates that these values give.
-const REQUIRED_SHARE_FACTOR = 0.256;
+const REQUIRED_SHARE_FACTOR = 0.25;
 const REQUIRED_SHARE_EXPONENT = 0.2;
 const MIN_EFFECTIVE_TEXT_COUNT = 10;
 const MAX_EFFECTIVE_TEXT_COUNT = 700;

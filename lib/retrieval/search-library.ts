@@ -1,13 +1,14 @@
+import { listPagesInSpan } from '@/lib/database/page-repository';
 import { isStopWord, splitWords, stemWord } from '@/lib/indexing/tokenize';
 import type { AppContext } from '@/lib/runtime/app-context';
 import type { SqlExecutor } from '@/lib/services/sqlite-driver';
 
 import { buildSearchResult, type WordMatcher } from './build-search-result';
+import { listTokensByPrefix } from './list-tokens-by-prefix';
 import type { SearchResult } from './passage';
 import { buildQuery, getStemEntry, SYNONYM_WEIGHT, type Query, type QueryTerm } from './query';
 import { rankChunks } from './rank-chunks';
-import { getSearchScope } from './search-scope';
-import { listTokensByPrefix } from './vocabulary';
+import { getSearchScope, type SearchScope } from './search-scope';
 
 const MAX_RESULT_COUNT = 30;
 const MAX_COMPLETION_COUNT = 24;
@@ -25,7 +26,7 @@ export async function searchLibrary(
 
   const passages = await database.runTransaction(async (transaction) => {
     const scope = await getSearchScope(transaction, { libraryId, documentIds: null });
-    if (prefix && scope.chunkCount > 0) await addCompletions(transaction, libraryId, query, prefix);
+    if (prefix && scope.chunkCount > 0) await addCompletions(transaction, scope, query, prefix);
     return rankChunks(transaction, { scope, query, limit: MAX_RESULT_COUNT });
   });
   const matchWord = createWordMatcher(query, prefix);
@@ -34,9 +35,25 @@ export async function searchLibrary(
     .map((passage) => buildSearchResult(passage, matchWord))
     .filter((result) => hasVisibleMatch(result, matchWord));
   // Consecutive chunks overlap, so both can match in the same sentence.
-  return results.filter(
-    (result) => results.find((other) => isSameSentence(result, other)) === result,
+  return Promise.all(
+    results
+      .filter((result) => results.find((other) => isSameSentence(result, other)) === result)
+      .map((result) => applySentenceTime(database, result)),
   );
+}
+
+/** A chunk of a recording lasts about a minute, so its result starts at the matching sentence. */
+async function applySentenceTime(
+  executor: SqlExecutor,
+  result: SearchResult,
+): Promise<SearchResult> {
+  const { passage, sentenceSpan } = result;
+  if (passage.startSec === null) return result;
+  const [page] = await listPagesInSpan(executor, { ...passage, ...sentenceSpan });
+  const line = page?.lines.find(
+    ({ endOffset }) => page.startOffset + endOffset > sentenceSpan.startOffset,
+  );
+  return { ...result, passage: { ...passage, startSec: line?.startSec ?? passage.startSec } };
 }
 
 function isSameSentence(first: SearchResult, second: SearchResult): boolean {
@@ -55,7 +72,7 @@ function removeRelatedStems({ alternatives }: QueryTerm): void {
 
 async function addCompletions(
   executor: SqlExecutor,
-  libraryId: string,
+  scope: SearchScope,
   query: Query,
   prefix: string,
 ): Promise<void> {
@@ -66,7 +83,7 @@ async function addCompletions(
     term = { stem, weight: 1, alternatives: new Map() };
     query.terms.push(term);
   }
-  const tokens = await listTokensByPrefix(executor, libraryId, prefix, MAX_COMPLETION_COUNT);
+  const tokens = (await listTokensByPrefix(executor, scope, prefix)).slice(0, MAX_COMPLETION_COUNT);
   if (getStemEntry(query, stem).vector === null) tokens.push(...listPossibleStems(prefix));
   for (const token of tokens) {
     if (!term.alternatives.has(token)) term.alternatives.set(token, COMPLETION_WEIGHT);

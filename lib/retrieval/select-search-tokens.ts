@@ -1,28 +1,41 @@
 import type { Query } from './query';
-import { computeIdf, listTokenValues, type CorpusStatistics } from './term-values';
+import { listTokenValues, type CorpusStatistics, type TokenValue } from './term-values';
 
-// FTS5 spends its time per matching chunk. A question has about ten alternatives for each term,
-// and the frequent ones cost the most and tell the least.
-const MAX_ALTERNATIVE_POSTING_COUNT = 500;
+// FTS5 spends its time per posting, which is one token in one chunk. Frequent tokens cost the most
+// and narrow the search the least. They still count when the candidates are scored.
+const BASE_POSTING_BUDGET = 600;
+const POSTING_BUDGET_PER_CHUNK = 0.03;
+// Finding a token's postings costs as much as reading this many.
+const LOOKUP_COST = 30;
+
+// The candidate search adds up all matches, so several synonyms must not displace the word itself.
+const ALTERNATIVE_FACTOR = 0.5;
 
 /**
- * Chooses the tokens that FTS5 searches for candidates: every term, and its most valuable
- * alternatives. Returns the factor that turns each token's FTS5 score into its value for `query`.
+ * Chooses the tokens that FTS5 searches for candidates: the terms by value, then their
+ * alternatives. Returns the value of each, in that order.
  */
 export function selectSearchTokens(
   query: Query,
   statistics: CorpusStatistics,
 ): Map<string, number> {
+  const isOwnTerm = ({ token, term }: TokenValue): boolean =>
+    token === term.stem && query.terms.includes(term);
   const tokenValues = listTokenValues(query, statistics, [...query.terms, ...query.contextTerms]);
-  tokenValues.sort((first, second) => second.value - first.value);
+  tokenValues.sort(
+    (first, second) =>
+      Number(isOwnTerm(second)) - Number(isOwnTerm(first)) || second.value - first.value,
+  );
 
-  const factors = new Map<string, number>();
-  let remainingPostingCount = MAX_ALTERNATIVE_POSTING_COUNT;
+  const valuesByToken = new Map<string, number>();
+  let postingBudget = BASE_POSTING_BUDGET + POSTING_BUDGET_PER_CHUNK * statistics.textCount;
   for (const { token, term, value } of tokenValues) {
-    const postingCount = token === term.stem ? 0 : (statistics.textFrequencies.get(token) ?? 0);
-    if (factors.has(token) || postingCount > remainingPostingCount) continue;
-    remainingPostingCount -= postingCount;
-    factors.set(token, value / computeIdf(query, statistics, token));
+    // The first token is free, so that a question of frequent words still has candidates.
+    const postingCount =
+      valuesByToken.size === 0 ? 0 : (statistics.textFrequencies.get(token) ?? 0);
+    if (valuesByToken.has(token) || postingCount > postingBudget) continue;
+    postingBudget -= postingCount + LOOKUP_COST;
+    valuesByToken.set(token, token === term.stem ? value : ALTERNATIVE_FACTOR * value);
   }
-  return factors;
+  return valuesByToken;
 }

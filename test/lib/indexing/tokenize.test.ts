@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { listIndexTokens } from '@/lib/indexing/derived-tokens';
+import { listIndexTokens, MONEY_TOKEN } from '@/lib/indexing/derived-tokens';
 import { splitWords, tokenizeText } from '@/lib/indexing/tokenize';
 
 describe('tokenizeText', () => {
@@ -62,7 +62,7 @@ describe('listIndexTokens', () => {
     expect(listIndexTokens('TPS7A02-Q1')).toEqual(expect.arrayContaining(['tps7a02', 'q1']));
   });
 
-  it('adds "fee" to an amount of money', () => {
-    expect(listIndexTokens('$300.00 due Friday')).toContain('fee');
+  it('marks an amount of money', () => {
+    expect(listIndexTokens('$300.00 due Friday')).toContain(MONEY_TOKEN);
   });
 });

@@ -88,6 +88,13 @@ it('lists the synonyms of every group that holds a stem', () => {
   expect(listSynonyms('quit')).toEqual(expect.arrayContaining(['cancel', 'resign']));
 });
 
+it.each([
+  ['wrote', 'written'],
+  ['colour', 'color'],
+])('links the word forms "%s" and "%s"', (first, second) => {
+  expect(listSynonyms(stemWord(first))).toContain(stemWord(second));
+});
+
 describe('embeddings', () => {
   it('places texts of one topic closer than unrelated ones, with no word in common', async () => {
     const { lexicon } = await openTestLexicon();

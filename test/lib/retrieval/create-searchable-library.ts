@@ -1,5 +1,5 @@
 import { retrievePassages, type RetrievalRequest } from '@/lib/retrieval/retrieve-passages';
-import { createTestRuntime } from '@/test/support/create-test-context';
+import { createTestRuntime, type TestSetup } from '@/test/support/create-test-context';
 import { createTestLibrary, type TestFiles } from '@/test/support/import-test-files';
 
 /** One clause a file, so that a file name identifies a passage. */
@@ -12,8 +12,8 @@ export const LEASE_FILES = {
   'e.txt': 'The security deposit is returned within 21 days. Cancellation forfeits half of it.',
 };
 
-export async function createSearchableLibrary(files: TestFiles = LEASE_FILES) {
-  const { runtime } = await createTestRuntime();
+export async function createSearchableLibrary(files: TestFiles = LEASE_FILES, setup?: TestSetup) {
+  const { runtime } = await createTestRuntime(setup);
   const { library, documents } = await createTestLibrary(runtime, files);
   const libraryId = library.id;
   const runRetrieval = (question: string, overrides: Partial<RetrievalRequest> = {}) =>

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { gradeRetrieval } from '@/lib/retrieval/grade-retrieval';
+import { importTestFiles } from '@/test/support/import-test-files';
 
 import { createSearchableLibrary, LEASE_FILES } from './create-searchable-library';
 
@@ -82,6 +83,17 @@ describe('matching', () => {
     const { passages } = await runRetrieval('What is the warranty on the valve?');
 
     expect(passages[0].text).toContain('two years');
+  });
+
+  it('finds a word in a file that was imported after the word was last searched for', async () => {
+    const { runtime, libraryId, runRetrieval } = await createSearchableLibrary({
+      'a.txt': 'No pets.',
+    });
+    await runRetrieval('balcony');
+
+    await importTestFiles(runtime, libraryId, { 'b.txt': 'The balcony faces south.' });
+
+    expect((await runRetrieval('balcony')).quality).toBe('strong');
   });
 
   it('finds a chunk by its file name', async () => {

@@ -1,11 +1,14 @@
 import { searchLibrary } from '@/lib/retrieval/search-library';
 import { sliceSpan } from '@/lib/text/text-span';
+import { RECORDING_BYTES } from '@/test/fakes/pausable-transcriber';
+import { createLectureTranscriber } from '@/test/lib/answering/lecture-transcriber';
+import type { TestSetup } from '@/test/support/create-test-context';
 import type { TestFiles } from '@/test/support/import-test-files';
 
 import { createSearchableLibrary, LEASE_FILES } from './create-searchable-library';
 
-async function createSearch(files?: TestFiles) {
-  const { runtime, libraryId } = await createSearchableLibrary(files);
+async function createSearch(files?: TestFiles, setup?: TestSetup) {
+  const { runtime, libraryId } = await createSearchableLibrary(files, setup);
   const runSearch = (query: string) => searchLibrary(runtime, { libraryId, query });
   const listHighlights = async (query: string) =>
     (await runSearch(query)).flatMap(({ snippet, matchSpans }) =>
@@ -87,6 +90,24 @@ it('lists a sentence once although two chunks hold it', async () => {
   const { runSearch } = await createSearch({ 'note.txt': text });
 
   expect(await runSearch('balcony')).toHaveLength(1);
+});
+
+it('gives a recording the time of the matching sentence', async () => {
+  const services = { transcriber: createLectureTranscriber(1) };
+  const { runSearch } = await createSearch({ 'Biology.mp3': RECORDING_BYTES }, { services });
+
+  const [{ passage }] = await runSearch('step 7');
+
+  expect(passage.startSec).toBe(30);
+});
+
+it('finds "fee" among a hundred chunks that only hold amounts', async () => {
+  const { listHighlights } = await createSearch({
+    'ledger.txt': 'The balance of the account on that day was $300.00.\n\n'.repeat(1400),
+    'terms.txt': 'The fee is waived for students.',
+  });
+
+  expect(await listHighlights('fee')).toEqual(['fee']);
 });
 
 it('finds a document by its file name', async () => {
