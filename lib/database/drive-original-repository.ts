@@ -13,13 +13,13 @@ export interface DriveOriginal {
   changeToken: string | null;
 }
 
-export interface UploadedOriginal extends DriveOriginal {
+interface UploadedOriginal extends DriveOriginal {
   driveName: string;
   driveSha256: string;
 }
 
 /** `driveName` is set when an earlier upload was interrupted, or its file has disappeared. */
-export type PendingOriginal = Pick<DriveOriginal, 'documentId' | 'driveName'>;
+type PendingOriginal = Pick<DriveOriginal, 'documentId' | 'driveName'>;
 
 const SELECT_ORIGINALS = `
   SELECT document_id AS documentId, drive_name AS driveName, local_sha256 AS localSha256,

@@ -1,16 +1,16 @@
 import type { DocumentRevision, DocumentSpan } from '@/lib/documents/document';
 import type { ExtractedPage, StoredPage } from '@/lib/documents/page';
 import type { SqlExecutor, SqlValue } from '@/lib/services/sqlite-driver';
-import { shiftSpan, sliceSpan } from '@/lib/text/text-span';
 
 import { selectFirstRow } from './database';
+import { readSpanTexts } from './source-text-repository';
 
 interface PageRow extends Omit<StoredPage, 'lines' | 'boxes'> {
   linesJson: string;
   boxesJson: string;
 }
 
-export interface PageTotals {
+interface PageTotals {
   pageCount: number;
   /** The `startOffset` of the page that would be appended next. */
   nextOffset: number;
@@ -77,10 +77,8 @@ export async function readSpanText(
   executor: SqlExecutor,
   span: DocumentSpan,
 ): Promise<string | null> {
-  const pages = await listPagesInSpan(executor, span);
-  if (pages.length === 0) return null;
-  const text = pages.map((page) => page.text).join('\n');
-  return sliceSpan(text, shiftSpan(span, -pages[0].startOffset));
+  const [text] = await readSpanTexts(executor, [span]);
+  return text;
 }
 
 async function selectPages(

@@ -2,13 +2,13 @@ import { attemptEach } from '@/lib/async/attempt-each';
 import { deleteCopyRow, listCopies } from '@/lib/database/drive-copy-repository';
 import { listUploadedOriginals, saveDriveContent } from '@/lib/database/drive-original-repository';
 
+import type { DriveContext } from './drive-context';
 import {
   findFileEntry,
   listCopiesInDrive,
   listOriginalEntries,
   listRecordedDocumentIds,
-  type DriveContext,
-} from './drive-layout';
+} from './drive-listings';
 import { getDriveSha256 } from './inspect-original';
 
 /** Records the hash of each original in the drive. One that is missing becomes pending again. */

@@ -4,7 +4,9 @@ import type { ExtractedPage } from '@/lib/documents/page';
 import { isValidLibraryName } from '@/lib/libraries/library-name';
 import type { DriveDirectory } from '@/lib/services/drive-directory';
 
-import { getDataPath, getRecordPath, listCopiesInDrive, type LocatedContext } from './drive-layout';
+import type { LocatedContext } from './drive-context';
+import { getDataPath, getRecordPath } from './drive-layout';
+import { listCopiesInDrive } from './drive-listings';
 import { isSingleSegment } from './drive-names';
 
 const DRIVE_FORMAT_VERSION = 1;

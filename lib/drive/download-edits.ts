@@ -7,7 +7,8 @@ import type { Runtime } from '@/lib/runtime/runtime';
 
 import { checkOriginals } from './check-copies';
 import { downloadOriginal } from './download-original';
-import { findFileEntry, listOriginalEntries, type DriveContext } from './drive-layout';
+import type { DriveContext } from './drive-context';
+import { findFileEntry, listOriginalEntries } from './drive-listings';
 import { locateLibraries } from './locate-libraries';
 
 export interface DownloadedEdit {

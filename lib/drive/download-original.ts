@@ -5,7 +5,8 @@ import { assertFreeSpace } from '@/lib/importing/disk-space';
 import { inspectFile } from '@/lib/importing/inspect-file';
 import type { DriveEntry } from '@/lib/services/drive-directory';
 
-import { getOriginalPath, type DriveContext } from './drive-layout';
+import type { DriveContext } from './drive-context';
+import { getOriginalPath } from './drive-layout';
 
 /** Copies `entry` into the FileStore. Returns null if an import would refuse its format or size. */
 export async function downloadOriginal(

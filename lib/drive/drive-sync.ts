@@ -6,7 +6,7 @@ import { reportBackgroundError } from '@/lib/runtime/report-background-error';
 
 import { syncLibrary, type SyncContext } from './sync-library';
 
-/** Keeps the drive in step with the database. It runs by itself after every relevant change. */
+/** Synchronizes the drive with the database. It runs by itself after every relevant change. */
 export interface DriveSync extends BackgroundTask {
   /** Requests a run that also looks for files edited in, or removed from, the drive. */
   requestCheck(): void;

@@ -6,7 +6,7 @@ import type { Runtime } from '@/lib/runtime/runtime';
 import { hasPendingUploads } from './pending-work';
 
 /** `upToDate` means that the copies are in the drive's directory. The platform uploads them. */
-export type DriveSyncStatus =
+type DriveSyncStatus =
   | 'local'
   | 'upToDate'
   | 'copying'
@@ -16,7 +16,7 @@ export type DriveSyncStatus =
   | 'planRequired'
   | 'failed';
 
-export interface DriveState {
+interface DriveState {
   status: DriveSyncStatus;
   /** The files that make the library stale. */
   editedFileNames: string[];

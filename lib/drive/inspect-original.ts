@@ -5,11 +5,12 @@ import { discardFiles } from '@/lib/importing/discard-files';
 import type { DriveEntry } from '@/lib/services/drive-directory';
 import type { FileStore } from '@/lib/services/file-store';
 
-import { getOriginalPath, type DriveContext } from './drive-layout';
+import type { DriveContext } from './drive-context';
+import { getOriginalPath } from './drive-layout';
 
 const COMPARISON_BYTE_COUNT = 256 * 1024;
 
-/** Downloads the file only if its change token does not vouch for the hash in the ledger. */
+/** Downloads the file only if the ledger has no hash for its current changeToken. */
 export async function getDriveSha256(
   context: DriveContext,
   original: DriveOriginal,

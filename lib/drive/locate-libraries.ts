@@ -3,7 +3,8 @@ import type { AppContext } from '@/lib/runtime/app-context';
 import type { DriveDirectory } from '@/lib/services/drive-directory';
 
 import { readLatestManifest } from './data-files';
-import { DATA_DIRECTORY_NAME, LIBRARY_ID_PATTERN, type LocatedContext } from './drive-layout';
+import type { LocatedContext } from './drive-context';
+import { listLibraryIds } from './drive-listings';
 import { getNameKey, sanitizeDriveName } from './drive-names';
 
 /**
@@ -20,8 +21,7 @@ export async function locateLibraries(context: AppContext): Promise<Map<string, 
 
   const directoriesByLibraryId = new Map<string, string>();
   for (const directory of directories) {
-    const entries = await drive.listEntries(`${directory}/${DATA_DIRECTORY_NAME}`);
-    for (const { name: libraryId } of entries.filter(({ name }) => LIBRARY_ID_PATTERN.test(name))) {
+    for (const libraryId of await listLibraryIds(drive, directory)) {
       const isFirstMatch = !directoriesByLibraryId.has(libraryId);
       if (isFirstMatch || (await isNamedInManifest({ ...context, libraryId, directory }))) {
         directoriesByLibraryId.set(libraryId, directory);

@@ -12,7 +12,9 @@ import {
 import type { DocumentRevision } from '@/lib/documents/document';
 
 import { readPagePart, writeDataFile } from './data-files';
-import { getDataPath, listDataNames, type DriveContext } from './drive-layout';
+import type { DriveContext } from './drive-context';
+import { getDataPath } from './drive-layout';
+import { listDataNames } from './drive-listings';
 
 // Bounds the memory and the uninterrupted time that one JSON file needs.
 export const PAGES_PER_PART = 20;

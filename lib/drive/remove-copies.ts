@@ -13,19 +13,21 @@ import {
 import type { DriveEntry } from '@/lib/services/drive-directory';
 
 import { readRecord } from './data-files';
+import type { DriveContext } from './drive-context';
 import {
   COPY_DIRECTORIES,
   DATA_DIRECTORY_NAME,
-  findFileEntry,
   getDataPath,
   getOriginalPath,
   getRecordPath,
+  RECORD_DIRECTORY,
+} from './drive-layout';
+import {
+  findFileEntry,
   listCopiesInDrive,
   listOriginalEntries,
   listRecordedDocumentIds,
-  RECORD_DIRECTORY,
-  type DriveContext,
-} from './drive-layout';
+} from './drive-listings';
 import { compareWithFile, getDriveSha256 } from './inspect-original';
 import { deletePageParts, filterByDocument } from './page-copies';
 

@@ -2,8 +2,9 @@ import { listDocuments } from '@/lib/database/document-repository';
 import { getLibraryRow } from '@/lib/database/library-repository';
 
 import { readLatestManifest } from './data-files';
-import { listRecordedDocumentIds, type LocatedContext } from './drive-layout';
-import { hasObsoleteCopies, listUnknownCopies } from './pending-work';
+import type { LocatedContext } from './drive-context';
+import { listRecordedDocumentIds, listUnknownCopies } from './drive-listings';
+import { hasObsoleteCopies } from './pending-work';
 
 export interface RestorableLibrary {
   id: string;

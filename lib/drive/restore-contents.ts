@@ -9,16 +9,16 @@ import { importThreadArchive } from '@/lib/threads/thread-archive';
 import { getThread } from '@/lib/threads/thread-operations';
 
 import { readRecord } from './data-files';
+import type { DriveContext } from './drive-context';
+import { getDataPath } from './drive-layout';
 import {
   findFileEntry,
-  getDataPath,
   listCopiesInDrive,
   listOriginalEntries,
   listRecordedDocumentIds,
-  type DriveContext,
-} from './drive-layout';
+  listUnknownCopies,
+} from './drive-listings';
 import { filterByDocument, getCopiedRevision, restorePageCopy } from './page-copies';
-import { listUnknownCopies } from './pending-work';
 import { restoreDocument } from './restore-document';
 
 /** What was missing or damaged in the drive. Its files there are left untouched. */
@@ -59,8 +59,8 @@ async function restoreDocuments(context: DriveContext): Promise<string[]> {
 
     const record = await readRecord(context, documentId);
     const entry = record && findFileEntry(entries, record.driveName);
-    const source = entry && { ...record, documentId, entry, pageCopies };
-    const isRestored = source && (await restoreDocument(context, source));
+    const isRestored =
+      entry && (await restoreDocument(context, { ...record, documentId, entry, pageCopies }));
     if (!isRestored) skippedFileNames.push(record?.fileName ?? `${documentId}.json`);
   }
   return skippedFileNames;

@@ -10,7 +10,7 @@ import type { SqlExecutor } from '@/lib/services/sqlite-driver';
 
 import type { DocumentRecord } from './data-files';
 import { downloadOriginal } from './download-original';
-import type { DriveContext } from './drive-layout';
+import type { DriveContext } from './drive-context';
 import { restorePageCopy } from './page-copies';
 
 interface DocumentInDrive extends DocumentRecord {

@@ -17,8 +17,7 @@ export type { RestorableLibrary };
 
 type PlanFailureReason = 'libraryLimit' | 'documentLimit';
 
-export type RestoreFailureReason =
-  DriveAccessFailureReason | PlanFailureReason | 'diskFull' | 'notFound';
+type RestoreFailureReason = DriveAccessFailureReason | PlanFailureReason | 'diskFull' | 'notFound';
 
 type RestoreResult = Result<RestoreReport, RestoreFailureReason>;
 

@@ -8,7 +8,7 @@ import { canUseCloudDrive } from '@/lib/plans/limit-checks';
 import type { AppContext } from '@/lib/runtime/app-context';
 
 import { checkCopies, checkOriginals } from './check-copies';
-import type { DriveContext } from './drive-layout';
+import type { DriveContext } from './drive-context';
 import { chooseDirectoryName, locateLibraries } from './locate-libraries';
 import { hasObsoleteCopies, hasPendingUploads } from './pending-work';
 import { removeObsoleteCopies } from './remove-copies';

@@ -13,7 +13,8 @@ import { exportThreadArchive } from '@/lib/threads/thread-archive';
 import { getThread } from '@/lib/threads/thread-operations';
 
 import { writeDataFile } from './data-files';
-import { createCopy, getDataPath, type DriveContext } from './drive-layout';
+import type { DriveContext } from './drive-context';
+import { createCopy, getDataPath } from './drive-layout';
 import { writePageCopy } from './page-copies';
 import { removeCopy } from './remove-copies';
 

@@ -11,15 +11,9 @@ import { findUnusedName } from '@/lib/documents/file-names';
 import type { DriveDirectory, DriveEntry } from '@/lib/services/drive-directory';
 
 import { readRecord, writeDataFile } from './data-files';
-import {
-  DATA_DIRECTORY_NAME,
-  findFileEntry,
-  getOriginalPath,
-  getRecordPath,
-  listOriginalEntries,
-  listRecordedDocumentIds,
-  type DriveContext,
-} from './drive-layout';
+import type { DriveContext } from './drive-context';
+import { DATA_DIRECTORY_NAME, getOriginalPath, getRecordPath } from './drive-layout';
+import { findFileEntry, listOriginalEntries, listRecordedDocumentIds } from './drive-listings';
 import { getNameKey, sanitizeDriveName } from './drive-names';
 import { compareWithFile } from './inspect-original';
 
@@ -86,8 +80,9 @@ async function chooseTarget(
     const comparison = entry && (await compareWithFile(context, entry, document));
     const isUnused = !entryKeys.has(getNameKey(earlierName));
     if (comparison === 'identical') return { driveName: earlierName, isUploaded: true };
-    if (comparison === 'truncated' || isUnused)
+    if (comparison === 'truncated' || isUnused) {
       return { driveName: earlierName, isUploaded: false };
+    }
   }
   const driveName = await findUnusedName(sanitizeDriveName(document.fileName), (name) => {
     const key = getNameKey(name);

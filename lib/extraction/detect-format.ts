@@ -16,7 +16,7 @@ import {
 import { isRecording, type FileFormat } from './file-format';
 
 export { HEAD_BYTE_COUNT } from './detection/file-signatures';
-export type { FormatDetection, RefusedFormat, SupportedFormat } from './detection/file-types';
+export type { RefusedFormat } from './detection/file-types';
 
 type NameDetection = FormatDetection | { kind: 'undecided' };
 
@@ -60,8 +60,9 @@ export function detectFormat(fileName: string, headBytes: Uint8Array): FormatDet
   if (isHtml(head) && (byName.kind === 'undecided' || hasFormat(byName, isHtmlExportFormat))) {
     return acceptFormat('html', 'text/html');
   }
-  if (getExtension(fileName) === 'xls' && isDelimitedText(head))
+  if (getExtension(fileName) === 'xls' && isDelimitedText(head)) {
     return acceptFormat('csv', 'text/csv');
+  }
   if (byName.kind === 'supported' && !(isPlainText(byName.format) && isBinary(head))) return byName;
   // A compound file's directory can be anywhere, so the extractor identifies its content.
   if (COMPOUND_FILE_SIGNATURE.test(head)) return acceptFormat('doc', 'application/x-ole-storage');

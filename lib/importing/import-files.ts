@@ -85,7 +85,7 @@ async function copyAndQueueFile(
   return database.runTransaction((transaction) => queueDocument(transaction, document));
 }
 
-/** Spares the copy of a file whose name and size already decide its outcome. */
+/** Avoids copying a file whose name and size already decide its outcome. */
 async function findRejectionBeforeCopy(
   executor: SqlExecutor,
   libraryId: string,

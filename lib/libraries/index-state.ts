@@ -10,7 +10,7 @@ export interface IndexCounts extends Pick<
   editedDocumentCount: number;
 }
 
-/** The state is derived and never stored, so no failure can leave it out of step. */
+/** The state is derived and never stored, so no failure can leave it inconsistent. */
 export function getIndexState(counts: IndexCounts): IndexState {
   if (counts.documentCount === 0) return 'empty';
   if (counts.pendingDocumentCount > 0) return 'building';

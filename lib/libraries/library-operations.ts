@@ -15,7 +15,7 @@ import type { SqlExecutor } from '@/lib/services/sqlite-driver';
 import type { Library } from './library';
 import { isValidLibraryName, normalizeLibraryName } from './library-name';
 
-export type CreateLibraryFailureReason = 'invalidName' | 'libraryLimit' | DriveAccessFailureReason;
+type CreateLibraryFailureReason = 'invalidName' | 'libraryLimit' | DriveAccessFailureReason;
 
 const EMPTY_LIBRARY_STATE = {
   indexState: 'empty',

@@ -1,5 +1,6 @@
 import { listDocuments } from '@/lib/database/document-repository';
 import type { LibraryDocument } from '@/lib/documents/document';
+import { splitFileName } from '@/lib/documents/file-names';
 import type { Library } from '@/lib/libraries/library';
 import { listLibraries } from '@/lib/libraries/library-operations';
 import type { AppContext } from '@/lib/runtime/app-context';
@@ -13,7 +14,7 @@ export interface LinkTarget {
   documents: LibraryDocument[] | null;
 }
 
-export type LinkResolution =
+type LinkResolution =
   | { kind: 'resolved'; target: LinkTarget }
   /** The user chooses one of `targets`. */
   | { kind: 'ambiguous' | 'unknownLibrary'; targets: LinkTarget[] }
@@ -62,5 +63,5 @@ async function listTargets(
 function findDocuments(documents: LibraryDocument[], reference: string): LibraryDocument[] {
   const matches = findByReference(documents, reference, ({ fileName }) => fileName);
   if (matches.length > 0) return matches;
-  return findByReference(documents, reference, ({ fileName }) => fileName.replace(/\.\w+$/, ''));
+  return findByReference(documents, reference, ({ fileName }) => splitFileName(fileName).stem);
 }

@@ -69,8 +69,9 @@ export class FaultInjector {
 
   private shouldFail(methodName: string, firstArgument: unknown) {
     const needsSpace = [...DATABASE_WRITES, ...FILE_WRITES].includes(methodName);
-    if (firstArgument === 'ROLLBACK' || (this.faultKind === 'fullDisk' && !needsSpace))
+    if (firstArgument === 'ROLLBACK' || (this.faultKind === 'fullDisk' && !needsSpace)) {
       return false;
+    }
     if (this.firstFailedOperation !== null) return this.faultKind !== 'failure';
     if (this.remainingOperationCount-- > 0) return false;
     this.firstFailedOperation = `${methodName}(${JSON.stringify(firstArgument)})`;

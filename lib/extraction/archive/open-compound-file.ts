@@ -24,8 +24,9 @@ function joinSectors(
   const output = new Uint8Array(sectorIndexes.length * sectorByteCount);
   sectorIndexes.forEach((sectorIndex, index) => {
     const startByte = sectorIndex * sectorByteCount;
-    if (startByte >= bytes.length)
+    if (startByte >= bytes.length) {
       throw new RangeError(`sectorIndex ${sectorIndex} is out of range`);
+    }
     output.set(bytes.subarray(startByte, startByte + sectorByteCount), index * sectorByteCount);
   });
   return output;

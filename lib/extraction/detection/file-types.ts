@@ -1,7 +1,7 @@
 import { isRecording, type FileFormat } from '@/lib/extraction/file-format';
 import { INPUT_LIMITS } from '@/lib/extraction/input-limits';
 
-export interface SupportedFormat {
+interface SupportedFormat {
   kind: 'supported';
   format: FileFormat;
   mimeType: string;

@@ -47,8 +47,9 @@ export interface DocParagraph {
 function listPieces(binary: WordBinary): Piece[] {
   const { table } = binary;
   let { offset } = locateStructure(binary, 'pieceTable');
-  while (table.getUint8(offset) === PROPERTY_BLOCK_TYPE)
+  while (table.getUint8(offset) === PROPERTY_BLOCK_TYPE) {
     offset += 3 + table.getUint16(offset + 1, true);
+  }
   const pieceCount = (table.getUint32(offset + 1, true) - 4) / 12;
   const positionsOffset = offset + 5;
   const descriptorsOffset = positionsOffset + 4 * (pieceCount + 1);

@@ -55,12 +55,14 @@ export function createJsonScanner(): (chunk: string, isLastChunk: boolean) => Js
       if (key !== undefined) openKeys[lastIndex] = typeof key === 'number' ? key + 1 : null;
     } else if (token !== ':' && !token.startsWith('/')) {
       const text = decodeToken(token);
-      if (key !== null)
+      if (key !== null) {
         return [{ path: openKeys.map((openKey) => openKey ?? ''), rootIndex, text }];
+      }
       openKeys[lastIndex] = text;
     }
-    if (openKeys.length > MAX_DEPTH)
+    if (openKeys.length > MAX_DEPTH) {
       throw new RangeError(`JSON depth exceeds MAX_DEPTH ${MAX_DEPTH}`);
+    }
     return [];
   }
 

@@ -29,8 +29,9 @@ function getRecordDepth({ path }: JsonValue): number {
 
 function convertRecord({ arrayName, fields, length }: JsonRecord): LineDraft[] {
   const texts = fields.map(({ name, text }) => (name === '' ? text : `${name}: ${text}`));
-  if (arrayName !== null && length <= MAX_RECORD_LENGTH)
+  if (arrayName !== null && length <= MAX_RECORD_LENGTH) {
     return [createTableLine('tableRow', texts)];
+  }
   return texts.map((text) => createLine('paragraph', text));
 }
 

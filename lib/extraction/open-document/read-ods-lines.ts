@@ -22,8 +22,9 @@ const CONTENT_ELEMENTS = ['style', 'table-row'];
 /** A cell stores its displayed text. Programs that only write data store the bare value. */
 function renderCell(context: OdfContext, cell: XmlElement): string {
   const paragraphs = listChildren(cell, 'p');
-  if (paragraphs.length === 0)
+  if (paragraphs.length === 0) {
     return getAttribute(cell, 'date-value') ?? getAttribute(cell, 'value') ?? '';
+  }
   return paragraphs.map((paragraph) => renderOdfText(context, paragraph).text).join(' ');
 }
 

@@ -34,8 +34,9 @@ export function hasOnlyColumnNames(cells: string[]): boolean {
 
 /** A label that spans columns leaves empty cells to its right, which the row below names. */
 function isGroupLabelRow([labelRow, nameRow, dataRow]: TableRow[]): boolean {
-  if (!dataRow || !hasNumericCell(dataRow.cells) || !hasOnlyColumnNames(nameRow.cells))
+  if (!dataRow || !hasNumericCell(dataRow.cells) || !hasOnlyColumnNames(nameRow.cells)) {
     return false;
+  }
   return nameRow.cells.some(
     (name, index) =>
       name.trim() && !labelRow.cells[index]?.trim() && labelRow.cells[index - 1]?.trim(),

@@ -56,8 +56,9 @@ export function* readBiffStrings(
     const phoneticByteCount = flags & PHONETIC_DATA_FLAG ? readInteger(4) : 0;
     let text = length === 0 ? '' : readCharacters(length, flags);
     // Each continuation repeats the flags, because its character width can differ.
-    while (text.length < length && seekData())
+    while (text.length < length && seekData()) {
       text += readCharacters(length - text.length, readInteger(1));
+    }
     offset += formatRunCount * FORMAT_RUN_BYTE_COUNT + phoneticByteCount;
     yield text;
   }
@@ -70,8 +71,9 @@ export function readBiffString(
   lengthByteCount: 1 | 2,
   legacyEncoding: string | null,
 ): string {
-  if (legacyEncoding === null)
+  if (legacyEncoding === null) {
     return readBiffStrings(record, offset, lengthByteCount).next().value ?? '';
+  }
   const { data } = record;
   const byteCount = lengthByteCount === 1 ? data.getUint8(offset) : data.getUint16(offset, true);
   return legacyHookDecode(sliceBytes(data, offset + lengthByteCount, byteCount), legacyEncoding);

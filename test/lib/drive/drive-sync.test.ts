@@ -140,7 +140,7 @@ describe('a cloud drive library', () => {
     expect(listFilesBelow(driveRoot)).toHaveLength(expectedFileCount);
   });
 
-  it('completes an interrupted upload, and does not take it for an edit', async () => {
+  it('completes an interrupted upload, without marking the library stale', async () => {
     const { runtime, library, services, options, ...drive } = await createDriveRuntime();
     const { uploadFile } = services.driveDirectory;
     jest.spyOn(services.driveDirectory, 'uploadFile').mockImplementationOnce(async (...paths) => {

@@ -168,7 +168,7 @@ describe('deleting a document', () => {
     expect(findMarker(rootDirectory, 'lease.txt')).toEqual([expect.stringMatching(/^drive\//)]);
   });
 
-  it('spares a later import of the same file while its removal is pending', async () => {
+  it('keeps a later import of the same file while its removal is pending', async () => {
     const { runtime, library, documents, options, listOriginals } = await createDriveRuntime();
     options.setState({ driveStatus: 'unavailable' });
     await deleteDocument(runtime, documents[0].id);

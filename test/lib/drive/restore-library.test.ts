@@ -69,7 +69,7 @@ describe('listRestorableLibraries', () => {
 });
 
 describe('restoreLibrary', () => {
-  it('brings back the library and its threads, with working citations', async () => {
+  it('restores the library and its threads, with working citations', async () => {
     const { runtime, library, driveRoot, answer } = await createDriveRuntimeWithThread();
     const newPhone = await createNewPhone(driveRoot);
 

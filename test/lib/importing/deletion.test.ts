@@ -152,9 +152,17 @@ describe('deleteAllData', () => {
     expect(findMarker(rootDirectory, MARKER)).toEqual([]);
   });
 
-  it('resets the settings and the log of cloud requests', async () => {
+  it('resets the settings', async () => {
     const { runtime } = await createLibraryRuntime();
     await updateSettings(runtime, { telemetryOn: true });
+
+    await deleteAllData(runtime);
+
+    expect(await getSettings(runtime)).toMatchObject({ telemetryOn: false });
+  });
+
+  it('clears the log of cloud requests', async () => {
+    const { runtime } = await createLibraryRuntime();
     await runtime.database.runStatement(
       `INSERT INTO cloud_requests (id, sent_at, passage_count, character_count)
        VALUES ('request', '2027-01-15T12:00:00.000Z', 12, 9000)`,
@@ -162,7 +170,6 @@ describe('deleteAllData', () => {
 
     await deleteAllData(runtime);
 
-    expect(await getSettings(runtime)).toMatchObject({ telemetryOn: false });
     expect(await listCloudRequests(runtime.database)).toEqual([]);
   });
 

@@ -73,7 +73,7 @@ describe('a running import', () => {
     expect(documents.map((document) => document.status)).toEqual(['transcribing', 'ready']);
   });
 
-  it('ends without a trace when its document is deleted, and the queue continues', async () => {
+  it('leaves no row or file when its document is deleted, and the queue continues', async () => {
     const { runtime, library, document } = await startPausedImport();
     await queueNote(runtime, library.id);
 
