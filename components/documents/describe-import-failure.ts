@@ -8,6 +8,7 @@ const SPLIT_ADVICE = 'Split it into smaller files and import those.';
 const FAILURE_MESSAGES: Record<ImportFailureReason, string> = {
   passwordProtected: 'This file has a password. Save a copy without it and import that.',
   corrupted: 'This file is damaged or incomplete. Save or download it again and import that.',
+  word95Format: 'This file is in the Word 95 format. Save it as DOCX and import that.',
   noText: 'No text was found in this file.',
   tooManyPages: `This file has more than ${formatNumber(INPUT_LIMITS.maxPageCount)} pages. ${SPLIT_ADVICE}`,
   tooManyCells: `This file has more than ${formatNumber(INPUT_LIMITS.maxCellCount)} cells. ${SPLIT_ADVICE}`,

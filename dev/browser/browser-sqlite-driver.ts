@@ -8,6 +8,9 @@ import { ignoreNotFound, readFile, writeFile } from './opfs';
 
 const DATABASE_PATH = 'ibid.db';
 
+// Each save writes the whole database, so a large one is saved less often.
+const MAX_SAVED_BYTES_PER_MS = 5_000;
+
 // Metro cannot bundle this package, and would rewrite a literal `import()`.
 const importModule = new Function('url', 'return import(url)');
 
@@ -73,7 +76,9 @@ function createSaver({ capi }: Sqlite3Static, database: Database): () => void {
       )
         return;
       hasUnsavedWrites = false;
-      await writeFile(DATABASE_PATH, capi.sqlite3_js_db_export(database).slice());
+      const bytes = capi.sqlite3_js_db_export(database).slice();
+      await writeFile(DATABASE_PATH, bytes);
+      await new Promise((resolve) => setTimeout(resolve, bytes.length / MAX_SAVED_BYTES_PER_MS));
     });
   };
 }

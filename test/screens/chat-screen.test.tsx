@@ -37,6 +37,20 @@ describe('while answering', () => {
     expect(screen.queryByText(/\[S/)).toBeNull();
   });
 
+  test('does not re-render earlier answers as text streams', async () => {
+    const app = await renderChat();
+    await askAndWait('What is the monthly rent?');
+    const { streamText } = pauseModel(app.services.localModel);
+    await sendQuestion(TERMINATION_QUESTION);
+    await screen.findByText('Writing on this phone');
+    const { props } = screen.getByText('Verified');
+
+    await streamText('Either party may terminate this Lease. [S');
+
+    await screen.findByText('Either party may terminate this Lease.');
+    expect(screen.getByText('Verified').props).toBe(props);
+  });
+
   test('offers Retry after Stop', async () => {
     const { app } = await renderPausedAnswer();
     app.clock.advanceTime(1_000);

@@ -4,7 +4,8 @@ import { renderChat } from '@/test/support/render-chat';
 import { askAndWait, enterText, pressButton, pressControl } from '@/test/support/user-actions';
 
 const FILES = {
-  'AX-200.md': '# Warranty\n\nThe warranty lasts 24 months from the date of delivery.',
+  'AX-200.md':
+    '# AX-200 pump\n\n## Warranty\n\nThe warranty lasts 24 months from the date of delivery.',
   'Vortex.md': '# Housing\n\nThe housing is made of blue polypropylene and weighs 2 kg.',
 };
 
