@@ -3,9 +3,13 @@ import { existsSync } from 'node:fs';
 
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
-import { listLinkedModules } from './check-autolinking';
-import { runCommand } from './run-command';
-import { assertFileContains, listMatches, readCompactText } from './source-files';
+import { listAndroidLibraryDirectories } from './linked-modules';
+import {
+  assertFileContains,
+  listFilesBySuffix,
+  listMatches,
+  readCompactText,
+} from './source-files';
 
 /** docs/privacy.md gives the reason for each. */
 const RELEASE_PERMISSIONS = [
@@ -16,10 +20,6 @@ const RELEASE_PERMISSIONS = [
 ];
 
 const SHORTCUT_ACTIONS = ['ask', 'import', 'library', 'search', 'summarize'];
-
-interface ReactNativeConfig {
-  dependencies: Record<string, { platforms: { android: { sourceDir: string } } }>;
-}
 
 export async function checkAndroidProject(directory: string): Promise<void> {
   const sourceDirectory = `${directory}/app/src`;
@@ -35,6 +35,8 @@ export async function checkAndroidProject(directory: string): Promise<void> {
   assertFileContains(`${sourceDirectory}/main/res/xml/data_extraction_rules.xml`, [
     '<cloud-backup><exclude domain="root" path="." /><exclude domain="file" path="." />',
   ]);
+  const [mainActivityPath] = listFilesBySuffix(sourceDirectory, 'MainActivity.kt');
+  assertFileContains(mainActivityPath, ['clearReplayedIntent(intent, savedInstanceState)']);
   await checkShortcuts(`${sourceDirectory}/main/res/xml/shortcuts.xml`);
 
   assertFileContains(`${directory}/gradle.properties`, [
@@ -60,7 +62,7 @@ async function checkShortcuts(shortcutsPath: string): Promise<void> {
 
 /** Merges the manifests as Gradle does, except for those inside Maven artifacts. */
 async function listReleasePermissions(sourceDirectory: string): Promise<string[]> {
-  const libraryDirectories = await listLibraryDirectories();
+  const libraryDirectories = await listAndroidLibraryDirectories();
   const manifestPathsByPriority = [
     ...libraryDirectories.map((directory) => `${directory}/src/main/AndroidManifest.xml`),
     `${sourceDirectory}/main/AndroidManifest.xml`,
@@ -75,14 +77,4 @@ async function listReleasePermissions(sourceDirectory: string): Promise<string[]
     }
   }
   return [...permissions].sort();
-}
-
-async function listLibraryDirectories(): Promise<string[]> {
-  const command = ['expo-modules-autolinking', 'react-native-config', '--json', '-p', 'android'];
-  const config: ReactNativeConfig = JSON.parse(await runCommand(command));
-  const projects = [
-    ...Object.values(config.dependencies).map(({ platforms }) => platforms.android),
-    ...(await listLinkedModules('android')).flatMap((linkedModule) => linkedModule.projects ?? []),
-  ];
-  return projects.map((project) => project.sourceDir);
 }

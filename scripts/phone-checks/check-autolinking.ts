@@ -2,34 +2,18 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { PROJECT_DIRECTORY, runCommand } from './run-command';
+import { listLinkedModules, type LinkedModule } from './linked-modules';
+import { PROJECT_DIRECTORY } from './run-command';
 import { assertFileContains, listFilesBySuffix, listMatches } from './source-files';
 
 const MODULES_DIRECTORY = path.join(PROJECT_DIRECTORY, 'modules');
 
+// Autolinking finds this class by its file name and imports, not through expo-module.config.json.
+const SHARE_PACKAGE_CLASS = 'app.ibid.shareintent.ShareIntentPackage';
+
 const NATIVE_FUNCTION_PATTERN = /Function\("(\w+)"\)/g;
 const DECLARED_FUNCTION_PATTERN = /^ {2}(\w+)\(/gm;
 const MODULE_NAME_PATTERN = /requireNativeModule<\w+>\('(\w+)'\)/g;
-
-/** The part of `expo-modules-autolinking resolve` that the checks read. */
-interface LinkedModule {
-  packageName: string;
-  /** Apple only. */
-  modules?: { class: string }[];
-  /** Android only. */
-  projects?: { sourceDir: string; modules: { classifier: string }[] }[];
-}
-
-export async function listLinkedModules(platform: 'apple' | 'android'): Promise<LinkedModule[]> {
-  const output = await runCommand([
-    'expo-modules-autolinking',
-    'resolve',
-    '--json',
-    '-p',
-    platform,
-  ]);
-  return JSON.parse(output).modules;
-}
 
 /** Checks that each local module is linked, and defines the functions that its wrapper declares. */
 export async function checkAutolinking(): Promise<void> {
@@ -49,6 +33,11 @@ export async function checkAutolinking(): Promise<void> {
     assert.deepEqual(classPaths, sourcePaths);
     checkWrapper(path.join(directory, 'index.ts'), classPaths);
   }
+
+  const packageClasses = linkedModules
+    .flatMap((linkedModule) => linkedModule.projects ?? [])
+    .flatMap((project) => project.packages);
+  assert.ok(packageClasses.includes(SHARE_PACKAGE_CLASS), `${SHARE_PACKAGE_CLASS} is not linked`);
 }
 
 function listClassPaths(

@@ -21,6 +21,10 @@ export function checkIosProject(directory: string): void {
   assertFileContains(`${directory}/Ibid/Ibid.entitlements`, [
     '<key>com.apple.developer.icloud-services</key><array><string>CloudDocuments</string></array>',
   ]);
+  // app-intents/AppLink.swift reaches JavaScript through this call.
+  assertFileContains(`${directory}/Ibid/AppDelegate.swift`, [
+    'RCTLinkingManager.application(app, open: url',
+  ]);
   assertFileContains(`${directory}/Podfile.properties.json`, [
     '"expo.jsEngine": "hermes"',
     '"ios.deploymentTarget": "26.0"',
