@@ -54,7 +54,7 @@ export function createPhoneServices(): AppServices {
     shareSheet: createPhoneShareSheet(platform, systemClock),
     sqliteDriver: phoneSqliteDriver,
     textRecognizer: phoneTextRecognizer,
-    transcriber: createPhoneTranscriber({ platform, majorVersion }, systemClock),
+    transcriber: createPhoneTranscriber({ platform, majorVersion }, activeTimeClock),
     wakeLock: createPhoneWakeLock(),
   };
 }

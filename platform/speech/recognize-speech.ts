@@ -14,6 +14,9 @@ import type { TimerSource } from '@/platform/polling';
 // `end` follows an error, including that of abort(), except when iOS fails to construct its recognizer.
 export const END_TIMEOUT_MS = 3_000;
 
+// A file holds under a minute of audio. A stalled recognizer would block imports and voice input.
+export const FILE_TIMEOUT_MS = 3 * 60_000;
+
 const RECOGNITION_OPTIONS: ExpoSpeechRecognitionOptions = {
   requiresOnDeviceRecognition: true,
   continuous: true,
@@ -67,16 +70,17 @@ export async function recognizeSpeech(
   }
 
   const cleanups: (() => void)[] = [];
+  function scheduleAbort(delayMs: number): void {
+    cleanups.push(clock.startTimer(() => recognizer.abort(), delayMs));
+  }
+
   await new Promise<void>((resolve) => {
-    function startEndTimer(): void {
-      cleanups.push(clock.startTimer(resolve, END_TIMEOUT_MS));
-    }
     const subscriptions = [
       recognizer.addListener('result', handleResult),
       recognizer.addListener('end', () => resolve()),
       recognizer.addListener('error', ({ error }) => {
         recognition.failureReason ??= getFailureReason(error);
-        startEndTimer();
+        cleanups.push(clock.startTimer(resolve, END_TIMEOUT_MS));
       }),
     ];
     cleanups.push(
@@ -85,9 +89,10 @@ export async function recognizeSpeech(
         if (audioSource) return recognizer.abort();
         recognizer.stop();
         // A recognizer that ignores stop() would keep the microphone open.
-        cleanups.push(clock.startTimer(() => recognizer.abort(), END_TIMEOUT_MS));
+        scheduleAbort(END_TIMEOUT_MS);
       }),
     );
+    if (audioSource) scheduleAbort(FILE_TIMEOUT_MS);
     recognizer.start({ ...RECOGNITION_OPTIONS, lang: localeTag, audioSource });
   }).finally(() => cleanups.forEach((cleanup) => cleanup()));
   return recognition;

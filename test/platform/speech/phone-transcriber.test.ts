@@ -1,7 +1,7 @@
 import { phone } from '@/test/platform/mocks/mock-phone';
 
 import { createPhoneTranscriber } from '@/platform/speech/phone-transcriber';
-import { END_TIMEOUT_MS } from '@/platform/speech/recognize-speech';
+import { END_TIMEOUT_MS, FILE_TIMEOUT_MS } from '@/platform/speech/recognize-speech';
 import { FakeClock } from '@/test/fakes/fake-clock';
 import { createCodedError } from '@/test/platform/mocks/mock-emitter';
 import { listSandboxFiles } from '@/test/platform/mocks/mock-file-system';
@@ -126,6 +126,15 @@ describe('a window of a recording', () => {
     recognizer.emitFinalResult('Pay.');
 
     controller.abort();
+
+    expect(await result).toEqual({ kind: 'failure', reason: 'transcriptionFailed' });
+  });
+
+  test('fails when the recognizer stalls, instead of returning a partial transcript', async () => {
+    const { recognizer, clock, result } = await startSession('transcribeWindow');
+    recognizer.emitFinalResult('Pay.');
+
+    clock.advanceTime(FILE_TIMEOUT_MS);
 
     expect(await result).toEqual({ kind: 'failure', reason: 'transcriptionFailed' });
   });
