@@ -21,7 +21,10 @@ export interface FileStore {
   copyIncomingFile(file: IncomingFile, filePath: string): Promise<void>;
   /** Deletes the system's temporary copy of `file`, if it made one. Never deletes an original. */
   releaseIncomingFile(file: IncomingFile): Promise<void>;
-  /** Deletes picker copies and other temporary files that an earlier launch left behind. */
+  /**
+   * Deletes picker copies, copies handed to the share sheet and every other temporary file. An
+   * operation that is using one fails.
+   */
   deleteTemporaryFiles(): Promise<void>;
   readBytes(filePath: string, range?: ByteRange): Promise<Uint8Array>;
   getByteCount(filePath: string): Promise<number>;
@@ -31,6 +34,7 @@ export interface FileStore {
   listFiles(): Promise<string[]>;
   /** Succeeds when `filePath` does not exist. */
   deleteFile(filePath: string): Promise<void>;
+  /** Returns the number of bytes that this app can still write. */
   getFreeByteCount(): Promise<number>;
   /** Returns an absolute URI for viewers and recognizers. Valid for this launch only. */
   getFileUri(filePath: string): Promise<string>;

@@ -8,7 +8,7 @@ import { getLinkingURL } from 'expo-linking';
 import type { IncomingFile } from '@/lib/services/file-store';
 import { subscribeToUrls } from '@/platform/subscribe-to-urls';
 
-import { deletePath, listDirectory } from './file-system';
+import { createPrivateDirectory, deletePath, listDirectory } from './file-system';
 import type { IncomingFiles } from './incoming-files';
 import { convertPathToUri, convertUriToPath, splitPath } from './paths';
 
@@ -49,6 +49,9 @@ export function createIosIncomingFiles(): IncomingFiles {
         receivedUrls.push(url);
         const file = await findInboxFile(parseFileName(url));
         if (file) listener([file]);
+        // The file stays in the Inbox until the user picks a library. The system owns that
+        // directory, so its parent carries the backup exclusion.
+        await createPrivateDirectory(DocumentDirectoryPath);
       }),
   };
 }

@@ -1,5 +1,6 @@
-import { getFSInfo, hash, stat } from '@dr.pogodin/react-native-fs';
+import { hash, stat } from '@dr.pogodin/react-native-fs';
 import { File, FileMode } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 
 import type { ByteRange, FileStore } from '@/lib/services/file-store';
 
@@ -25,7 +26,9 @@ export function createPhoneFileStore(incomingFiles: IncomingFiles): FileStore {
     hashFile: async (filePath) => hash(resolveStorePath(filePath), 'sha256'),
     listFiles: () => listRelativePaths(STORE_DIRECTORY),
     deleteFile: async (filePath) => deletePath(resolveStorePath(filePath)),
-    getFreeByteCount: async () => (await getFSInfo()).freeSpace,
+    // getFSInfo and Paths.availableDiskSpace include the blocks that Android reserves for the
+    // system, so a full disk would not read as full, and omit the space that iOS purges on demand.
+    getFreeByteCount: getFreeDiskStorageAsync,
     getFileUri: async (filePath) => convertPathToUri(resolveStorePath(filePath)),
   };
 }

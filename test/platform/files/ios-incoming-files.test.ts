@@ -4,7 +4,12 @@ import { pathToFileURL } from 'node:url';
 
 import type { IncomingFile } from '@/lib/services/file-store';
 import { createIosIncomingFiles } from '@/platform/files/ios-incoming-files';
-import { listSandboxFiles, writeSandboxFile } from '@/test/platform/mocks/mock-file-system';
+import {
+  backupExcludedPaths,
+  listSandboxFiles,
+  SANDBOX_DIRECTORY,
+  writeSandboxFile,
+} from '@/test/platform/mocks/mock-file-system';
 
 function createFileUri(relativePath: string) {
   return pathToFileURL(writeSandboxFile(relativePath, 'Rent')).href;
@@ -27,6 +32,14 @@ describe('subscribeToSharedFiles', () => {
       expect(await waitForFiles()).toMatchObject([{ fileName, byteCount: 4 }]);
     },
   );
+
+  test('excludes a shared file that awaits its import from backup', async () => {
+    shareFile('lease.pdf');
+
+    await waitForFiles();
+
+    expect(backupExcludedPaths).toContain(`${SANDBOX_DIRECTORY}/Documents`);
+  });
 
   test.each([
     ['a private file', (uri: string) => uri],

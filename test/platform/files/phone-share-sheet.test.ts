@@ -62,3 +62,12 @@ test('retains the temporary file on Android until the retention time ends', asyn
 
   await waitUntil(() => listSandboxFiles('').length === 0);
 });
+
+test('deleteTemporaryFiles deletes the retained Android copy', async () => {
+  const fileStore = await createStoreWithFile('1234.pdf', 'content');
+  await createPhoneShareSheet('android', new FakeClock()).shareMarkdownFile(THREAD_FILE);
+
+  await fileStore.deleteTemporaryFiles();
+
+  expect(listSandboxFiles('Caches')).toEqual([]);
+});

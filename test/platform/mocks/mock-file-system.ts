@@ -44,7 +44,6 @@ export const reactNativeFs = {
     fs.renameSync(sourcePath, destinationPath),
   hash: async (filePath: string, algorithm: string) =>
     createHash(algorithm).update(fs.readFileSync(filePath)).digest('hex'),
-  getFSInfo: async () => ({ totalSpace: 128e9, freeSpace: 64e9 }),
   async mkdir(directory: string, options: { NSURLIsExcludedFromBackupKey?: boolean } = {}) {
     fs.mkdirSync(directory, { recursive: true });
     if (options.NSURLIsExcludedFromBackupKey) backupExcludedPaths.add(directory);

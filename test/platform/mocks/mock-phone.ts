@@ -104,6 +104,7 @@ jest.doMock('expo-file-system', () => ({
   File: MockFile,
   FileMode: { ReadOnly: 'r' },
 }));
+jest.doMock('expo-file-system/legacy', () => ({ getFreeDiskStorageAsync: async () => 64e9 }));
 jest.doMock('expo-keep-awake', () => forwardTo('keepAwake'));
 jest.doMock('expo-linking', () => forwardTo('linking'));
 jest.doMock('expo-localization', () => forwardTo('localization'));
