@@ -22,6 +22,14 @@ export async function getSearchScope(
   executor: SqlExecutor,
   filter: ScopeFilter,
 ): Promise<SearchScope> {
+  const libraryScope = await selectScope(executor, { ...filter, documentIds: null });
+  if (filter.documentIds === null) return libraryScope;
+  const scope = await selectScope(executor, filter);
+  // A filter costs time for each chunk that it admits, so one that admits them all is dropped.
+  return scope.chunkCount === libraryScope.chunkCount ? libraryScope : scope;
+}
+
+async function selectScope(executor: SqlExecutor, filter: ScopeFilter): Promise<SearchScope> {
   const condition = buildDocumentCondition(filter);
   const [totals] = await executor.selectRows<Omit<SearchScope, keyof ScopeFilter>>(
     `SELECT total(chunk_count) AS chunkCount, total(token_count) AS tokenCount,
