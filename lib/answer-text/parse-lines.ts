@@ -13,6 +13,7 @@ const RULE_PATTERN = /^[-*_=|: ]{3,}$/;
 const HEADING_PATTERN = /^(?:#{2,}|#(?= |$))/;
 const BOLD_LINE_PATTERN = /^\*\*[^*.!?:]+\*\*$/;
 const LIST_ITEM_PATTERN = /^(?:[-*+•]|(\d{1,2})[.)])(?: +|$)(?:[-*+•] +)*/;
+const UNMARKED_ITEM_PATTERN = /^[^.!?。]+$/;
 const UNFINISHED_LINE_PATTERN = /[^.!?:\])]$/;
 
 function parseLine(line: string): AnswerLine {
@@ -50,6 +51,16 @@ function isWrappedLine(previousLine: string, line: string): boolean {
   );
 }
 
+/** Lines without final punctuation after a colon are list items whose markers the model omitted. */
+function markListItems(lines: AnswerLine[]): AnswerLine[] {
+  let isInList = false;
+  return lines.map((line) => {
+    const isItem = isInList && line.kind === 'paragraph' && UNMARKED_ITEM_PATTERN.test(line.text);
+    isInList = isItem || (line.kind === 'paragraph' && line.text.endsWith(':'));
+    return isItem ? { kind: 'listItem', marker: BULLET, text: line.text } : line;
+  });
+}
+
 export function parseLines(rawText: string): AnswerLine[] {
   const rawLines = rawText.split('\n').map((line) => line.trim().replace(QUOTE_PREFIX_PATTERN, ''));
   const lines: AnswerLine[] = [];
@@ -80,5 +91,5 @@ export function parseLines(rawText: string): AnswerLine[] {
       lines.push(parseLine(line));
     }
   });
-  return lines;
+  return markListItems(lines);
 }

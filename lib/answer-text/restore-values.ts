@@ -17,6 +17,9 @@ interface Replacement extends TextSpan {
   text: string;
 }
 
+// "1.500" is 1.5 in English and 1500 in German.
+const AMBIGUOUS_NUMERAL_PATTERN = /^[1-9]\d{0,2}\.\d{3}$/;
+
 // Cleanup runs for every streamed token, on the same passage objects.
 const valuesByPassage = new WeakMap<LabeledPassage, WrittenValue[]>();
 
@@ -37,6 +40,7 @@ function replaceNumber(
   const sourceText = sliceSpan(source.text, source.value);
   // Number words, as in "sixty (60)", are wording, not formatting.
   if (!/\d/.test(sourceNumeral) || !/\d/.test(numeral) || sourceText.includes('(')) return null;
+  if ([numeral, sourceNumeral].some((text) => AMBIGUOUS_NUMERAL_PATTERN.test(text))) return null;
   // Without a unit, 2.1 and 2.10 can be different identifiers.
   if (unit === null && numeral.replaceAll(',', '') !== sourceNumeral.replaceAll(',', ''))
     return null;

@@ -2,7 +2,7 @@ import { createWordSet } from './create-word-set';
 import type { TextSpan } from './text-span';
 
 export const LIST_MARKER_PATTERN =
-  /^(?:[-*+•◦▪–]|\(?(?:\d{1,3}(?:\.\d+)*|[a-zA-Z]|[ivx]{2,4})[.)]|\d+(?:\.\d+)+(?= [A-Z][a-z]{2}))\s/;
+  /^(?:[-*+•◦▪–]|\(?(?:\d{1,3}(?:\.\d+)*|[a-zA-Z]|[ivx]{2,4})[.)]|\d+(?:\.\d+)+(?= (?:(?:A )?[A-Z][a-z]{2}|[AIO][fnst] |No |We )))\s/;
 const NON_FINAL_WORDS = createWordSet(`a an the of to in on at by for from with within without and
   or nor but than that if unless as is are be not no shall must may will per its their any`);
 

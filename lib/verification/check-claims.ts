@@ -2,16 +2,9 @@ import type { LabeledPassage } from '@/lib/answer-text/labeled-passage';
 import { createTimeSlicer } from '@/lib/async/time-slicer';
 import { splitWords } from '@/lib/indexing/tokenize';
 
-import {
-  checkSentence,
-  isSupported,
-  OPENING_ANSWER_PATTERN,
-  type CheckScope,
-  type SentenceResult,
-} from './check-sentence';
-import { checkOpeningAnswer, checkQuestionSubject } from './checks/question-checks';
+import { checkAnswerContext, createAnswerContext } from './check-answer-context';
+import { checkSentence, isSupported, type CheckScope, type SentenceResult } from './check-sentence';
 import type { Claim } from './list-claims';
-import { parseSentence } from './parsing/parse-sentence';
 
 // Limits the passages that are parsed for a sentence without a label.
 const MAX_CANDIDATE_PASSAGE_COUNT = 3;
@@ -55,18 +48,10 @@ export async function checkClaims<Input extends CitedText>(
     await timeSlicer.yieldIfDue();
   }
 
-  const question = parseSentence(questionText);
-  const answerEvidence = checkedClaims.flatMap((claim) => claim.evidence);
-  return checkedClaims.map((claim) => {
-    if (!claim.isCheckable) return claim;
-    const openingAnswer = OPENING_ANSWER_PATTERN.exec(claim.text)?.[1];
-    const sentence = parseSentence(claim.text.replace(OPENING_ANSWER_PATTERN, ''));
-    const questionFindings = [
-      checkQuestionSubject(question, sentence, claim.evidence, answerEvidence, scope.vocabulary),
-      openingAnswer
-        ? checkOpeningAnswer(question, sentence, openingAnswer, scope.vocabulary)
-        : null,
-    ].filter((finding) => finding !== null);
-    return { ...claim, findings: [...claim.findings, ...questionFindings] };
-  });
+  const answerContext = createAnswerContext(checkedClaims, questionText, scope.vocabulary);
+  for (const [index, claim] of checkedClaims.entries()) {
+    checkedClaims[index] = { ...claim, ...checkAnswerContext(claim, index, answerContext) };
+    await timeSlicer.yieldIfDue();
+  }
+  return checkedClaims;
 }

@@ -4,12 +4,13 @@ import { alignClaim } from './alignment/align-claim';
 import type { Vocabulary } from './alignment/vocabulary';
 import { runChecks } from './checks/run-checks';
 import { findExactCopy } from './find-exact-copy';
-import { isEnglishSentence, isEnglishText } from './is-english';
+import { isEnglishSentence, isEnglishStatement, isEnglishText } from './is-english';
 import { parsePassage } from './parsing/parse-passage';
 import { parseSentence } from './parsing/parse-sentence';
 import type { Statement } from './parsing/statement';
 import type { Finding } from './sentence-check';
 import { splitAttributions, type AttributedText } from './split-attributions';
+import { splitOpeningAnswer } from './split-opening-answer';
 
 /** What the deterministic checks know about one answer. */
 export interface CheckScope {
@@ -27,8 +28,6 @@ export interface SentenceResult {
 }
 
 const ENUMERATOR_PATTERN = /^\d{1,2}[.)] /;
-
-export const OPENING_ANSWER_PATTERN = /^(yes|no)(?:[,.!;:]| [—–-]) */i;
 
 function checkPart(
   { text, passages, attribution }: AttributedText,
@@ -48,11 +47,11 @@ function checkPart(
   const claim = parseSentence(text.replace(ENUMERATOR_PATTERN, ''));
   const alignment = alignClaim(claim, statements, vocabulary);
   const { coverage, evidence } = alignment;
-  const sourceTexts =
-    evidence.length > 0 ? [evidence[0].cell ? evidence[0].passage : evidence[0]] : passages;
-  const isCheckable =
-    isEnglishSentence(claim, vocabulary) &&
-    sourceTexts.every((source) => isEnglishText(source.text));
+  const isEnglishSource =
+    evidence.length > 0
+      ? isEnglishStatement(evidence[0])
+      : passages.every((passage) => isEnglishText(passage.text));
+  const isCheckable = isEnglishSource && isEnglishSentence(claim, vocabulary);
   return { isCheckable, findings: isCheckable ? runChecks(alignment) : [], coverage, evidence };
 }
 
@@ -63,7 +62,7 @@ export function checkSentence(
   scope: CheckScope,
 ): SentenceResult {
   const parts = splitAttributions(
-    text.replace(OPENING_ANSWER_PATTERN, ''),
+    splitOpeningAnswer(text).remainingText,
     citedPassages,
     scope.passages,
   );

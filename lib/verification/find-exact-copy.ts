@@ -1,6 +1,7 @@
 import { LIST_MARKER_PATTERN } from '@/lib/text/split-lines';
 import { sliceSpan } from '@/lib/text/text-span';
 
+import { QUESTION_END_PATTERN } from './parsing/parse-passage';
 import type { Statement } from './parsing/statement';
 
 /** Letter case is kept after the first letter, because 5 mW is not 5 MW. */
@@ -14,8 +15,9 @@ function normalizeCopy(text: string): string {
 }
 
 /** Returns the texts that reproduce the whole sentence or row of `statement`. */
-function listCopies({ passage, span, cell, introduction }: Statement): string[] {
+function listCopies({ passage, span, cell, introduction, isTruncated }: Statement): string[] {
   const text = sliceSpan(passage.text, span);
+  if (isTruncated || QUESTION_END_PATTERN.test(text)) return [];
   // A list item is no whole sentence: its introduction may negate it.
   if (!cell) return introduction === null ? [text, text.replace(LIST_MARKER_PATTERN, '')] : [];
   if (cell.columnIndex > 0) return [];

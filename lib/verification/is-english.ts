@@ -2,7 +2,7 @@ import { isStopWord, splitWords } from '@/lib/indexing/tokenize';
 import { createWordSet } from '@/lib/text/create-word-set';
 
 import type { Vocabulary } from './alignment/vocabulary';
-import type { ParsedSentence } from './parsing/statement';
+import type { ParsedSentence, Statement } from './parsing/statement';
 
 /** Frequent words, negations included, of other languages in Latin script. None is common in English. */
 const FOREIGN_WORDS = createWordSet(`
@@ -13,6 +13,7 @@ const FOREIGN_WORDS = createWordSet(`
   yang tidak dengan ei ja nem az nu este khong`);
 
 const NON_LATIN_LETTERS = /[\u0400-\u1dff\u3040-\ud7ff]|[\u0370-\u03ff]{2}/g;
+const ACCENTED_WORD_PATTERN = / [a-z]*[ß-öø-ž]/;
 // A quoted name or symbol in another script leaves a text English.
 const MAX_NON_LATIN_SHARE = 0.1;
 
@@ -21,9 +22,15 @@ export function isEnglishText(text: string): boolean {
   if ((text.match(NON_LATIN_LETTERS)?.length ?? 0) > text.length * MAX_NON_LATIN_SHARE)
     return false;
   const words = splitWords(text.replace(/ [A-Z]\w*/g, ' '));
-  return (
-    words.filter((word) => FOREIGN_WORDS.has(word)).length <= words.filter(isStopWord).length / 2
-  );
+  const stopWordCount = words.filter(isStopWord).length;
+  if (stopWordCount === 0 && ACCENTED_WORD_PATTERN.test(text)) return false;
+  return words.filter((word) => FOREIGN_WORDS.has(word)).length <= stopWordCount / 2;
+}
+
+/** A cell or a sentence without English function words is judged by its whole passage. */
+export function isEnglishStatement({ text, cell, passage }: Statement): boolean {
+  if (cell) return isEnglishText(passage.text);
+  return isEnglishText(text) && (splitWords(text).some(isStopWord) || isEnglishText(passage.text));
 }
 
 /** Also recognizes a language without listed words, by the words that the English lexicon lacks. */

@@ -2,6 +2,9 @@ import type { AnswerSentence, TextBlock } from '@/lib/answer-text/text-block';
 
 import { parseSentence } from './parsing/parse-sentence';
 
+const UNMARKED_INTRODUCTION_PATTERN = /\b(?:the following(?: \w+)?|as follows)\.$|[a-z]$/;
+const MAX_FRAGMENT_WORD_COUNT = 2;
+
 /** A block that the app adds to an answer, such as a quote or a document's name. */
 export interface OtherBlock {
   kind: string;
@@ -15,7 +18,7 @@ export interface Claim {
   /** The sentence, after the introduction of its list if that is part of its meaning. */
   text: string;
   labels: string[];
-  /** The sentence that ends in a colon before the list. It shares the checks of its items. */
+  /** The sentence that introduces the list. It shares the checks of its items. */
   introduction: AnswerSentence | null;
 }
 
@@ -24,12 +27,20 @@ export function isSentenceBlock(block: OtherBlock): block is SentenceBlock {
 }
 
 /** False for "Here are the key points:", which asserts nothing. */
-export function hasContent(text: string): boolean {
+function hasContent(text: string): boolean {
   const { terms, clauses } = parseSentence(text);
   return (
     terms.some((term) => !term.isGeneric) ||
     clauses.some((clause) => clause.isNegated || clause.modality)
   );
+}
+
+function isIntroduction({ text }: AnswerSentence, { kind }: SentenceBlock): boolean {
+  return text.endsWith(':') || (kind === 'paragraph' && UNMARKED_INTRODUCTION_PATTERN.test(text));
+}
+
+function isFragment({ text }: AnswerSentence): boolean {
+  return text.split(' ').length <= MAX_FRAGMENT_WORD_COUNT;
 }
 
 function createClaim(sentence: AnswerSentence, introduction: AnswerSentence | null): Claim {
@@ -39,7 +50,9 @@ function createClaim(sentence: AnswerSentence, introduction: AnswerSentence | nu
     introduction !== null && (hasContent(introduction.text) || /^yes\b/i.test(introduction.text));
   return {
     sentence,
-    text: isContinuation ? `${introduction.text} ${sentence.text}` : sentence.text,
+    text: isContinuation
+      ? `${introduction.text.replace(/[.:]?$/, ':')} ${sentence.text}`
+      : sentence.text,
     labels: citations.map(({ label }) => label),
     introduction,
   };
@@ -55,8 +68,8 @@ export function listClaims(blocks: OtherBlock[]): Claim[] {
     return block.sentences.flatMap((sentence, index) => {
       const precedesList =
         index === block.sentences.length - 1 && blocks[blockIndex + 1]?.kind === 'listItem';
-      if (!precedesList || !sentence.text.endsWith(':'))
-        return createClaim(sentence, index === 0 ? introduction : null);
+      if (!precedesList || !isIntroduction(sentence, block))
+        return createClaim(sentence, index === 0 || isFragment(sentence) ? introduction : null);
       introduction = sentence;
       return [];
     });

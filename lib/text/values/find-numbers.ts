@@ -19,6 +19,7 @@ const PREFIX_PATTERN =
 const PRECEDING_NUMBER_PATTERN = /[\d%] ?$/;
 const REPEATED_DIGITS_PATTERN = /^ \([$€£]?[\d.,]+(?:st|nd|rd|th)?(%)?\)/;
 const ORDINAL_SUFFIX_PATTERN = /^(?:st|nd|rd|th)\b/;
+const HALF_PATTERN = /^[ -]and[ -]a[ -]half\b/;
 const SCALE_PATTERN = /^[ -](thousand|million|billion|trillion)\b/i;
 const MONEY_SCALE_PATTERN = /^(k|m|bn?)\b/i;
 const UNIT_PATTERNS = [
@@ -26,11 +27,11 @@ const UNIT_PATTERNS = [
   /^ degrees? (Celsius|centigrade|Fahrenheit|C|F)\b/i,
   /^\s?(° ?[CF]\b|°)/,
   /^\s?([A-Za-zµμ]+\/[A-Za-z]+)\b/,
-  /^[ -]((?:kilo)?watt-hours?)\b/,
+  /^[ -]((?:kilo)?watt-hours?|(?:business|working) days?)\b/i,
   /^[\s-]?([A-Za-zµμΩ]+)(?![\wÀ-ɏ]|-\d{3})/,
 ];
 const QUALIFIED_DURATION_PATTERN =
-  /^ (?:business|working|calendar|consecutive|full|more|additional|paid|sick|vacation) ([a-z]+)/i;
+  /^ (?:calendar|consecutive|full|more|additional|paid|sick|vacation) ([a-z]+)/i;
 
 // Longer than any sign, currency, scale or unit.
 const CONTEXT_LENGTH = 24;
@@ -86,6 +87,7 @@ function readNumber(text: string, numeralSpan: TextSpan): NumberValue | null {
   const percentSign = consumeSuffix(
     isInWords ? REPEATED_DIGITS_PATTERN : ORDINAL_SUFFIX_PATTERN,
   )?.[1];
+  const fraction = consumeSuffix(HALF_PATTERN) ? 0.5 : 0;
   const scaleMatch =
     consumeSuffix(SCALE_PATTERN) ?? (currency ? consumeSuffix(MONEY_SCALE_PATTERN) : null);
   const suffix = readUnit(text.slice(endOffset, endOffset + CONTEXT_LENGTH));
@@ -98,7 +100,7 @@ function readNumber(text: string, numeralSpan: TextSpan): NumberValue | null {
     return null;
   return {
     kind: 'number',
-    amount: parseNumeral(numeral) * (isNegative ? -1 : 1),
+    amount: (parseNumeral(numeral) + fraction) * (isNegative ? -1 : 1),
     scale: parseScale(scaleMatch?.[1] ?? ''),
     unit,
     numeralSpan,

@@ -4,6 +4,7 @@ const UNIT_SPELLINGS = `
   minute min
   hour hr
   day
+  workday businessday workingday
   week wk
   month mo
   year yr
@@ -94,7 +95,7 @@ const UNITS_BY_SYMBOL = new Map([
 ]);
 
 const DIMENSIONS = {
-  duration: 'ms second minute hour day week month year decade century',
+  duration: 'ms second minute hour day workday week month year decade century',
   money: '$ € £ ¥ ₹ chf cad aud cent',
   temperature: '°C °F',
   mass: 'ug mg g kg lb oz ton',

@@ -24,7 +24,8 @@ export interface ClausePair {
   sources: SourceClause[];
 }
 
-function listComparedTerms({ terms }: Clause): Term[] {
+/** Generic terms count only in a clause that has little else. */
+export function listComparedTerms({ terms }: Clause): Term[] {
   const specificTerms = listSpecificTerms(terms);
   return specificTerms.length > 1 ? specificTerms : terms;
 }

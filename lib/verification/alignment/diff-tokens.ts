@@ -77,6 +77,9 @@ export function diffTokens(claim: ParsedSentence, source: ParsedSentence): Edit[
       removed.push(sourceWords[sourceIndex++]);
     }
   }
-  edits.push({ added: claimWords.slice(claimIndex), removed: sourceWords.slice(sourceIndex) });
+  // A claim may stop early, so its last words replace only as many words of the source.
+  const added = claimWords.slice(claimIndex);
+  const endIndex = added.length > 0 ? sourceIndex + added.length : sourceWords.length;
+  edits.push({ added, removed: sourceWords.slice(sourceIndex, endIndex) });
   return edits.filter(({ added, removed }) => added.length + removed.length > 0);
 }

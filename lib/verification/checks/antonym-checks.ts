@@ -1,12 +1,25 @@
 import type { Alignment } from '@/lib/verification/alignment/align-claim';
 import { findConflict } from '@/lib/verification/alignment/align-clauses';
-import { collectKeys, type Clause, type Term } from '@/lib/verification/parsing/statement';
+import {
+  collectKeys,
+  hasNegatedMainClause,
+  type Clause,
+  type ParsedSentence,
+  type Term,
+} from '@/lib/verification/parsing/statement';
 import { areOpposites } from '@/lib/verification/parsing/word-relations';
 import type { Finding } from '@/lib/verification/sentence-check';
 
 import { createFinding } from './create-finding';
 
 const OPPOSITE_PARTICLES = ['off/on', 'down/up', 'in/out', 'against/for'];
+const OPPOSITE_PREPOSITIONS = [
+  'with/without',
+  'excluding/including',
+  'except/including',
+  'including/plus',
+  'including/without',
+];
 
 /** Returns a term of `claimClause` that replaces its opposite in `sourceClause`. */
 export function findOppositeTerm(claimClause: Clause, sourceClause: Clause): Term | undefined {
@@ -26,6 +39,31 @@ export function checkOppositeParticles({ edits }: Alignment): Finding | null {
     return added.length === 1 && OPPOSITE_PARTICLES.includes(words.sort().join('/'));
   });
   return edit ? { reason: 'antonymMismatch', excerpt: edit.added[0].token.word } : null;
+}
+
+/** Returns the word before each term with `key`, ignoring articles. */
+function listPrecedingWords({ tokens, terms }: ParsedSentence, key: string): string[] {
+  const words = tokens.filter(({ role }) => role !== 'determiner');
+  return terms
+    .filter((term) => term.key === key)
+    .map((term) => words.findIndex(({ startOffset }) => startOffset === term.startOffset))
+    .map((index) => words[index - 1]?.word ?? '');
+}
+
+/** Finds "without food" for "with food", unless a negation also differs and cancels it. */
+export function checkOppositePrepositions({
+  claim,
+  evidence: [source],
+}: Alignment): Finding | null {
+  if (hasNegatedMainClause(claim) !== hasNegatedMainClause(source)) return null;
+  const term = claim.terms.find(({ key }) => {
+    if (!source.keys.has(key)) return false;
+    const [claimWord] = listPrecedingWords(claim, key);
+    return listPrecedingWords(source, key).every((word) =>
+      OPPOSITE_PREPOSITIONS.includes([claimWord, word].sort().join('/')),
+    );
+  });
+  return createFinding('negationMismatch', claim, term);
 }
 
 /** Returns "a b" for each "a and b" in `clause`, when `conjunction` is "and". */

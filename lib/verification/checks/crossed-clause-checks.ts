@@ -1,9 +1,8 @@
 import type { Alignment } from '@/lib/verification/alignment/align-claim';
-import { findConflict, getShare } from '@/lib/verification/alignment/align-clauses';
+import { getShare } from '@/lib/verification/alignment/align-clauses';
 import {
   collectKeys,
   listSpecificTerms,
-  mentionsKey,
   type Clause,
   type Term,
 } from '@/lib/verification/parsing/statement';
@@ -97,20 +96,4 @@ export function checkCrossedClauses({ claim, statements, clausePairs }: Alignmen
     clauses.flatMap((clause) => findCrossedTerm(claimClause, sources[0].clause, clause) ?? []),
   );
   return createFinding(crossedTerm?.isName ? 'nameMismatch' : 'termSwapped', claim, crossedTerm);
-}
-
-/** Finds "The rent is $900 and is refundable" where only the deposit is refundable. */
-export function checkSharedSubject({ claim, clausePairs }: Alignment): Finding | null {
-  const pair = findConflict(clausePairs, ({ subjectTerms }, { statement }) => {
-    const [sourceSubject] = statement.terms;
-    const specificTerms = listSpecificTerms(subjectTerms);
-    return (
-      specificTerms.length > 0 &&
-      specificTerms.every(({ key }) => !mentionsKey(statement, key)) &&
-      sourceSubject?.lead === '' &&
-      !sourceSubject.isGeneric &&
-      !claim.keys.has(sourceSubject.key)
-    );
-  });
-  return createFinding('termSwapped', claim, pair?.claimClause.terms);
 }

@@ -1,6 +1,6 @@
 import type { Alignment } from '@/lib/verification/alignment/align-claim';
 import type { Edit, Word } from '@/lib/verification/alignment/diff-tokens';
-import type { Term } from '@/lib/verification/parsing/statement';
+import type { ParsedSentence, Term } from '@/lib/verification/parsing/statement';
 import { PARTY_PRONOUNS } from '@/lib/verification/parsing/word-relations';
 import type { Finding, UnsupportedReason } from '@/lib/verification/sentence-check';
 
@@ -86,11 +86,21 @@ export function checkInsertedItems({ claim, edits, missingTerms }: Alignment): F
   return createFinding('addedClaim', claim, insertedWord?.term ?? undefined);
 }
 
-export function checkEditedModals({ edits }: Alignment): Finding | null {
+/** "cannot" and "may not" forbid as firmly as "must not". */
+function getModalStrength(words: Word[], { tokens }: ParsedSentence): number | undefined {
+  if (words.length !== 1) return undefined;
+  const [{ token }] = words;
+  const isNegated = tokens[tokens.indexOf(token) + 1]?.role === 'negation';
+  return STRENGTHS_BY_MODAL.get(
+    isNegated && /^(?:can|may)$/.test(token.word) ? 'must' : token.word,
+  );
+}
+
+/** Finds a modal verb that stands where the copied sentence has a stronger or weaker one. */
+export function checkEditedModals({ claim, evidence, edits }: Alignment): Finding | null {
   const edit = edits.find(({ added, removed }) => {
-    const [addedStrength, removedStrength] = [added, removed].map((words) =>
-      words.length === 1 ? STRENGTHS_BY_MODAL.get(words[0].token.word) : undefined,
-    );
+    const addedStrength = getModalStrength(added, claim);
+    const removedStrength = getModalStrength(removed, evidence[0]);
     return (
       addedStrength !== undefined &&
       removedStrength !== undefined &&

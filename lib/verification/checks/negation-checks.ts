@@ -6,6 +6,7 @@ import {
 } from '@/lib/verification/alignment/align-clauses';
 import {
   collectKeys,
+  hasNegatedMainClause,
   listSpecificTerms,
   type Clause,
   type ParsedSentence,
@@ -43,11 +44,8 @@ function hasInvertedCondition(sentence: ParsedSentence, other: ParsedSentence): 
 
 /** "may not sublet without consent" and "may sublet with consent" negate both parts, and agree. */
 function isContrapositive(claim: ParsedSentence, { statement }: SourceClause): boolean {
-  const [isClaimNegated, isSourceNegated] = [claim, statement].map(({ clauses }) =>
-    clauses.some((clause) => clause.isNegated && !clause.conditionWord),
-  );
   return (
-    isClaimNegated !== isSourceNegated &&
+    hasNegatedMainClause(claim) !== hasNegatedMainClause(statement) &&
     (hasInvertedCondition(claim, statement) || hasInvertedCondition(statement, claim))
   );
 }
@@ -114,7 +112,10 @@ export function checkAddedNegation({ claim, evidence, clausePairs }: Alignment):
       !clause.conditionWord &&
       !clausePairs.some(({ claimClause }) => claimClause === clause),
   );
-  return hasNegation ? null : createFinding('negationMismatch', claim, addedClause?.terms);
+  if (hasNegation || !addedClause) return null;
+  // "Not allowed:" has no terms to quote.
+  const terms = addedClause.terms.length > 0 ? addedClause.terms : claim.terms;
+  return createFinding('negationMismatch', claim, terms);
 }
 
 /** Finds a plain claim that restates no clause and whose best evidence only denies. */

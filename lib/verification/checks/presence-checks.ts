@@ -7,9 +7,11 @@ import {
 import { isLabelValue } from '@/lib/verification/alignment/match-values';
 import { ROLES_BY_PHRASE } from '@/lib/verification/parsing/function-words';
 import {
+  collectKeys,
   isValueTerm,
   listSpecificTerms,
   mentionsKey,
+  type Statement,
   type Term,
 } from '@/lib/verification/parsing/statement';
 import { COMPARING_WORDS } from '@/lib/verification/parsing/word-groups';
@@ -24,7 +26,12 @@ const SUPPLIED_WORD_CREDIT = 0.4;
 const MAX_ITEM_TERM_COUNT = 2;
 const ADDRESS_PATTERN = /\b[\w.+-]+@[\w.-]*\w|\b(?:https?:\/\/|www\.)\S*\w|\b\d{3}-\d{3}-\d{4}\b/g;
 const CAUSAL_LEADS = ['because of', 'due to'];
-const COMPARISONS = createWordSet(COMPARING_WORDS);
+const CAUSAL_CONNECTIVE_PATTERN = /\b(?:because|due to|as a result of|caused by)\b/i;
+const CAUSAL_WORD_PATTERN =
+  /\b(?:because|due to|owing to|thanks to|since|as|so|therefore|thus|hence|why|caus\w+|reasons?|result\w*|leads? to|led to|driven)\b/i;
+const QUALIFIERS = createWordSet(
+  `${COMPARING_WORDS} hourly daily weekly monthly quarterly yearly annually`,
+);
 
 export function checkCoverage({
   claim,
@@ -115,6 +122,19 @@ export function checkAddedClaim({ claim, missingTerms, clausePairs }: Alignment)
   );
 }
 
+/** True when one clause or table row of `statement` has both `term` and one of `otherTerms`. */
+function mentionsTogether(statement: Statement, term: Term, otherTerms: Term[]): boolean {
+  if (!statement.keys.has(term.key)) return false;
+  return statement.clauses.some(({ terms, subjectTerms }) => {
+    const keys = collectKeys([
+      ...subjectTerms,
+      ...terms,
+      ...(statement.cell ? statement.labelTerms : []),
+    ]);
+    return keys.has(term.key) && otherTerms.some(({ key }) => keys.has(key));
+  });
+}
+
 /** Finds "A, B and C" where the source lists A and C, and mentions B only in an unrelated sentence. */
 export function checkAddedListItem(alignment: Alignment): Finding | null {
   const { claim, statements, clausePairs } = alignment;
@@ -134,24 +154,26 @@ export function checkAddedListItem(alignment: Alignment): Finding | null {
       )
       .filter((item) => {
         const otherTerms = claim.terms.filter((term) => !item.includes(term));
-        return statements.every(
-          (other) =>
-            !other.keys.has(item[0].key) ||
-            !otherTerms.some(
-              ({ key }) => other.keys.has(key) || (other.cell && other.labelKeys.has(key)),
-            ),
-        );
+        return !statements.some((other) => mentionsTogether(other, item[0], otherTerms));
       }),
   );
   return createFinding('addedClaim', claim, addedTerm);
 }
 
-/** Finds a ranking, such as "the cheapest", that the model worked out itself. */
-export function checkAddedComparison({ claim, statements }: Alignment): Finding | null {
-  const comparison = claim.terms.find(
+/** Finds "A because B" where the evidence states A and B without connecting them. */
+export function checkAddedCause({ claim, evidence }: Alignment): Finding | null {
+  const connective = CAUSAL_CONNECTIVE_PATTERN.exec(claim.text)?.[0];
+  const isAdded =
+    evidence.length > 1 && !evidence.some(({ text }) => CAUSAL_WORD_PATTERN.test(text));
+  return connective && isAdded ? { reason: 'addedClaim', excerpt: connective } : null;
+}
+
+/** Finds a ranking or a frequency, such as "cheapest" or "monthly", that no passage states. */
+export function checkAddedQualifier({ claim, statements }: Alignment): Finding | null {
+  const qualifier = claim.terms.find(
     (term) =>
-      COMPARISONS.has(term.word) &&
+      QUALIFIERS.has(term.word) &&
       !statements.some((statement) => mentionsKey(statement, term.key)),
   );
-  return createFinding('addedClaim', claim, comparison);
+  return createFinding('addedClaim', claim, qualifier);
 }

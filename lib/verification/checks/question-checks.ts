@@ -1,26 +1,29 @@
-import { getShare } from '@/lib/verification/alignment/align-clauses';
-import { getDimension } from '@/lib/verification/alignment/match-values';
+import { sliceSpan } from '@/lib/text/text-span';
+import { alignClaim } from '@/lib/verification/alignment/align-claim';
 import type { Vocabulary } from '@/lib/verification/alignment/vocabulary';
+import { parseSentence } from '@/lib/verification/parsing/parse-sentence';
 import {
-  collectKeys,
   isValueTerm,
   listSpecificTerms,
   mentionsKey,
-  type Clause,
   type ParsedSentence,
   type Statement,
   type Term,
 } from '@/lib/verification/parsing/statement';
-import { areOpposites, createKeySet } from '@/lib/verification/parsing/word-relations';
+import { createKeySet } from '@/lib/verification/parsing/word-relations';
 import type { Finding } from '@/lib/verification/sentence-check';
 
 import { createFinding } from './create-finding';
+import { checkCrossedClauses } from './crossed-clause-checks';
+import { checkQuantityContext } from './quantity-checks';
+import { checkSplicedSubject } from './subject-checks';
+import { checkTableCells } from './table-checks';
 
 /** Modifiers that leave the thing the same: the monthly rent is the rent. */
 const NEUTRAL_MODIFIER_KEYS = createKeySet(
   'daily weekly monthly yearly exact usual normal standard full actual new base basic prior',
 );
-const RESTRICTION_PATTERN = /\b(?:only|but|instead|until|before|after|within)\b/i;
+const SUBJECT_QUESTION_PATTERN = /^who (?!(?:do|does|did|can|should|must|is|are|was|were)\b)/i;
 
 function findModifier({ terms }: ParsedSentence, head: Term): Term | undefined {
   const modifier: Term | undefined = terms[terms.indexOf(head) - 1];
@@ -74,66 +77,34 @@ export function checkQuestionSubject(
   );
 }
 
-/** Returns the main clause that shares the most terms with `keys`, the first on a tie. */
-function findMainClause({ clauses }: ParsedSentence, keys: Set<string>): Clause | undefined {
-  const mainClauses = clauses.filter((clause) => !clause.conditionWord);
-  const counts = mainClauses.map(({ terms }) => terms.filter(({ key }) => keys.has(key)).length);
-  return mainClauses[counts.indexOf(Math.max(...counts))];
-}
-
-/** True for "The rent is $1,800" after "Is the rent $2,000?". */
-function statesOtherValue(asked: Clause, answered: Clause): boolean {
-  return asked.terms.filter(isValueTerm).some(({ key, value, bound }) => {
-    const rivals = answered.terms
-      .filter(isValueTerm)
-      .filter((term) => getDimension(term.value) === getDimension(value));
-    return (
-      !bound &&
-      !asked.modality &&
-      rivals.length > 0 &&
-      rivals.every((term) => !term.bound && term.key !== key)
-    );
-  });
-}
-
-/** Finds "Yes" before a sentence that denies the question, and "No" before one that only affirms it. */
-export function checkOpeningAnswer(
+/**
+ * Finds a short answer, such as "It is $1,800" or "The tenant", that is wrong once it is completed
+ * with `omittedTerms`, the terms of the question that no sentence of the answer repeats.
+ */
+export function checkShortAnswer(
   question: ParsedSentence,
+  omittedTerms: Term[],
   claim: ParsedSentence,
-  openingAnswer: string,
+  statements: Statement[],
   vocabulary: Vocabulary,
 ): Finding | null {
-  const questionKeys = new Set(
-    question.terms.flatMap((term) => [term.key, ...vocabulary.listRelatedKeys(term)]),
-  );
-  const answered = findMainClause(claim, questionKeys);
-  if (!answered) return null;
-  const asked = findMainClause(question, claim.keys) ?? {
-    ...answered,
-    terms: [],
-    isNegated: false,
-  };
+  if (omittedTerms.length === 0) return null;
+  const newTerms = listSpecificTerms(claim.terms).filter(({ key }) => !question.keys.has(key));
+  const isValueAnswer = newTerms.length === 1 && isValueTerm(newTerms[0]);
+  const isSubjectAnswer =
+    SUBJECT_QUESTION_PATTERN.test(question.text) &&
+    claim.tokens.every(
+      ({ role, isName }) => role === 'determiner' || isName || claim.terms.length === 1,
+    );
+  if (!isValueAnswer && !isSubjectAnswer) return null;
 
-  const answeredKeys = collectKeys(answered.terms);
-  const hasOpposite = asked.terms.some(
-    ({ key }) =>
-      !answeredKeys.has(key) &&
-      answered.terms.some((term) => !question.keys.has(term.key) && areOpposites(key, term.key)),
-  );
-  const isExempted = asked.modality === 'required' && answered.modality === 'optional';
-  const isDenied = (asked.isNegated !== answered.isNegated) !== (hasOpposite || isExempted);
-  const isQualified =
-    claim.clauses.some((clause) => clause.conditionWord) ||
-    answered.terms.some((term) => term.bound);
-
-  const isContradicted =
-    openingAnswer.toLowerCase() === 'yes'
-      ? (isDenied && !answered.terms.some((term) => term.bound)) ||
-        statesOtherValue(asked, answered)
-      : !isDenied &&
-        !isQualified &&
-        !RESTRICTION_PATTERN.test(claim.text) &&
-        (asked.modality === 'required') === (answered.modality === 'required') &&
-        getShare(listSpecificTerms(asked.terms), ({ key }) => answeredKeys.has(key)) === 1;
-  return isContradicted ? { reason: 'answerMismatch', excerpt: openingAnswer } : null;
+  const completedText = isValueAnswer
+    ? `${omittedTerms.map((term) => sliceSpan(question.text, term)).join(' ')} ${claim.text}`
+    : question.text.replace(SUBJECT_QUESTION_PATTERN, () => `${claim.text.replace(/\.$/, '')} `);
+  const alignment = alignClaim(parseSentence(completedText), statements, vocabulary);
+  const checks = isValueAnswer
+    ? [checkTableCells, checkQuantityContext]
+    : [checkCrossedClauses, checkSplicedSubject];
+  const isWrong = alignment.evidence.length > 0 && checks.some((runCheck) => runCheck(alignment));
+  return isWrong ? { reason: 'questionMismatch', excerpt: null } : null;
 }

@@ -1,10 +1,21 @@
 import type { Alignment } from '@/lib/verification/alignment/align-claim';
 import type { Finding } from '@/lib/verification/sentence-check';
 
-import { checkAntonyms, checkConjunctions, checkOppositeParticles } from './antonym-checks';
+import {
+  checkAntonyms,
+  checkConjunctions,
+  checkOppositeParticles,
+  checkOppositePrepositions,
+} from './antonym-checks';
+import {
+  checkAssertedCondition,
+  checkAssertedTitle,
+  checkDroppedHedge,
+  checkTruncatedSource,
+} from './assertion-checks';
 import { checkBounds, checkDirection } from './bound-checks';
 import { checkConditions } from './condition-checks';
-import { checkCrossedClauses, checkSharedSubject } from './crossed-clause-checks';
+import { checkCrossedClauses } from './crossed-clause-checks';
 import { checkModality } from './modality-checks';
 import {
   checkEditedModals,
@@ -13,9 +24,11 @@ import {
   checkInsertedItems,
 } from './near-copy-checks';
 import { checkAddedNegation, checkDeniedEvidence, checkNegation } from './negation-checks';
+import { checkDifferences, checkPartialValues } from './partial-value-checks';
 import {
   checkAddedClaim,
-  checkAddedComparison,
+  checkAddedCause,
+  checkAddedQualifier,
   checkAddedListItem,
   checkAddressesExist,
   checkCoverage,
@@ -25,6 +38,7 @@ import {
 import { checkQuantityContext } from './quantity-checks';
 import { checkRoles } from './role-checks';
 import { checkSmallNumbers } from './small-number-checks';
+import { checkSharedSubject, checkSplicedSubject } from './subject-checks';
 import { checkSubstitutions } from './substitution-checks';
 import { checkTableCells, checkYesNoCells } from './table-checks';
 
@@ -41,23 +55,32 @@ const CHECKS = [
   checkAddedNegation,
   checkDeniedEvidence,
   checkEditedNegation,
+  checkOppositePrepositions,
   checkBounds,
+  checkPartialValues,
+  checkDifferences,
   checkModality,
   checkEditedModals,
+  checkDroppedHedge,
   checkRoles,
   checkEditedTerms,
   checkCrossedClauses,
   checkSharedSubject,
+  checkSplicedSubject,
   checkDirection,
   checkAntonyms,
   checkOppositeParticles,
   checkConjunctions,
   checkSubstitutions,
   checkConditions,
+  checkAssertedCondition,
+  checkAssertedTitle,
+  checkTruncatedSource,
   checkAddedClaim,
   checkAddedListItem,
   checkInsertedItems,
-  checkAddedComparison,
+  checkAddedCause,
+  checkAddedQualifier,
   checkCoverage,
 ];
 

@@ -1,6 +1,7 @@
 import type { Alignment } from '@/lib/verification/alignment/align-claim';
 import { getShare } from '@/lib/verification/alignment/align-clauses';
 import { isLabelValue } from '@/lib/verification/alignment/match-values';
+import { isYear } from '@/lib/verification/parsing/read-terms';
 import {
   collectKeys,
   isValueTerm,
@@ -19,10 +20,21 @@ type CellStatement = Statement & { cell: TableCell };
 const RELATED_LABEL_FACTOR = 0.5;
 const NEGATIVE_CELL_PATTERN = /^(?:no|none|not \w+|n\/a|false|[-–—✗✘×])$/i;
 const POSITIVE_CELL_PATTERN = /^(?:yes|included|true|[✓✔])$/i;
+const DIRECTIONS_BY_RANGE_LEAD = new Map(Object.entries({ from: 'lower', to: 'upper' }));
 const PER_UNIT_PATTERN = /^ (?:per|each|apiece|an?)\b/;
 
 function isCell(statement: Statement): statement is CellStatement {
   return statement.cell !== null;
+}
+
+function isNegativeCell({ text }: Statement): boolean {
+  return NEGATIVE_CELL_PATTERN.test(text);
+}
+
+/** Also true for the amount in "Acupuncture | $45 | Not covered". */
+function isPositiveCell({ text, cell }: CellStatement): boolean {
+  const hasDeniedSibling = cell.row.some((sibling) => /^not /i.test(sibling.text));
+  return POSITIVE_CELL_PATTERN.test(text) || (hasDeniedSibling && /[1-9]/.test(text));
 }
 
 function listRowLabels({ cell }: CellStatement): string[] {
@@ -36,9 +48,12 @@ function describeCell(
   claimTerm: Term,
   cellTerms: Term[],
 ): Map<string, number> {
-  // A later clause, such as "which is below the range", says nothing about the cell's position.
+  // A later clause, such as "which is below the range", locates the cell only by a year.
   const clauseTerms = claim.clauses.find(({ terms }) => terms.includes(claimTerm))?.terms ?? [];
-  const terms = claim.terms.slice(0, claim.terms.indexOf(clauseTerms[clauseTerms.length - 1]) + 1);
+  const lastIndex = claim.terms.indexOf(clauseTerms[clauseTerms.length - 1]);
+  const terms = claim.terms.filter(
+    ({ value }, index) => index <= lastIndex || (value && isYear(value)),
+  );
   const { strengths } = describeValue(
     { text: claim.text, terms },
     claimTerm,
@@ -53,8 +68,8 @@ function describeCell(
   }
   // Wording that stands for a header: "up to 5 V" for Max, "$95 each" for Unit price.
   if (!strengths.has(claimTerm.lead)) strengths.set(claimTerm.lead, 1);
-  if (claimTerm.bound)
-    strengths.set(getWordKey(claimTerm.bound.direction === 'lower' ? 'minimum' : 'maximum'), 1);
+  const direction = claimTerm.bound?.direction ?? DIRECTIONS_BY_RANGE_LEAD.get(claimTerm.lead);
+  if (direction) strengths.set(getWordKey(direction === 'lower' ? 'minimum' : 'maximum'), 1);
   if (
     PER_UNIT_PATTERN.test(claim.text.slice(claimTerm.endOffset)) ||
     /^(?:each|one)\b/i.test(claim.text)
@@ -93,8 +108,7 @@ function isWrongCell(
   return cells.some((rival) => {
     if (rival.text === stated.text || rival.text === '') return false;
     if (rival.cell.row === stated.cell.row) {
-      const isSameKind =
-        /\d/.test(rival.text) === /\d/.test(stated.text) || NEGATIVE_CELL_PATTERN.test(rival.text);
+      const isSameKind = /\d/.test(rival.text) === /\d/.test(stated.text) || isNegativeCell(rival);
       return (
         rival.cell.columnIndex > 0 &&
         isSameKind &&
@@ -168,12 +182,10 @@ export function checkYesNoCells({ claim, statements }: Alignment): Finding | nul
       ({ cell }) => scoreLabels(cell.row[0].terms) * (1 + scoreLabels(cell.columnTerms)),
     );
     const bestScore = Math.max(...scores);
-    const conflictPattern =
-      clause.isNegated || clause.modality === 'optional'
-        ? POSITIVE_CELL_PATTERN
-        : NEGATIVE_CELL_PATTERN;
+    const isConflicting =
+      clause.isNegated || clause.modality === 'optional' ? isPositiveCell : isNegativeCell;
     const namedCells = cells.filter((_, index) => bestScore >= 1 && scores[index] === bestScore);
-    const conflictCount = namedCells.filter(({ text }) => conflictPattern.test(text)).length;
+    const conflictCount = namedCells.filter(isConflicting).length;
     const namesColumn = namedCells.some(({ cell }) => scoreLabels(cell.columnTerms) > 0);
     return conflictCount > 0 && (namesColumn || conflictCount === namedCells.length);
   });

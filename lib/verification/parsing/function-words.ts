@@ -41,6 +41,8 @@ const PHRASES_BY_ROLE = {
 
 export type WordRole = keyof typeof PHRASES_BY_ROLE;
 
+export const COPULAS = ['is', 'are', 'was', 'were'];
+
 const BOUND_PHRASES: [Bound, string][] = [
   [
     { direction: 'lower', kind: 'inclusive' },
@@ -101,6 +103,8 @@ const IDIOMS = {
   checkout: 'check out',
   movein: 'move in, moves in, moving in',
   moveout: 'move out, moves out, moving out',
+  fulltime: 'full time',
+  parttime: 'part time',
   innetwork: 'in network',
   outofnetwork: 'out of network',
   discard: 'throw away, throw out, thrown away, dispose of',

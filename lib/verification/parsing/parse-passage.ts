@@ -1,8 +1,10 @@
 import type { LabeledPassage } from '@/lib/answer-text/labeled-passage';
+import type { FileFormat } from '@/lib/extraction/file-format';
 import { isTableRow, LIST_MARKER_PATTERN } from '@/lib/text/split-lines';
 import { splitSentences } from '@/lib/text/split-sentences';
 import { sliceSpan, type TextSpan } from '@/lib/text/text-span';
 
+import { maskInactiveText } from './mask-inactive-text';
 import { parseSentence } from './parse-sentence';
 import { parseTable } from './parse-table';
 import { collectKeys, type ParsedSentence, type Statement, type Term } from './statement';
@@ -10,7 +12,11 @@ import { collectKeys, type ParsedSentence, type Statement, type Term } from './s
 const MAX_TITLE_WORD_COUNT = 6;
 const MAX_RUN_IN_TITLE_WORD_COUNT = 2;
 
+export const QUESTION_END_PATTERN = /[?？؟]["”’»」)]*$/;
 const REPLY_PATTERN = /^\s*(?:A: )?(yes|no)[.,!]/i;
+const LOWER_CASE_WORD_PATTERN = /^[a-zà-ÿ]+[ ,]/;
+// In these formats, a sentence that starts in lower case can be complete.
+const UNCAPITALIZED_FORMATS: FileFormat[] = ['code', 'audio', 'video'];
 
 // An answer's sentences cite the same passage objects, so each is parsed once per answer.
 const statementsByPassage = new WeakMap<LabeledPassage, Statement[]>();
@@ -55,13 +61,27 @@ function applyReply(question: ParsedSentence, textAfter: string): ParsedSentence
   return { ...question, clauses };
 }
 
+/** True for a sentence or a list that a chunk boundary cuts off from its start. */
+function isTruncated(
+  rawText: string,
+  passage: LabeledPassage,
+  previous: Statement | undefined,
+): boolean {
+  if (passage.startOffset === 0 || UNCAPITALIZED_FORMATS.includes(passage.format)) return false;
+  if (LIST_MARKER_PATTERN.test(rawText) && !/^\d/.test(rawText))
+    return previous?.isTruncated ?? true;
+  return !previous && LOWER_CASE_WORD_PATTERN.test(rawText);
+}
+
 function readStatements(passage: LabeledPassage): Statement[] {
   const sourceTerms = [getFileTitle(passage.fileName), passage.heading ?? ''].flatMap(
     (text) => parseSentence(text).terms,
   );
+  const passageText = maskInactiveText(passage.text);
   const statements: Statement[] = [];
   let titleTerms: Term[] = [];
   let introduction = selectNegated(parseSentence(passage.heading ?? ''));
+  let unassertedTitle = introduction;
   let rowSpans: TextSpan[] = [];
 
   function addTable(): void {
@@ -73,21 +93,24 @@ function readStatements(passage: LabeledPassage): Statement[] {
   }
 
   function addSentence(span: TextSpan): void {
-    const rawText = sliceSpan(passage.text, span);
+    const rawText = sliceSpan(passageText, span);
     const text = rawText.replace(LIST_MARKER_PATTERN, '');
-    // After a colon, an item needs no marker.
+    // After a colon, an item needs no marker. Only the first such item may end like a sentence.
+    const isFirstItem = statements[statements.length - 1]?.text === introduction?.text;
     const isListItem =
-      text !== rawText || (Boolean(introduction?.text.endsWith(':')) && !/[.!?]$/.test(text));
+      text !== rawText ||
+      (/[:：]$/.test(introduction?.text ?? '') && (isFirstItem || !/[.!?。]$/.test(text)));
     if (!isListItem || text.endsWith(':')) introduction = null;
 
     const parsedSentence = parseSentence(text);
-    const isQuestion = text.endsWith('?');
+    const isQuestion = QUESTION_END_PATTERN.test(text);
     const startsSection =
       isQuestion || (!introduction && !rawText.startsWith('•') && isTitle(text));
     if (startsSection) titleTerms = parsedSentence.terms;
     const sentence = isQuestion
-      ? applyReply(parsedSentence, passage.text.slice(span.endOffset))
+      ? applyReply(parsedSentence, passageText.slice(span.endOffset))
       : parsedSentence;
+    if (startsSection) unassertedTitle = sentence ? selectNegated(sentence) : parsedSentence;
     if (!sentence) return;
 
     const labelTerms = [
@@ -102,6 +125,9 @@ function readStatements(passage: LabeledPassage): Statement[] {
       labelTerms,
       labelKeys: collectKeys(labelTerms),
       introduction: introduction?.text ?? null,
+      unassertedTitle,
+      isTruncated:
+        !introduction && isTruncated(rawText, passage, statements[statements.length - 1]),
       cell: null,
     });
     if (/[:：]$/.test(text)) introduction = sentence;
@@ -109,8 +135,8 @@ function readStatements(passage: LabeledPassage): Statement[] {
       introduction = selectNegated(sentence);
   }
 
-  for (const span of splitSentences(passage.text)) {
-    if (isTableRow(sliceSpan(passage.text, span))) {
+  for (const span of splitSentences(passageText)) {
+    if (isTableRow(sliceSpan(passageText, span))) {
       rowSpans.push(span);
     } else {
       addTable();

@@ -1,4 +1,4 @@
-import type { WordRole } from './function-words';
+import { COPULAS, type WordRole } from './function-words';
 import { readTerms, startsSegment } from './read-terms';
 import { readTokens, type Token } from './read-tokens';
 import {
@@ -22,13 +22,18 @@ const VERB_ROLES: (WordRole | null)[] = [
   'negation',
   'prohibition',
 ];
-const COPULAS = ['is', 'are', 'was', 'were'];
+const CONJUNCTIONS = ['and', 'or', 'nor'];
 
 /** The tokens between two separators, or several such runs that form one clause. */
 interface Segment {
   opener: Token | null;
   tokens: Token[];
   terms: Term[];
+}
+
+/** Of consecutive separators, a conjunction outranks punctuation but not "if" or "except". */
+function replacesOpener({ role, word }: Token, segment: Segment): boolean {
+  return role !== 'listSeparator' || (CONJUNCTIONS.includes(word) && !isCondition(segment));
 }
 
 function splitSegments(tokens: Token[], terms: (Term | null)[]): Segment[] {
@@ -38,8 +43,7 @@ function splitSegments(tokens: Token[], terms: (Term | null)[]): Segment[] {
     const term = terms[index];
     if (!startsSegment(token)) segment.tokens.push(token);
     else if (segment.tokens.length > 0) segments.push({ opener: token, tokens: [], terms: [] });
-    else if (token.role !== 'listSeparator' || /^(?:and|or|nor)$/.test(token.word))
-      segment.opener = token;
+    else if (replacesOpener(token, segment)) segment.opener = token;
     if (term) segment.terms.push(term);
   });
   return segments.filter((segment) => segment.tokens.length > 0);
@@ -131,8 +135,10 @@ function readClause(segment: Segment, subjectTerms: Term[]): Clause {
   const { opener, tokens, terms } = segment;
   const roles = tokens.map((token) => token.role);
   const conditionWord = opener && isCondition(segment) ? opener.word : null;
+  const negations = tokens.filter(({ role }) => role === 'negation' || role === 'prohibition');
+  // "neither" repeats an earlier negation instead of cancelling it.
   const negationCount =
-    roles.filter((role) => role === 'negation' || role === 'prohibition').length +
+    negations.filter(({ word }, index) => index === 0 || word !== 'neither').length +
     Number(opener?.role === 'exception' || opener?.word === 'nor');
   const isNegated = negationCount % 2 === 1;
 

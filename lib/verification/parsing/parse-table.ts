@@ -3,6 +3,7 @@ import type { TextSpan } from '@/lib/text/text-span';
 import { parseScale } from '@/lib/text/values/parse-numeral';
 import { getUnitDimension, parseUnit } from '@/lib/text/values/units';
 
+import { maskInactiveText } from './mask-inactive-text';
 import { parseSentence } from './parse-sentence';
 import { isYear } from './read-terms';
 import { collectKeys, type ParsedSentence, type Statement, type Term } from './statement';
@@ -76,12 +77,13 @@ export function parseTable(
   tableHeader: string | null,
   contextTerms: Term[],
 ): Statement[] {
+  const passageText = maskInactiveText(passage.text);
   const outerRows = tableHeader?.split('\n').map((line) => parseRow(line, null)) ?? [];
   // The row's own line is untrimmed, so an empty first cell keeps its column.
   const innerRows = rowSpans
     .map((span) =>
       parseRow(
-        passage.text.slice(passage.text.lastIndexOf('\n', span.startOffset) + 1, span.endOffset),
+        passageText.slice(passageText.lastIndexOf('\n', span.startOffset) + 1, span.endOffset),
         span,
       ),
     )
@@ -132,6 +134,8 @@ export function parseTable(
         labelTerms,
         labelKeys: collectKeys(labelTerms),
         introduction,
+        unassertedTitle: null,
+        isTruncated: false,
         cell: { row, columnIndex, columnTerms, columnKeys, sectionTerms, units, scale },
       });
     });

@@ -92,6 +92,8 @@ export function readTerms(tokens: Token[]): (Term | null)[] {
     const bound = BOUNDS_BY_PHRASE.get(token.word);
     const valueIndex = bound ? findBoundedIndex(tokens, index) : -1;
     if (!bound || valueIndex < 0) return;
+    // In "the minimum current limit is 2 A", "limit" is part of the parameter's name.
+    if (LIMIT_NOUNS.has(token.word) && boundsByIndex.has(valueIndex)) return;
     boundTokens.add(token);
     // "by 5 p.m." is a deadline, and "by 5%" is a difference.
     const { value } = tokens[valueIndex];

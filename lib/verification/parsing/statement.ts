@@ -81,6 +81,10 @@ export interface Statement extends ParsedSentence {
   labelKeys: Set<string>;
   /** The text that introduces a list item ("Tenant shall not:") or heads a table. */
   introduction: string | null;
+  /** The question or negated title that heads the statement. Its terms are among `labelTerms`. */
+  unassertedTitle: ParsedSentence | null;
+  /** True when the start of the sentence, or the introduction of its list, precedes the passage. */
+  isTruncated: boolean;
   cell: TableCell | null;
 }
 
@@ -96,6 +100,10 @@ export function listSpecificTerms(terms: Term[]): Term[] {
 
 export function collectKeys(terms: Term[]): Set<string> {
   return new Set(terms.map((term) => term.key));
+}
+
+export function hasNegatedMainClause({ clauses }: ParsedSentence): boolean {
+  return clauses.some((clause) => clause.isNegated && !clause.conditionWord);
 }
 
 export function mentionsKey(statement: Statement, key: string): boolean {

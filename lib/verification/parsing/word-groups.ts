@@ -37,7 +37,8 @@ export const GENERIC_WORDS = `
 export const OPPOSITE_WORDS = `
   increase gain higher more above over exceed improve / decrease lower less below under cut worsen;
   high highest / low lowest; maximum most / minimum least; before earlier / after later; early / late;
-  start open / end stop shut; checkin / checkout; movein / moveout; first / second / third / last final; previous / next;
+  start open / end stop shut; checkin / checkout; movein / moveout; fulltime / parttime;
+  first / second / third / last final; previous / next;
   large larger largest big bigger biggest / small smaller smallest; longer longest / short shorter shortest;
   heavy heavier heaviest / lighter lightest; fast faster fastest quickly / slow slower slowest slowly;
   cheap cheaper cheapest / expensive; old older oldest / new newer newest young younger youngest;
@@ -51,7 +52,7 @@ export const OPPOSITE_WORDS = `
   north northern / south southern / east eastern / west western; domestic / international;
   man male / woman female; adult / child; landlord lessor / tenant lessee; employer / employee;
   morning / afternoon / evening night; spring / summer / autumn / winter; weekday / weekend;
-  hour / day / week / month / quarter / year; business working / calendar;
+  hour / day / week / month / quarter / year; free / cost;
   red / green / blue / yellow amber / orange / white / black`;
 
 /** Rank two or more things, which no single cell or sentence about one of them supports. */

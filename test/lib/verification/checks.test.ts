@@ -21,6 +21,7 @@ describe('checks on prose', () => {
     'Guests cannot stay for more than 14 days.',
     'The rate increased to 5.1%.',
     'Guests may stay for 14 days at most.',
+    'Tenant cannot paint the walls without written consent.',
   ])('support %j', async (sentence) => {
     const { reasons } = await verifyTestAnswer(`${sentence} [S1]`, [LEASE]);
 

@@ -1,0 +1,61 @@
+import type { Vocabulary } from './alignment/vocabulary';
+import type { SentenceResult } from './check-sentence';
+import { checkOpeningAnswer } from './checks/opening-answer-checks';
+import { checkQuestionSubject, checkShortAnswer } from './checks/question-checks';
+import { checkPronounReferent, type SupportedSentence } from './checks/subject-checks';
+import { isEnglishText } from './is-english';
+import { parsePassage } from './parsing/parse-passage';
+import { parseSentence } from './parsing/parse-sentence';
+import { type ParsedSentence, type Term } from './parsing/statement';
+import { splitOpeningAnswer } from './split-opening-answer';
+
+type CheckedText = SentenceResult & { text: string };
+
+/** What the sentences of one answer are read together with. */
+export interface AnswerContext {
+  question: ParsedSentence;
+  sentences: SupportedSentence[];
+  /** The terms of `question` that no sentence repeats. */
+  omittedTerms: Term[];
+  vocabulary: Vocabulary;
+}
+
+export function createAnswerContext(
+  claims: CheckedText[],
+  questionText: string,
+  vocabulary: Vocabulary,
+): AnswerContext {
+  const question = parseSentence(questionText);
+  const sentences = claims.map(({ text, evidence }) => ({
+    sentence: parseSentence(splitOpeningAnswer(text).remainingText),
+    evidence,
+  }));
+  // "maximum" is generic in a claim, but selects a column in a question.
+  const omittedTerms = question.terms
+    .filter(({ isGeneric, word }) => !isGeneric || /^(?:min|max|typ)/.test(word))
+    .filter(({ key }) => !sentences.some(({ sentence }) => sentence.keys.has(key)));
+  return { question, sentences, omittedTerms, vocabulary };
+}
+
+/** Checks the claim at `index` against the question and the sentence before it. */
+export function checkAnswerContext(
+  claim: CheckedText,
+  index: number,
+  { question, sentences, omittedTerms, vocabulary }: AnswerContext,
+): Pick<SentenceResult, 'isCheckable' | 'findings'> {
+  const { answer } = splitOpeningAnswer(claim.text);
+  const { sentence, evidence } = sentences[index];
+  // An exact copy in another language is supported, but a Yes or No before it cannot be checked.
+  if (!claim.isCheckable || (answer && !isEnglishText(sentence.text)))
+    return { isCheckable: false, findings: claim.findings };
+
+  const statements = [...new Set(evidence.map(({ passage }) => passage))].flatMap(parsePassage);
+  const answerEvidence = sentences.flatMap((other) => other.evidence);
+  const findings = [
+    checkQuestionSubject(question, sentence, evidence, answerEvidence, vocabulary) ??
+      checkShortAnswer(question, omittedTerms, sentence, statements, vocabulary),
+    answer && checkOpeningAnswer(question, sentence, answer, statements, vocabulary),
+    index > 0 ? checkPronounReferent(sentences[index], sentences[index - 1]) : null,
+  ].filter((finding) => finding !== null);
+  return { isCheckable: true, findings: [...claim.findings, ...findings] };
+}

@@ -1,0 +1,66 @@
+import { verifyTestAnswer } from './verify-test-answer';
+
+describe('checks on values', () => {
+  it.each([
+    ['one end of a range', 'Delivery takes 5 to 10 days.', 'Delivery takes 5 days.'],
+    [
+      'part of a compound duration',
+      'The trip takes 2 hours 30 minutes.',
+      'The trip takes 30 minutes.',
+    ],
+    ['part of a mixed fraction', 'Add 1 1/2 cups of flour.', 'Add 1/2 cups of flour.'],
+    ['one digit group', 'The price is 12 500 €.', 'The price is 500 €.'],
+    ['a dropped half', 'The term is two and a half years.', 'The term is two years.'],
+    ['one branch of a formula', 'The fee is 5% or $50, whichever is greater.', 'The fee is $50.'],
+    ['a difference stated as the result', 'Rent increased by $50.', 'Rent increased to $50.'],
+    ['a difference stated as the amount', 'Rent increased by $50.', 'The rent is $50.'],
+    ['days for business days', 'Reply within 10 business days.', 'Reply within 10 days.'],
+    ['an added frequency', 'The fee is $50.', 'The monthly fee is $50.'],
+    [
+      'excluding for including',
+      'The total is £894 including VAT.',
+      'The total is £894 excluding VAT.',
+    ],
+    [
+      'without for with',
+      'Adults take one 250 mg tablet every day with food.',
+      'Adults take the tablet without food.',
+    ],
+    [
+      'a typical value as the end of a range',
+      'Parameter | Min | Typ | Max\nVoltage | 2 V | 5 V | 6 V',
+      'The voltage is from 2 V to 5 V.',
+    ],
+    [
+      'a denial from another column',
+      'Service | In-network | Out-of-network\nAcupuncture | $45 | Not covered',
+      'Acupuncture is not covered in-network.',
+    ],
+  ])('reject %s', async (_, passage, sentence) => {
+    const { status } = await verifyTestAnswer(`${sentence} [S1]`, [passage]);
+
+    expect(status).toBe('unverified');
+  });
+
+  it.each([
+    [
+      'the upper end of a range as a limit',
+      'Delivery takes 5-10 days.',
+      'Delivery takes up to 10 days.',
+    ],
+    [
+      'working days for business days',
+      'Reply within 10 business days.',
+      'Reply within 10 working days.',
+    ],
+    [
+      'a parameter whose name has "limit"',
+      'Parameter | Min | Max\nCurrent limit | 2.4 A | 3.9 A',
+      'The minimum current limit is 2.4 A.',
+    ],
+  ])('accept %s', async (_, passage, sentence) => {
+    const { status } = await verifyTestAnswer(`${sentence} [S1]`, [passage]);
+
+    expect(status).toBe('verified');
+  });
+});
