@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { AbortError } from '@/lib/async/abort';
 import { createBackgroundTask, type BackgroundTask } from '@/lib/async/background-task';
 import { listSyncedLibraryIds } from '@/lib/database/drive-copy-repository';
 import { reportBackgroundError } from '@/lib/runtime/report-background-error';
@@ -31,6 +32,8 @@ export function createDriveSync(context: SyncContext): DriveSync {
         failedLibraryIds.delete(libraryId);
       } catch (error) {
         if (signal.aborted) return;
+        // The library was deleted or returned to Local Only, which has requested another run.
+        if (error instanceof AbortError) continue;
         failedLibraryIds.add(libraryId);
         reportBackgroundError(context, error);
       }
