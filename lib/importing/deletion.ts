@@ -12,6 +12,7 @@ import {
   setErasurePending,
 } from '@/lib/database/library-repository';
 import { dropLibraryIndex, removeDocumentFromIndex } from '@/lib/indexing/library-index';
+import { reportBackgroundError } from '@/lib/runtime/report-background-error';
 import type { Runtime } from '@/lib/runtime/runtime';
 import type { SqlExecutor } from '@/lib/services/sqlite-driver';
 import { resetSettings } from '@/lib/settings/settings';
@@ -47,9 +48,19 @@ export async function deleteAllData(runtime: Runtime): Promise<void> {
     }
     await deleteCloudRequests(transaction);
   });
+  await discardTemporaryFiles(runtime);
   await clearTelemetry(runtime);
   // Last, because cloudPolicy `never` must hold for as long as a thread with an approval exists.
   await resetSettings(runtime);
+}
+
+/** Covers the copy of a document that was shared with another app. */
+async function discardTemporaryFiles(runtime: Runtime): Promise<void> {
+  await runtime.services.fileStore
+    .deleteTemporaryFiles()
+    .catch((error) => reportBackgroundError(runtime, error));
+  // The drive sync reads through temporary files, so a removal that this interrupted is repeated.
+  runtime.driveSync.requestRun();
 }
 
 async function deleteLibraryRows(transaction: SqlExecutor, libraryId: string): Promise<void> {

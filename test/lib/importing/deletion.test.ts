@@ -173,6 +173,15 @@ describe('deleteAllData', () => {
     expect(await listCloudRequests(runtime.database)).toEqual([]);
   });
 
+  it('deletes the temporary files', async () => {
+    const { runtime, services } = await createLibraryRuntime();
+    const deletionSpy = jest.spyOn(services.fileStore, 'deleteTemporaryFiles');
+
+    await deleteAllData(runtime);
+
+    expect(deletionSpy).toHaveBeenCalledTimes(1);
+  });
+
   it('keeps the purchased plan', async () => {
     const { runtime } = await createLibraryRuntime({ plan: 'proYearly' });
 
