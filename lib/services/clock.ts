@@ -6,6 +6,8 @@ export interface Clock {
   startTimer(callback: () => void, delayMs: number): () => void;
 }
 
+export type TimerSource = Pick<Clock, 'startTimer'>;
+
 export const systemClock: Clock = {
   getCurrentDate: () => new Date(),
   getMonotonicMs: () => performance.now(),

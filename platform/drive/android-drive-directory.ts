@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { Directory, File } from 'expo-file-system';
 
 import { getNameKey } from '@/lib/drive/drive-names';
+import type { TimerSource } from '@/lib/services/clock';
 import type { DriveDirectory, DriveEntry, DriveStatus } from '@/lib/services/drive-directory';
 import type { KeyValueStore } from '@/lib/services/key-value-store';
 import {
@@ -12,7 +13,6 @@ import {
 import { prepareStorePath, runWithTemporaryFile } from '@/platform/files/file-system';
 import { convertPathToUri, resolveStorePath } from '@/platform/files/paths';
 import { getErrorCode } from '@/platform/get-error-code';
-import type { TimerSource } from '@/platform/polling';
 
 import { DocumentTree } from './document-tree';
 

@@ -1,11 +1,12 @@
 import { getNameKey } from '@/lib/drive/drive-names';
+import type { TimerSource } from '@/lib/services/clock';
 import {
   DIRECTORY_MIME_TYPE,
   getContentResolverModule,
   type ContentDescription,
 } from '@/modules/content-resolver';
 import { splitPath } from '@/platform/files/paths';
-import { pollValue, type TimerSource } from '@/platform/polling';
+import { pollValue } from '@/platform/poll-value';
 
 export const LISTING_TIMEOUT_MS = 15_000;
 

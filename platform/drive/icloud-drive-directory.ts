@@ -1,9 +1,10 @@
 import { CloudStorage, CloudStorageProvider, CloudStorageScope } from 'react-native-cloud-storage';
 
+import type { TimerSource } from '@/lib/services/clock';
 import type { DriveDirectory, DriveEntry, DriveStatus } from '@/lib/services/drive-directory';
 import { prepareStorePath } from '@/platform/files/file-system';
 import { resolveStorePath, splitPath } from '@/platform/files/paths';
-import { pollValue, type TimerSource } from '@/platform/polling';
+import { pollValue } from '@/platform/poll-value';
 
 export const DOWNLOAD_TIMEOUT_MS = 5 * 60_000;
 
@@ -33,8 +34,9 @@ export function createIcloudDriveDirectory(clock: TimerSource): DriveDirectory {
     // Foundation stores names in decomposed form.
     const name = storedName.normalize('NFC');
     const placeholderMatch = PLACEHOLDER_PATTERN.exec(name);
-    if (placeholderMatch)
+    if (placeholderMatch) {
       return { name: placeholderMatch[1], isDirectory: false, changeToken: null };
+    }
 
     const stats = await storage.stat(`${directory}/${storedName}`);
     return {

@@ -4,8 +4,8 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import { sanitizeDriveName } from '@/lib/drive/drive-names';
+import type { TimerSource } from '@/lib/services/clock';
 import type { PlatformName, ShareSheet } from '@/lib/services/interface-services';
-import type { TimerSource } from '@/platform/polling';
 
 import { createTemporaryDirectory, deletePath } from './file-system';
 import { convertPathToUri, resolveStorePath } from './paths';

@@ -4,10 +4,10 @@ import { AppState } from 'react-native';
 
 import { subscribeToAbort } from '@/lib/async/abort';
 import { runWithTimeout } from '@/lib/async/run-with-timeout';
+import type { TimerSource } from '@/lib/services/clock';
 import type { PlatformName } from '@/lib/services/interface-services';
 import type { GenerationResult, LocalModel, ModelStatus } from '@/lib/services/local-model';
 import { getLocalModelModule } from '@/modules/local-model';
-import type { TimerSource } from '@/platform/polling';
 
 import { runGeneration } from './run-generation';
 

@@ -1,4 +1,5 @@
 import { runWithTimeout } from '@/lib/async/run-with-timeout';
+import type { TimerSource } from '@/lib/services/clock';
 import type { PlatformName } from '@/lib/services/interface-services';
 import type {
   GenerationFailureReason,
@@ -6,7 +7,7 @@ import type {
   GenerationResult,
 } from '@/lib/services/local-model';
 import { getLocalModelModule } from '@/modules/local-model';
-import { pollValue, type TimerSource } from '@/platform/polling';
+import { pollValue } from '@/platform/poll-value';
 
 import { runNativeRequest, type NativeResult } from './run-native-request';
 

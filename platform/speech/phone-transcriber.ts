@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
 
+import type { TimerSource } from '@/lib/services/clock';
 import type { Result } from '@/lib/services/result';
 import type {
   DictationRequest,
@@ -13,7 +14,6 @@ import { getAudioDecoderModule } from '@/modules/audio-decoder';
 import { runWithTemporaryFile } from '@/platform/files/file-system';
 import { convertPathToUri } from '@/platform/files/paths';
 import { getErrorCode } from '@/platform/get-error-code';
-import type { TimerSource } from '@/platform/polling';
 
 import { createSegments, joinTranscripts } from './create-segments';
 import { recognizeSpeech } from './recognize-speech';

@@ -8,10 +8,10 @@ import {
 } from 'expo-speech-recognition';
 
 import { subscribeToAbort } from '@/lib/async/abort';
+import type { TimerSource } from '@/lib/services/clock';
 import type { SpeechFailureReason } from '@/lib/services/transcriber';
-import type { TimerSource } from '@/platform/polling';
 
-// `end` follows an error, including that of abort(), except when iOS fails to construct its recognizer.
+// `end` follows every error, including that of abort(), unless iOS cannot construct its recognizer.
 export const END_TIMEOUT_MS = 3_000;
 
 // A file holds under a minute of audio. A stalled recognizer would block imports and voice input.

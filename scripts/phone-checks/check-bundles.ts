@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { runCommand, runInTemporaryDirectory } from './run-command';
+import { runInTemporaryDirectory } from '@/scripts/support/run-in-temporary-directory';
+
+import { runCommand } from './run-command';
 
 const PLATFORMS = ['ios', 'android'];
 const TOOLING_SOURCE_PATTERN = /^\/(dev|scripts|test)\//;

@@ -1,9 +1,11 @@
 import { cp, symlink } from 'node:fs/promises';
 import path from 'node:path';
 
+import { runInTemporaryDirectory } from '@/scripts/support/run-in-temporary-directory';
+
 import { checkAndroidProject } from './check-android-project';
 import { checkCloudEntitlement, checkIosProject } from './check-ios-project';
-import { PROJECT_DIRECTORY, runCommand, runInTemporaryDirectory } from './run-command';
+import { PROJECT_DIRECTORY, runCommand } from './run-command';
 
 const PREBUILD_INPUTS = ['package.json', 'app.json', 'app-intents', 'assets', 'modules', 'plugins'];
 const PREBUILD_COMMAND = ['expo', 'prebuild', '--no-install'];

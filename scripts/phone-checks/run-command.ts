@@ -1,6 +1,4 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -25,15 +23,4 @@ export async function runCommand(
     maxBuffer: Infinity,
   });
   return stdout;
-}
-
-export async function runInTemporaryDirectory(
-  operation: (directory: string) => Promise<void>,
-): Promise<void> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'ibid-phone-check-'));
-  try {
-    await operation(directory);
-  } finally {
-    await rm(directory, { recursive: true, force: true });
-  }
 }

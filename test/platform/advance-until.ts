@@ -1,4 +1,4 @@
-import { POLL_INTERVAL_MS } from '@/platform/polling';
+import { POLL_INTERVAL_MS } from '@/platform/poll-value';
 import type { FakeClock } from '@/test/fakes/fake-clock';
 import { waitUntil } from '@/test/support/wait-until';
 

@@ -3,7 +3,7 @@ import { phone } from '@/test/platform/mocks/mock-phone';
 import { createMemoryKeyValueStore } from '@/dev/stand-ins/memory-key-value-store';
 import { DIRECTORY_MIME_TYPE } from '@/modules/content-resolver';
 import { createAndroidDriveDirectory } from '@/platform/drive/android-drive-directory';
-import { POLL_INTERVAL_MS } from '@/platform/polling';
+import { POLL_INTERVAL_MS } from '@/platform/poll-value';
 import { FakeClock } from '@/test/fakes/fake-clock';
 import { advanceUntilSettled } from '@/test/platform/advance-until';
 import { createCodedError } from '@/test/platform/mocks/mock-emitter';

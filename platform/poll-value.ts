@@ -1,8 +1,6 @@
-import type { Clock } from '@/lib/services/clock';
+import type { TimerSource } from '@/lib/services/clock';
 
 export const POLL_INTERVAL_MS = 500;
-
-export type TimerSource = Pick<Clock, 'startTimer'>;
 
 interface PollOptions<Value> {
   clock: TimerSource;
