@@ -6,8 +6,10 @@ import type { DataTopic } from '@/lib/runtime/app-context';
 import { reportBackgroundError } from '@/lib/runtime/report-background-error';
 import type { Runtime } from '@/lib/runtime/runtime';
 
-// A batch import writes several times per document. Each reload rereads the whole list.
-const MIN_RELOAD_INTERVAL_MS = 150;
+// A batch import writes several times per document, and each reload rereads and redraws the list.
+// Pausing in proportion to that cost leaves most of the JavaScript thread to the import.
+const PAUSE_TO_COST_RATIO = 6;
+const MAX_PAUSE_MS = 1_500;
 
 /** Creates the cache behind `useLiveQuery`. It reloads on `dataChanged`, merging bursts of events. */
 export function createQueryClient(runtime: Runtime): QueryClient {
@@ -23,8 +25,11 @@ export function createQueryClient(runtime: Runtime): QueryClient {
   async function reloadChangedTopics(): Promise<void> {
     const topics = [...changedTopics];
     changedTopics.clear();
+    const startMs = Date.now();
     await reloadTopics(queryClient, topics);
-    await new Promise((resolve) => setTimeout(resolve, MIN_RELOAD_INTERVAL_MS));
+    // Subscribers render in a timer task, which is part of the cost.
+    await waitForTimer(0);
+    await waitForTimer(Math.min(MAX_PAUSE_MS, PAUSE_TO_COST_RATIO * (Date.now() - startMs)));
   }
 
   const reloadTask = createBackgroundTask(reloadChangedTopics, (error) =>
@@ -35,4 +40,8 @@ export function createQueryClient(runtime: Runtime): QueryClient {
     reloadTask.requestRun();
   });
   return queryClient;
+}
+
+function waitForTimer(delayMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, delayMs));
 }

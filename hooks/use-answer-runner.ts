@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { AccessibilityInfo } from 'react-native';
 
-import { ABSTENTION_TITLE, VERIFICATION_LABELS } from '@/constants/answer-labels';
+import { VERIFICATION_LABELS } from '@/constants/answer-labels';
 import { useServices } from '@/contexts/services-context';
 import { MAX_QUESTION_LENGTH, type AskRejectionReason } from '@/lib/answering/question-request';
 import { formatNumber } from '@/lib/formatting/format-quantity';
@@ -65,8 +65,6 @@ export function useAnswerRunner(): AnswerRunner {
 function announceAnswer(answer: AnswerMessage): void {
   if (answer.status !== 'complete') return;
   AccessibilityInfo.announceForAccessibility(
-    answer.abstention
-      ? ABSTENTION_TITLE
-      : `${VERIFICATION_LABELS[answer.verification]}. ${answer.text}`,
+    answer.abstention ? answer.text : `${VERIFICATION_LABELS[answer.verification]}. ${answer.text}`,
   );
 }

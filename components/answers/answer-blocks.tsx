@@ -5,13 +5,11 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Column, Divider, layoutStyles, Row } from '@/components/ui/layout';
 import { SectionLabel } from '@/components/ui/section';
-import { DELETED_SOURCE_LABEL } from '@/constants/answer-labels';
 import { FORMAT_APPEARANCE } from '@/constants/file-formats';
 import { SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import type { AnswerSentence } from '@/lib/answer-text/text-block';
-import { formatCount } from '@/lib/formatting/format-quantity';
-import { formatRangeHeading } from '@/lib/threads/format-answer-text';
+import { DELETED_SOURCE_TEXT, formatBlock, formatRowCount } from '@/lib/threads/format-answer-text';
 import type { AnswerBlock } from '@/lib/threads/message';
 
 import { SentenceText, type CitationProps } from './sentence-text';
@@ -63,7 +61,7 @@ function BlockView({
     case 'rangeHeading':
       return (
         <View style={styles.heading}>
-          <SectionLabel>{formatRangeHeading(block)}</SectionLabel>
+          <SectionLabel>{formatBlock(block)}</SectionLabel>
         </View>
       );
     case 'documentHeading':
@@ -71,7 +69,7 @@ function BlockView({
     case 'noEvidence':
       return (
         <AppText variant="reading" color="textMuted">
-          No passage on this was found.
+          {formatBlock(block)}
         </AppText>
       );
   }
@@ -113,7 +111,7 @@ function DocumentHeading({ document }: BlockOfKind<'documentHeading'>): ReactEle
         color="primary"
       />
       <AppText role="heading" variant="captionStrong" style={layoutStyles.fill}>
-        {document?.fileName ?? DELETED_SOURCE_LABEL}
+        {document?.fileName ?? DELETED_SOURCE_TEXT}
       </AppText>
     </Row>
   );
@@ -121,7 +119,7 @@ function DocumentHeading({ document }: BlockOfKind<'documentHeading'>): ReactEle
 
 function createRowCountSentence({ rowCount, label }: BlockOfKind<'rowCount'>): AnswerSentence {
   return {
-    text: `This table has ${formatCount(rowCount, 'row')}, not counting its header.`,
+    text: formatRowCount(rowCount),
     emphasisSpans: [],
     citations: [{ label, supportSpan: null }],
     check: null,

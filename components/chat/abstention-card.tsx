@@ -9,7 +9,6 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Divider, layoutStyles, Row } from '@/components/ui/layout';
 import { LinkButton } from '@/components/ui/link-button';
-import { ABSTENTION_TITLE } from '@/constants/answer-labels';
 import { SPACING } from '@/constants/theme';
 import { useOpenSources } from '@/hooks/use-open-sources';
 import { useRunDetail } from '@/hooks/use-run-detail';
@@ -36,9 +35,9 @@ export function AbstentionCard({
   return (
     <Card role="article">
       <Row>
-        <Icon name="search-off" size={26} />
+        <Icon name={abstention.reason === 'noQuestion' ? 'chat' : 'search-off'} size={26} />
         <AppText role="heading" variant="title" style={layoutStyles.fill}>
-          {ABSTENTION_TITLE}
+          {props.answer.text}
         </AppText>
       </Row>
       <AppText variant="caption" color="textMuted">
@@ -98,6 +97,8 @@ function describeAbstention({ reason, searchedDocumentCount }: Abstention): stri
       return `Ibid searched ${formatCount(searchedDocumentCount, 'document')} and won’t guess. ${advice}`;
     case 'modelDeclined':
       return `Ibid read the closest passages, and none of them answers this. ${advice}`;
+    case 'noQuestion':
+      return 'Ibid answers from your files only. Ask for a fact, a summary or a comparison.';
     case 'noDocuments':
       return 'There is no document to search here yet. Import a file, or choose other sources.';
     case 'locationNotFound':

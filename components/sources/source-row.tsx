@@ -5,9 +5,9 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { layoutStyles, Row } from '@/components/ui/layout';
 import { Touchable } from '@/components/ui/touchable';
-import { DELETED_SOURCE_LABEL } from '@/constants/answer-labels';
 import { FORMAT_APPEARANCE } from '@/constants/file-formats';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
+import { DELETED_SOURCE_TEXT } from '@/lib/threads/format-answer-text';
 import { formatLocation } from '@/lib/threads/format-location';
 import type { Source } from '@/lib/threads/message';
 
@@ -26,7 +26,7 @@ export function SourceRow({ label, source, onPress }: SourceRowProps): ReactElem
       <Row style={styles.deletedRow}>
         {label !== null && <CitationChip label={label} isDeleted />}
         <AppText variant="caption" color="textMuted">
-          {DELETED_SOURCE_LABEL}
+          {DELETED_SOURCE_TEXT}
         </AppText>
       </Row>
     );
