@@ -7,7 +7,11 @@ import { isEnglishText } from './is-english';
 import { parsePassage } from './parsing/parse-passage';
 import { parseSentence } from './parsing/parse-sentence';
 import { type ParsedSentence, type Term } from './parsing/statement';
+import { createKeySet } from './parsing/word-relations';
 import { splitOpeningAnswer } from './split-opening-answer';
+
+// Generic in a claim, but in a question they select a table column.
+const COLUMN_KEYS = createKeySet('minimum typical maximum');
 
 type CheckedText = SentenceResult & { text: string };
 
@@ -30,9 +34,8 @@ export function createAnswerContext(
     sentence: parseSentence(splitOpeningAnswer(text).remainingText),
     evidence,
   }));
-  // "maximum" is generic in a claim, but selects a column in a question.
   const omittedTerms = question.terms
-    .filter(({ isGeneric, word }) => !isGeneric || /^(?:min|max|typ)/.test(word))
+    .filter(({ isGeneric, key }) => !isGeneric || COLUMN_KEYS.has(key))
     .filter(({ key }) => !sentences.some(({ sentence }) => sentence.keys.has(key)));
   return { question, sentences, omittedTerms, vocabulary };
 }

@@ -15,9 +15,9 @@ import type { Finding } from '@/lib/verification/sentence-check';
 const HEDGE_PATTERN = new RegExp(
   `\\b(?:${[
     'suppos(?:e|ing)|imagine|assum(?:e|ing) that|hypothetical\\w*|^(?:example|sample|myth|false)(?= ?\\d*:)',
-    'alleg\\w+|(?:claim|argue|believe|suspect)\\w* that|den(?:y|ies|ied) that|rumou?r\\w*',
+    'allegedly|(?:alleg|claimed|argu|believ|suspect)\\w* that|den(?:y|ies|ied) that|rumou?r\\w*',
     '(?:ask|wonder|unclear|unknown)\\w* whether',
-    'propos(?:e|es|ed|ing)|(?:plan|intend|hope|refuse|decline|attempt|tried)\\w* to',
+    'propos(?:e|es|ed|ing)|(?:plans|plann|we plan|intend|hope|refuse|decline|attempt|tried)\\w* to',
     'unlikely|rarely|seldom|used to be|formerly',
   ].join('|')})\\b`,
   'i',
@@ -71,7 +71,7 @@ export function checkAssertedTitle({ claim, evidence }: Alignment): Finding | nu
   const titleTerms = terms.filter(({ key }) => title.keys.has(key));
   const dependsOnTitle = titleTerms.some(({ key }) => !evidence.some(({ keys }) => keys.has(key)));
   // An answer may take its subject from the question, but must add something to it.
-  const affirmsTitle = hasNegatedMainClause(title) || titleTerms.length === terms.length;
+  const affirmsTitle = !title.text.includes('?') || titleTerms.length === terms.length;
   return dependsOnTitle && affirmsTitle ? NO_EVIDENCE : null;
 }
 

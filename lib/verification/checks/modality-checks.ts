@@ -1,9 +1,18 @@
 import type { Alignment } from '@/lib/verification/alignment/align-claim';
 import { findConflict } from '@/lib/verification/alignment/align-clauses';
-import type { Modality } from '@/lib/verification/parsing/statement';
+import {
+  listSpecificTerms,
+  type Clause,
+  type Modality,
+  type ParsedSentence,
+} from '@/lib/verification/parsing/statement';
+import { createKeySet } from '@/lib/verification/parsing/word-relations';
 import type { Finding } from '@/lib/verification/sentence-check';
 
 import { createFinding } from './create-finding';
+
+const PREREQUISITE_LEADS = ['with', 'on', 'upon', 'by', 'at least'];
+const PREREQUISITE_KEYS = createKeySet('notice approval');
 
 /** The modalities that a claim may have, by the modality of its source. */
 const COMPATIBLE_MODALITIES: Record<Modality | 'none', (Modality | null)[]> = {
@@ -14,6 +23,20 @@ const COMPATIBLE_MODALITIES: Record<Modality | 'none', (Modality | null)[]> = {
   possible: [null, 'permitted', 'possible', 'optional'],
   optional: ['permitted', 'possible', 'optional'],
 };
+
+/** True for "must give notice to terminate" where the source says "may terminate with notice". */
+function statesPrerequisite(claim: ParsedSentence, sourceClause: Clause): boolean {
+  const modal = claim.tokens.find(({ role }) => role === 'required' || role === 'requirement');
+  const [requiredTerm] = listSpecificTerms(claim.terms).filter(
+    (term) => modal && term.startOffset > modal.startOffset,
+  );
+  const phraseIndex = sourceClause.terms.find(({ key }) => key === requiredTerm?.key)?.phraseIndex;
+  const phrase = sourceClause.terms.filter((term) => term.phraseIndex === phraseIndex);
+  return (
+    PREREQUISITE_LEADS.includes(phrase[0]?.lead) &&
+    phrase.some(({ key }) => PREREQUISITE_KEYS.has(key))
+  );
+}
 
 /** Finds "must" for "may", or the reverse, in a restated clause. */
 export function checkModality({ claim, clausePairs }: Alignment): Finding | null {
@@ -32,6 +55,7 @@ export function checkModality({ claim, clausePairs }: Alignment): Finding | null
       [claimClause, clause].some(({ modality }) => modality === 'required')
     )
       return false;
+    if (clause.modality !== 'advised' && statesPrerequisite(claim, clause)) return false;
     return !COMPATIBLE_MODALITIES[clause.modality ?? 'none'].includes(claimClause.modality);
   });
   return createFinding('modalityMismatch', claim, pair?.claimClause.terms);

@@ -20,7 +20,7 @@ import { checkOppositePrepositions } from './antonym-checks';
 import { checkCrossedClauses } from './crossed-clause-checks';
 import { checkNegation } from './negation-checks';
 import { checkSplicedSubject } from './subject-checks';
-import { checkYesNoCells } from './table-checks';
+import { checkYesNoCells } from './yes-no-cell-checks';
 
 const RESTRICTION_PATTERN = /\b(?:only|but|instead|until|before|after|within)\b/i;
 const OPENING_AUXILIARY_PATTERN = /^(?:is|are|was|were|do|does|did|can|may|will|has|have) /i;
@@ -35,14 +35,14 @@ function findMainClause({ clauses }: ParsedSentence, keys: Set<string>): Clause 
 /** True for "The rent is $1,800" after "Is the rent $2,000?". */
 function statesOtherValue(asked: Clause, answered: Clause): boolean {
   return asked.terms.filter(isValueTerm).some(({ key, value, bound }) => {
-    const rivals = answered.terms
+    const alternatives = answered.terms
       .filter(isValueTerm)
       .filter((term) => getDimension(term.value) === getDimension(value));
     return (
       !bound &&
       !asked.modality &&
-      rivals.length > 0 &&
-      rivals.every((term) => !term.bound && term.key !== key)
+      alternatives.length > 0 &&
+      alternatives.every((term) => !term.bound && term.key !== key)
     );
   });
 }
@@ -119,29 +119,41 @@ function contradictsSentence(
     : !isDenied && isPlainAffirmation(claim, asked, answered);
 }
 
+/** True when the evidence denies the asked thing itself, and not only a special case of it. */
+function isFullyDenied(alignment: Alignment): boolean {
+  const { claim, evidence } = alignment;
+  return (
+    listSpecificTerms(evidence[0].terms).every(({ key }) => claim.keys.has(key)) &&
+    checkNegation(alignment) !== null
+  );
+}
+
+/** A prohibition with an exception or a limit leaves room for a qualified Yes. */
+function isQualified({ clauses, terms }: Statement): boolean {
+  return clauses.some((clause) => clause.conditionWord) || terms.some((term) => term.bound);
+}
+
 /** "Yes" asserts its question, so the question is checked as a claim, for contradictions alone. */
 function isQuestionContradicted(
   question: ParsedSentence,
+  claim: ParsedSentence,
   statements: Statement[],
   vocabulary: Vocabulary,
 ): boolean {
   if (!OPENING_AUXILIARY_PATTERN.test(question.text)) return false;
   const assertion = parseSentence(question.text.replace(OPENING_AUXILIARY_PATTERN, ''));
   const alignment = alignClaim(assertion, statements, vocabulary);
-  // A prohibition with an exception or a limit leaves room for a qualified Yes.
-  const isQualified = alignment.evidence.some(
-    ({ clauses, terms }) =>
-      clauses.some((clause) => clause.conditionWord) || terms.some((term) => term.bound),
-  );
-  if (alignment.evidence.length === 0 || isQualified) return false;
-  const isFullyDenied =
-    checkNegation(alignment) !== null &&
-    listSpecificTerms(alignment.evidence[0].terms).every(({ key }) => assertion.keys.has(key));
+  if (alignment.evidence.length === 0 || alignment.evidence.some(isQualified)) return false;
+  if (
+    isFullyDenied(alignment) ||
+    checkOppositePrepositions(alignment) ||
+    checkYesNoCells(alignment)
+  )
+    return true;
+
+  const namesSubject = claim.keys.has(assertion.terms[0].key);
   return (
-    isFullyDenied ||
-    [checkOppositePrepositions, checkYesNoCells, checkCrossedClauses, checkSplicedSubject].some(
-      (runCheck) => runCheck(alignment),
-    )
+    !namesSubject && (checkCrossedClauses(alignment) ?? checkSplicedSubject(alignment)) !== null
   );
 }
 
@@ -157,6 +169,6 @@ export function checkOpeningAnswer(
     // "Yes, you can" is as bare as "Yes".
     claim.terms.every(({ key }) => PARTY_PRONOUNS.has(key)) ||
     contradictsSentence(question, claim, isAffirmative, vocabulary) ||
-    (isAffirmative && isQuestionContradicted(question, statements, vocabulary));
+    (isAffirmative && isQuestionContradicted(question, claim, statements, vocabulary));
   return isUnfounded ? { reason: 'answerMismatch', excerpt: word } : null;
 }

@@ -20,7 +20,7 @@ import type { Finding } from '@/lib/verification/sentence-check';
 import { createFinding } from './create-finding';
 import { isSpelledOut } from './small-number-checks';
 
-// At 0.74, over 20% of the wrong sentences of the human-labelled set pass.
+// Tuned on the human-labelled set, of whose wrong sentences at most 20% may pass.
 const MIN_COVERAGE = 0.78;
 const SUPPLIED_WORD_CREDIT = 0.4;
 const MAX_ITEM_TERM_COUNT = 2;

@@ -17,14 +17,14 @@ import {
 import type { Finding } from '@/lib/verification/sentence-check';
 
 import { createFinding } from './create-finding';
-import { getValueContext, isConversion, listRivals } from './value-context';
+import { getValueContext, isConversion, listAlternatives } from './value-context';
 
 const LABEL_STRENGTH = 0.6;
 const GENERIC_WORD_FACTOR = 0.5;
 // A value of another sentence must fit clearly better, because a claim may merge two sentences.
 const OTHER_SENTENCE_MARGIN = 1.3;
-// A rival that shares less wording with the claim than this is about something else.
-const MIN_RIVAL_SHARE = 0.35;
+// An alternative that shares less wording with the claim than this is about something else.
+const MIN_ALTERNATIVE_SHARE = 0.35;
 
 /** Prepositions that tell the ends of a range apart, with the verb that each stands for. */
 const IMPLIED_KEYS = new Map(
@@ -68,36 +68,41 @@ function getRestatedShare(
   );
 }
 
-function fitsBetter(
+function isBetterMatch(
   alignment: Alignment,
   claimTerm: ValueTerm,
-  rival: Occurrence,
+  alternative: Occurrence,
   stated: Occurrence,
 ): boolean {
   const { claim, vocabulary } = alignment;
-  const [rivalScore, statedScore] = [rival, stated].map((occurrence) =>
+  const [alternativeScore, statedScore] = [alternative, stated].map((occurrence) =>
     scoreContext(alignment, claimTerm, occurrence),
   );
-  const rivalClaimTerms = listRivals(claim, claimTerm).filter((term) => matchesValue(term, rival));
-  // When the claim states the rival too, the two values must fit better after an exchange.
-  const isExchanged = rivalClaimTerms.every(
+  const alternativeClaimTerms = listAlternatives(claim, claimTerm).filter((term) =>
+    matchesValue(term, alternative),
+  );
+  // When the claim states the alternative too, the two values must fit better after an exchange.
+  const isExchanged = alternativeClaimTerms.every(
     (term) =>
-      rivalScore + scoreContext(alignment, term, stated) >
-      statedScore + scoreContext(alignment, term, rival),
+      alternativeScore + scoreContext(alignment, term, stated) >
+      statedScore + scoreContext(alignment, term, alternative),
   );
   if (!isExchanged) return false;
-  if (rival.statement === stated.statement) {
-    if (rivalClaimTerms.length > 0) return true;
-    const [rivalShare, statedShare] = [rival, stated].map((occurrence) =>
+  if (alternative.statement === stated.statement) {
+    if (alternativeClaimTerms.length > 0) return true;
+    const [alternativeShare, statedShare] = [alternative, stated].map((occurrence) =>
       getRestatedShare(claim, claimTerm, occurrence),
     );
     // The first value's own words include the subject that later values share, so they decide less.
-    const isRivalLater = rival.term.startOffset > stated.term.startOffset;
-    const [earlierShare, laterShare] = isRivalLater
-      ? [statedShare, rivalShare]
-      : [rivalShare, statedShare];
-    if (laterShare === 1 && earlierShare < 1) return isRivalLater;
-    return rivalScore > statedScore && (isRivalLater || rivalShare >= MIN_RIVAL_SHARE);
+    const isAlternativeLater = alternative.term.startOffset > stated.term.startOffset;
+    const [earlierShare, laterShare] = isAlternativeLater
+      ? [statedShare, alternativeShare]
+      : [alternativeShare, statedShare];
+    if (laterShare === 1 && earlierShare < 1) return isAlternativeLater;
+    return (
+      alternativeScore > statedScore &&
+      (isAlternativeLater || alternativeShare >= MIN_ALTERNATIVE_SHARE)
+    );
   }
   const { strengths } = getValueContext(claim, claimTerm);
   const fullScore = sumWeights(
@@ -105,12 +110,12 @@ function fitsBetter(
     vocabulary,
     ({ key }) => (strengths.get(key) ?? 0) ** 2,
   );
-  const drawsOnStated = claim.terms.some(
+  const usesStatedTerms = claim.terms.some(
     ({ key, value }) =>
-      !value && mentionsKey(stated.statement, key) && !mentionsKey(rival.statement, key),
+      !value && mentionsKey(stated.statement, key) && !mentionsKey(alternative.statement, key),
   );
-  const margin = drawsOnStated ? OTHER_SENTENCE_MARGIN : 1;
-  return rivalScore > Math.max(statedScore * margin, fullScore * MIN_RIVAL_SHARE);
+  const margin = usesStatedTerms ? OTHER_SENTENCE_MARGIN : 1;
+  return alternativeScore > Math.max(statedScore * margin, fullScore * MIN_ALTERNATIVE_SHARE);
 }
 
 function hasSameNeighbors(
@@ -143,10 +148,11 @@ function isMisplaced(alignment: Alignment, claimTerm: ValueTerm): boolean {
           ? !hasSameNeighbors(claim, claimTerm, stated)
           : !statement.cell || !stated.statement.cell,
       )
-      .flatMap((statement) => listOccurrences(statement, listRivals(statement, stated.term)))
+      .flatMap((statement) => listOccurrences(statement, listAlternatives(statement, stated.term)))
       .some(
-        (rival) =>
-          !matchesValue(claimTerm, rival) && fitsBetter(alignment, claimTerm, rival, stated),
+        (alternative) =>
+          !matchesValue(claimTerm, alternative) &&
+          isBetterMatch(alignment, claimTerm, alternative, stated),
       ),
   );
 }

@@ -77,6 +77,21 @@ export function checkQuestionSubject(
   );
 }
 
+/** Returns "rent It is $900" or "The tenant pays for water?", or null when `claim` is no short answer. */
+function completeShortAnswer(
+  question: ParsedSentence,
+  omittedTerms: Term[],
+  claim: ParsedSentence,
+): string | null {
+  const newTerms = listSpecificTerms(claim.terms).filter(({ key }) => !question.keys.has(key));
+  if (newTerms.length === 1 && isValueTerm(newTerms[0]))
+    return [...omittedTerms.map((term) => sliceSpan(question.text, term)), claim.text].join(' ');
+
+  const isNounPhrase = claim.terms.slice(1).every((term) => term.isName);
+  if (!isNounPhrase || !SUBJECT_QUESTION_PATTERN.test(question.text)) return null;
+  return `${claim.text.replace(/\.$/, '')} ${question.text.replace(SUBJECT_QUESTION_PATTERN, '')}`;
+}
+
 /**
  * Finds a short answer, such as "It is $1,800" or "The tenant", that is wrong once it is completed
  * with `omittedTerms`, the terms of the question that no sentence of the answer repeats.
@@ -88,21 +103,11 @@ export function checkShortAnswer(
   statements: Statement[],
   vocabulary: Vocabulary,
 ): Finding | null {
-  if (omittedTerms.length === 0) return null;
-  const newTerms = listSpecificTerms(claim.terms).filter(({ key }) => !question.keys.has(key));
-  const isValueAnswer = newTerms.length === 1 && isValueTerm(newTerms[0]);
-  const isSubjectAnswer =
-    SUBJECT_QUESTION_PATTERN.test(question.text) &&
-    claim.tokens.every(
-      ({ role, isName }) => role === 'determiner' || isName || claim.terms.length === 1,
-    );
-  if (!isValueAnswer && !isSubjectAnswer) return null;
+  const completedText = completeShortAnswer(question, omittedTerms, claim);
+  if (omittedTerms.length === 0 || completedText === null) return null;
 
-  const completedText = isValueAnswer
-    ? `${omittedTerms.map((term) => sliceSpan(question.text, term)).join(' ')} ${claim.text}`
-    : question.text.replace(SUBJECT_QUESTION_PATTERN, () => `${claim.text.replace(/\.$/, '')} `);
   const alignment = alignClaim(parseSentence(completedText), statements, vocabulary);
-  const checks = isValueAnswer
+  const checks = claim.terms.some(isValueTerm)
     ? [checkTableCells, checkQuantityContext]
     : [checkCrossedClauses, checkSplicedSubject];
   const isWrong = alignment.evidence.length > 0 && checks.some((runCheck) => runCheck(alignment));

@@ -8,7 +8,7 @@ import type { Finding } from '@/lib/verification/sentence-check';
 
 import { createFinding } from './create-finding';
 
-/** After these, two terms can change places without a change of meaning: "A is B", "A met with B". */
+/** After these, two terms can be transposed without a change of meaning: "A is B", "A met with B". */
 const SYMMETRIC_LEADS = [
   'is',
   'are',

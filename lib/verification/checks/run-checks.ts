@@ -40,7 +40,8 @@ import { checkRoles } from './role-checks';
 import { checkSmallNumbers } from './small-number-checks';
 import { checkSharedSubject, checkSplicedSubject } from './subject-checks';
 import { checkSubstitutions } from './substitution-checks';
-import { checkTableCells, checkYesNoCells } from './table-checks';
+import { checkTableCells } from './table-checks';
+import { checkYesNoCells } from './yes-no-cell-checks';
 
 /** The most specific first, because Chat shows the first finding. */
 const CHECKS = [

@@ -2,7 +2,7 @@ import type { Alignment } from '@/lib/verification/alignment/align-claim';
 import type { ParsedSentence, Statement, Term } from '@/lib/verification/parsing/statement';
 import type { Finding } from '@/lib/verification/sentence-check';
 
-/** Words that are numbers only at times, so they are compared by the word that follows them. */
+/** Words that are numbers only in some contexts, so they are compared by the word that follows them. */
 const AMOUNTS_BY_WORD = new Map(
   Object.entries({ one: 1, once: 1, single: 1, first: 1, second: 2, third: 3 }),
 );

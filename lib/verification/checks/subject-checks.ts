@@ -2,6 +2,7 @@ import type { Alignment } from '@/lib/verification/alignment/align-claim';
 import { findConflict, listComparedTerms } from '@/lib/verification/alignment/align-clauses';
 import {
   listAntecedents,
+  OPENING_DEMONSTRATIVE_PATTERN,
   OPENING_PRONOUN_PATTERN,
 } from '@/lib/verification/parsing/list-antecedents';
 import {
@@ -18,7 +19,6 @@ import type { Finding } from '@/lib/verification/sentence-check';
 
 import { createFinding } from './create-finding';
 
-const PRONOUN_SUBJECT_PATTERN = /^(?:it|they|he|she|(?:this|these) (?:is|are))\b/i;
 const DUMMY_SUBJECT_PATTERN = /^it (?:(?:also )?(?:says|states)|is (?:not )?\w+ (?:to|that))\b/i;
 
 /** A sentence of the answer with the statements that support it. */
@@ -60,7 +60,11 @@ function hasOtherSubject(
   if (statement.cell || statement.labelKeys.has(key)) return false;
   const clauses = statement.clauses.slice(0, statement.clauses.indexOf(clause) + 1);
   if (clauses.some(({ terms }) => collectKeys(terms).has(key))) return false;
-  if (OPENING_PRONOUN_PATTERN.test(statement.text)) {
+  if (
+    [OPENING_PRONOUN_PATTERN, OPENING_DEMONSTRATIVE_PATTERN].some((pattern) =>
+      pattern.test(statement.text),
+    )
+  ) {
     const antecedents = listAntecedents(statement);
     return (
       antecedents.length > 0 && !antecedents.some((antecedent) => mentionsKey(antecedent, key))
@@ -104,11 +108,16 @@ export function checkPronounReferent(
   previous: SupportedSentence,
 ): Finding | null {
   const { sentence, evidence } = current;
-  const pronoun = OPENING_PRONOUN_PATTERN.exec(sentence.text)?.[0];
-  if (!pronoun || evidence.length === 0 || DUMMY_SUBJECT_PATTERN.test(sentence.text)) return null;
+  if (evidence.length === 0 || DUMMY_SUBJECT_PATTERN.test(sentence.text)) return null;
   const antecedents = evidence.flatMap(listAntecedents);
-  // "This fee" names its own subject, unless the source refers back in the same way.
-  if (antecedents.length === 0 && !PRONOUN_SUBJECT_PATTERN.test(sentence.text)) return null;
+  // "This fee" names its own subject, unless its source refers back in the same way.
+  const demonstrative =
+    antecedents.length > 0 ? OPENING_DEMONSTRATIVE_PATTERN.exec(sentence.text) : null;
+  const pronoun = (OPENING_PRONOUN_PATTERN.exec(sentence.text) ?? demonstrative)?.[0];
+  // "It does not cover flood" restates "Flood is not covered", subject included.
+  const restatesSubject =
+    antecedents.length === 0 && !evidence[0].cell && sentence.keys.has(evidence[0].terms[0]?.key);
+  if (!pronoun || restatesSubject) return null;
 
   const sources = [...evidence, ...antecedents];
   const previousTerms = [previous.sentence, ...previous.evidence.flatMap(listAntecedents)].flatMap(

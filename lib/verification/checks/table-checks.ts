@@ -1,12 +1,12 @@
 import type { Alignment } from '@/lib/verification/alignment/align-claim';
-import { getShare } from '@/lib/verification/alignment/align-clauses';
 import { isLabelValue } from '@/lib/verification/alignment/match-values';
 import { isYear } from '@/lib/verification/parsing/read-terms';
 import {
   collectKeys,
+  isCell,
   isValueTerm,
-  type Statement,
-  type TableCell,
+  type CellStatement,
+  type ParsedSentence,
   type Term,
 } from '@/lib/verification/parsing/statement';
 import { getWordKey } from '@/lib/verification/parsing/word-relations';
@@ -14,32 +14,27 @@ import type { Finding } from '@/lib/verification/sentence-check';
 
 import { createFinding } from './create-finding';
 import { describeValue } from './value-context';
-
-type CellStatement = Statement & { cell: TableCell };
+import { isNegativeCell } from './yes-no-cell-checks';
 
 const RELATED_LABEL_FACTOR = 0.5;
-const NEGATIVE_CELL_PATTERN = /^(?:no|none|not \w+|n\/a|false|[-–—✗✘×])$/i;
-const POSITIVE_CELL_PATTERN = /^(?:yes|included|true|[✓✔])$/i;
 const DIRECTIONS_BY_RANGE_LEAD = new Map(Object.entries({ from: 'lower', to: 'upper' }));
 const PER_UNIT_PATTERN = /^ (?:per|each|apiece|an?)\b/;
-
-function isCell(statement: Statement): statement is CellStatement {
-  return statement.cell !== null;
-}
-
-function isNegativeCell({ text }: Statement): boolean {
-  return NEGATIVE_CELL_PATTERN.test(text);
-}
-
-/** Also true for the amount in "Acupuncture | $45 | Not covered". */
-function isPositiveCell({ text, cell }: CellStatement): boolean {
-  const hasDeniedSibling = cell.row.some((sibling) => /^not /i.test(sibling.text));
-  return POSITIVE_CELL_PATTERN.test(text) || (hasDeniedSibling && /[1-9]/.test(text));
-}
 
 function listRowLabels({ cell }: CellStatement): string[] {
   const otherCells = cell.row.filter((_, index) => index !== cell.columnIndex);
   return [...cell.sectionTerms, ...otherCells.flatMap(({ terms }) => terms)].map(({ key }) => key);
+}
+
+/** Omits a later "Header:" and, except for a year, a later clause such as "which is too low". */
+function listLocatingTerms({ text, terms, clauses }: ParsedSentence, claimTerm: Term): Term[] {
+  const clauseTerms = clauses.find((clause) => clause.terms.includes(claimTerm))?.terms ?? [];
+  const lastIndex = terms.indexOf(clauseTerms[clauseTerms.length - 1]);
+  const laterHeaderIndexes = terms
+    .filter((term) => term.segmentIndex > claimTerm.segmentIndex && text[term.endOffset] === ':')
+    .map((term) => term.segmentIndex);
+  return terms
+    .filter(({ value }, index) => index <= lastIndex || (value && isYear(value)))
+    .filter(({ segmentIndex }) => !laterHeaderIndexes.includes(segmentIndex));
 }
 
 /** Returns how strongly the claim ties each label key to `claimTerm`. */
@@ -48,12 +43,7 @@ function describeCell(
   claimTerm: Term,
   cellTerms: Term[],
 ): Map<string, number> {
-  // A later clause, such as "which is below the range", locates the cell only by a year.
-  const clauseTerms = claim.clauses.find(({ terms }) => terms.includes(claimTerm))?.terms ?? [];
-  const lastIndex = claim.terms.indexOf(clauseTerms[clauseTerms.length - 1]);
-  const terms = claim.terms.filter(
-    ({ value }, index) => index <= lastIndex || (value && isYear(value)),
-  );
+  const terms = listLocatingTerms(claim, claimTerm);
   const { strengths } = describeValue(
     { text: claim.text, terms },
     claimTerm,
@@ -79,24 +69,26 @@ function describeCell(
   return strengths;
 }
 
-/** A rival wins with more of the claim's words, or with the same words and nothing besides. */
-function fitsBetter(
-  rivalLabels: string[],
+/** An alternative scores higher with more of the claim's words, or with the same words and nothing besides. */
+function isBetterMatch(
+  alternativeLabels: string[],
   statedLabels: string[],
   strengths: Map<string, number>,
 ): boolean {
-  const [rivalKeys, statedKeys] = [rivalLabels, statedLabels].map((labels) => [...new Set(labels)]);
-  const [rivalScore, statedScore] = [rivalKeys, statedKeys].map((keys) =>
+  const [alternativeKeys, statedKeys] = [alternativeLabels, statedLabels].map((labels) => [
+    ...new Set(labels),
+  ]);
+  const [alternativeScore, statedScore] = [alternativeKeys, statedKeys].map((keys) =>
     keys.reduce((sum, key) => sum + (strengths.get(key) ?? 0), 0),
   );
-  if (Math.abs(rivalScore - statedScore) > 1e-9) return rivalScore > statedScore;
-  const [rivalWords, statedWords] = [rivalKeys, statedKeys].map((keys) =>
+  if (Math.abs(alternativeScore - statedScore) > 1e-9) return alternativeScore > statedScore;
+  const [alternativeWords, statedWords] = [alternativeKeys, statedKeys].map((keys) =>
     keys.filter((key) => !key.startsWith('#')),
   );
   return (
-    rivalWords.length > 0 &&
-    rivalWords.length < statedWords.length &&
-    rivalWords.every((key) => statedWords.includes(key))
+    alternativeWords.length > 0 &&
+    alternativeWords.length < statedWords.length &&
+    alternativeWords.every((key) => statedWords.includes(key))
   );
 }
 
@@ -105,20 +97,23 @@ function isWrongCell(
   cells: CellStatement[],
   strengths: Map<string, number>,
 ): boolean {
-  return cells.some((rival) => {
-    if (rival.text === stated.text || rival.text === '') return false;
-    if (rival.cell.row === stated.cell.row) {
-      const isSameKind = /\d/.test(rival.text) === /\d/.test(stated.text) || isNegativeCell(rival);
+  return cells.some((alternative) => {
+    if (alternative.text === stated.text || alternative.text === '') return false;
+    if (alternative.cell.row === stated.cell.row) {
+      const isSameKind =
+        /\d/.test(alternative.text) === /\d/.test(stated.text) || isNegativeCell(alternative);
       return (
-        rival.cell.columnIndex > 0 &&
+        alternative.cell.columnIndex > 0 &&
         isSameKind &&
-        fitsBetter(rival.cell.columnKeys, stated.cell.columnKeys, strengths)
+        isBetterMatch(alternative.cell.columnKeys, stated.cell.columnKeys, strengths)
       );
     }
     const isSameColumn =
-      rival.cell.columnIndex === stated.cell.columnIndex &&
-      rival.introduction === stated.introduction;
-    return isSameColumn && fitsBetter(listRowLabels(rival), listRowLabels(stated), strengths);
+      alternative.cell.columnIndex === stated.cell.columnIndex &&
+      alternative.introduction === stated.introduction;
+    return (
+      isSameColumn && isBetterMatch(listRowLabels(alternative), listRowLabels(stated), strengths)
+    );
   });
 }
 
@@ -156,38 +151,13 @@ export function checkTableCells(alignment: Alignment): Finding | null {
 
   const mismatch = statedCells.find(({ term, candidates }) => {
     // Cells stated in one segment describe each other: "The $50 payment was on March 3".
-    const rivalTerms = statedCells
+    const alternativeTerms = statedCells
       .map((stated) => stated.term)
       .filter(
         (other) => other.segmentIndex !== term.segmentIndex || ['from', 'to'].includes(other.lead),
       );
-    const strengths = describeCell(alignment, term, rivalTerms);
+    const strengths = describeCell(alignment, term, alternativeTerms);
     return candidates.every((candidate) => isWrongCell(candidate, cells, strengths));
   });
   return createFinding('tableCellMismatch', claim, mismatch?.term);
-}
-
-/** Finds a claim that contradicts the Yes or No in the cell whose row and column it names. */
-export function checkYesNoCells({ claim, statements }: Alignment): Finding | null {
-  const cells = statements.filter(isCell).filter(({ cell }) => cell.columnIndex > 0);
-  const conflictingClause = claim.clauses.find((clause) => {
-    const clauseKeys = collectKeys(clause.terms);
-    function scoreLabels(labels: Term[]): number {
-      return (
-        getShare(labels, ({ key }) => clauseKeys.has(key)) +
-        getShare(labels, ({ key }) => claim.keys.has(key))
-      );
-    }
-    const scores = cells.map(
-      ({ cell }) => scoreLabels(cell.row[0].terms) * (1 + scoreLabels(cell.columnTerms)),
-    );
-    const bestScore = Math.max(...scores);
-    const isConflicting =
-      clause.isNegated || clause.modality === 'optional' ? isPositiveCell : isNegativeCell;
-    const namedCells = cells.filter((_, index) => bestScore >= 1 && scores[index] === bestScore);
-    const conflictCount = namedCells.filter(isConflicting).length;
-    const namesColumn = namedCells.some(({ cell }) => scoreLabels(cell.columnTerms) > 0);
-    return conflictCount > 0 && (namesColumn || conflictCount === namedCells.length);
-  });
-  return createFinding('tableCellMismatch', claim, conflictingClause?.terms);
 }

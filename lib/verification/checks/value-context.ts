@@ -45,18 +45,18 @@ function getProximity(distance: number): number {
   return Math.max(MIN_PROXIMITY, DISTANCE_DECAY ** (Math.abs(distance) - 1));
 }
 
-/** Divides a sentence among `valueTerm` and `rivalTerms`, the values that it could be confused with. */
+/** Divides a sentence among `valueTerm` and `alternativeTerms`, the values that it could be confused with. */
 export function describeValue(
   { terms, text }: { terms: Term[]; text: string },
   valueTerm: Term,
-  rivalTerms: Term[],
+  alternativeTerms: Term[],
 ): ValueContext {
   const valueIndex = terms.indexOf(valueTerm);
-  const rivalIndexes = rivalTerms
+  const alternativeIndexes = alternativeTerms
     .filter((term) => term !== valueTerm)
     .map((term) => terms.indexOf(term));
-  const earlierIndexes = rivalIndexes.filter((index) => index < valueIndex);
-  const nextIndex = rivalIndexes.find((index) => index > valueIndex);
+  const earlierIndexes = alternativeIndexes.filter((index) => index < valueIndex);
+  const nextIndex = alternativeIndexes.find((index) => index > valueIndex);
   const startIndex =
     earlierIndexes.length > 0
       ? findBoundaryIndex(terms, Math.max(...earlierIndexes), valueIndex, text)
@@ -67,7 +67,7 @@ export function describeValue(
   const subjectFactor = startIndex === valueIndex ? 1 : SHARED_SUBJECT_FACTOR;
   const strengths = new Map<string, number>();
   terms.forEach(({ key }, index) => {
-    if (index === valueIndex || rivalIndexes.includes(index)) return;
+    if (index === valueIndex || alternativeIndexes.includes(index)) return;
     let strength = FOREIGN_TERM_STRENGTH;
     if (index >= startIndex && index < endIndex) strength = getProximity(index - valueIndex);
     else if (index < earlierIndexes[0])
@@ -80,7 +80,7 @@ export function describeValue(
   };
 }
 
-// Each value is compared with every rival, which is cubic in a sentence full of numbers.
+// Each value is compared with every alternative, which is cubic in a sentence full of numbers.
 const contextsByTerm = new WeakMap<Term, ValueContext>();
 
 /** True for the second value of "5 km (3 mi)". */
@@ -93,7 +93,7 @@ export function isConversion({ terms, text }: ParsedSentence, term: Term): boole
   );
 }
 
-export function listRivals(sentence: ParsedSentence, { value }: ValueTerm): ValueTerm[] {
+export function listAlternatives(sentence: ParsedSentence, { value }: ValueTerm): ValueTerm[] {
   return sentence.terms
     .filter(isValueTerm)
     .filter(
@@ -103,7 +103,7 @@ export function listRivals(sentence: ParsedSentence, { value }: ValueTerm): Valu
 
 export function getValueContext(sentence: ParsedSentence, term: ValueTerm): ValueContext {
   const context =
-    contextsByTerm.get(term) ?? describeValue(sentence, term, listRivals(sentence, term));
+    contextsByTerm.get(term) ?? describeValue(sentence, term, listAlternatives(sentence, term));
   contextsByTerm.set(term, context);
   return context;
 }

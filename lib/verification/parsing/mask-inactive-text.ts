@@ -1,5 +1,5 @@
 const STRIKETHROUGH_PATTERN = /~~[^~\s][^~\n]*~~/g;
-const UNCHECKED_OPTION_PATTERN = /(?:☐|^(?:[-*•] )?\[ \])[^☐☑☒|\n]*/gm;
+const UNCHECKED_OPTION_PATTERN = /^[^☐☑☒|\n.]*☐$|(?:☐|^(?:[-*•] )?\[ \])[^☐☑☒|\n]*/gm;
 
 /** Replaces struck-through text and unchecked options by spaces, which keeps all offsets. */
 export function maskInactiveText(text: string): string {

@@ -58,6 +58,17 @@ function countHeaderRows(rows: TableRow[]): number {
   return Math.max(0, dataIndex);
 }
 
+/** In an upper header row such as " | 2025 | | 2024 | ", a cell also heads the empty ones after it. */
+function fillMergedCells(row: TableRow, columnCount: number): TableRow {
+  // A header that is centered over its columns does not show where they start.
+  if (!row.cells[1]?.text) return row;
+  const cells = [...row.cells];
+  for (let index = 2; index < columnCount; index++) {
+    if (!cells[index]?.text) cells[index] = cells[index - 1];
+  }
+  return { ...row, cells };
+}
+
 function listUnits(text: string): string[] {
   return (text.match(UNIT_CANDIDATE_PATTERN) ?? []).flatMap((word) => parseUnit(word) ?? []);
 }
@@ -104,7 +115,12 @@ export function parseTable(
       .flatMap((row) => (captionRows.includes(row) ? row.cells : [row.cells[0]]))
       .flatMap((cell) => cell.terms),
   ];
-  const columnRows = headerRows.filter((row) => !captionRows.includes(row));
+  const columnCount = Math.max(0, ...headerRows.map((row) => row.cells.length));
+  const columnRows = headerRows
+    .filter((row) => !captionRows.includes(row))
+    .map((row, index, { length }) =>
+      index < length - 1 ? fillMergedCells(row, columnCount) : row,
+    );
 
   let sectionTerms: Term[] = [];
   return innerRows.flatMap((tableRow) => {

@@ -88,6 +88,12 @@ export interface Statement extends ParsedSentence {
   cell: TableCell | null;
 }
 
+export type CellStatement = Statement & { cell: TableCell };
+
+export function isCell(statement: Statement): statement is CellStatement {
+  return statement.cell !== null;
+}
+
 export type ValueTerm = Term & { value: Value };
 
 export function isValueTerm(term: Term): term is ValueTerm {

@@ -9,7 +9,7 @@ export const EQUIVALENT_WORDS = `
   notify notice notification; approve approval consent permission authorization; doctor physician;
   medicine medication drug; child children kid; employee worker staff; person people; man men;
   woman women; agreement contract; weigh weight; long length; wide width; deep depth; high height tall;
-  year yearly annual annually annum; month monthly; week weekly; day daily; hour hourly;
+  year yearly annual annually annum yr; month monthly mo; week weekly; day daily; hour hourly;
   quarter quarterly; night nightly; cover coverage; steal stole stolen theft; lose lost loss;
   deliver delivery; store storage; use usage; send sent; write wrote written; build built; win won;
   choose chose chosen select; meet met; hold held; leave left; bring brought; speak spoke spoken;

@@ -5,6 +5,7 @@ describe('checks for text that a passage does not assert', () => {
     ['a struck-through sentence', '~~The rent is $900.~~ The rent is $950.', 'The rent is $900.'],
     ['a struck-through value', 'The rent is ~~$900~~ $950.', 'The rent is $900.'],
     ['an unchecked option', '☐ Pets are allowed\n☑ Smoking is prohibited', 'Pets are allowed.'],
+    ['an option before an unchecked box', 'Pets allowed ☐', 'Pets are allowed.'],
     ['a condition stated as a fact', 'If the rent is $900, the fee is $45.', 'The rent is $900.'],
     ['an example', 'Example: The rent is $900.', 'The rent is $900.'],
     ['an allegation', 'Omar alleges that the driver was drunk.', 'The driver was drunk.'],

@@ -14,6 +14,7 @@ Ridge 600 | 7.8 kg | −20 °C | 45 °C | Yes`;
 describe('checks on prose', () => {
   it.each([
     "Either party can end the lease with 60 days' written notice.",
+    "You must give 60 days' written notice to end the lease.",
     'Water is paid for by the landlord.',
     'Subletting the apartment is prohibited.',
     'For theft, the deductible is $500.',
@@ -42,6 +43,7 @@ describe('checks on prose', () => {
     ['negationMismatch', 'Sublet the apartment.'],
     ['negationMismatch', 'The tenant may paint the walls without written consent.'],
     ['modalityMismatch', 'Tenant may notify Landlord of any leak.'],
+    ['modalityMismatch', "You must end the lease with 60 days' written notice."],
     ['comparatorMismatch', 'Guests may stay for at least 14 days.'],
     ['conditionDropped', 'Tenant may keep a cat.'],
     ['antonymMismatch', 'The rate fell from 4.2% to 5.1%.'],
@@ -133,6 +135,19 @@ describe('checks on tables', () => {
 
     expect(reasons).toContain(expectedReason);
   });
+
+  it.each([
+    ['Revenue from valves was $500 in 2025.', 'verified'],
+    ['Revenue from valves was $500 in 2024.', 'unverified'],
+  ])(
+    'apply a merged header cell to each of its columns for %j',
+    async (sentence, expectedStatus) => {
+      const table =
+        'Item | 2025 |  | 2024\n | Units | Revenue | Units | Revenue\nValves | 10 | $500 | 8 | $400';
+
+      expect((await verifyTestAnswer(`${sentence} [S1]`, [table])).status).toBe(expectedStatus);
+    },
+  );
 
   it.each([
     ['The price of the valve is $22.50.', 'verified'],
