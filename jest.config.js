@@ -5,7 +5,7 @@ process.env.TZ = 'America/New_York';
 
 // Packages that publish only ES modules, which Jest must compile to CommonJS.
 const ESM_PACKAGES =
-  '(@exodus|@noble|dom-serializer|domelementtype|domhandler|domutils|entities|htmlparser2|marked|unpdf)';
+  '(@exodus|dom-serializer|domelementtype|domhandler|domutils|entities|htmlparser2|marked|unpdf)';
 
 const swcTransform = ['@swc/jest', { jsc: { target: 'es2022' } }];
 const aliasMapper = { '^@/(.*)$': '<rootDir>/$1' };
