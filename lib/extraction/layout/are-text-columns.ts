@@ -18,8 +18,9 @@ const MIN_FLOWING_SHARE = 0.3;
 const MAX_TABLE_CONFLICTS_PER_ROW = 3;
 const MIN_LABEL_PITCH_EM = 1.7;
 
-function isListItem(row: Row): boolean {
-  return startsWithBullet(row.text) || startsWithEnumerator(row.text);
+/** "1.50 kg" and "- $20.00" only look like list items. */
+function isListItem({ text }: Row): boolean {
+  return (startsWithBullet(text) || startsWithEnumerator(text)) && !isNumericValue(text);
 }
 
 function isWrappedLine(paragraph: Row[], index: number): boolean {

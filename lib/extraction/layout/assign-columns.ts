@@ -2,11 +2,13 @@ import type { Fragment } from './build-fragments';
 import { createRow, isCellGap, type Row } from './row';
 import { splitRun } from './split-run';
 import { splitWhere } from './split-where';
-import { getShare } from './statistics';
-import { isListMarker, isNumericValue } from './text-patterns';
+import { findLargest, getShare } from './statistics';
+import { hasYear, isListMarker, isNumericValue } from './text-patterns';
 
 const MAX_HEADER_LINE_COUNT = 4;
 const MIN_WORD_GAP_COVER_SHARE = 0.33;
+// The position of a word inside a run is an estimate.
+const MAX_NAME_OFFSET_EM = 1;
 const CURRENCY_SIGNS = new Set('$€£¥');
 
 /** The printed lines of a table cell, from top to bottom. */
@@ -33,18 +35,44 @@ function addEntry(column: Column, entry: Entry): void {
   column.rowIndexes.add(entry.rowIndex);
 }
 
-/** Wide numbers in narrow columns arrive as one run. Anything else goes to its first column. */
-function addSpanningEntry(columns: Column[], entry: Entry): void {
-  const words = entry.line.fragments
+/** Groups `words` into names that each end at the right edge of one of `columns`. */
+function groupIntoNames(words: Fragment[], columns: Column[]): Cell[] | null {
+  const endIndexes = columns.map(({ right }) => {
+    const lastWord = findLargest(words, (word) => -Math.abs(word.right - right));
+    const isAligned = Math.abs(lastWord.right - right) < MAX_NAME_OFFSET_EM * lastWord.fontSize;
+    return isAligned ? words.indexOf(lastWord) + 1 : 0;
+  });
+  const names = endIndexes.map((endIndex, index) =>
+    words.slice(endIndexes[index - 1] ?? 0, endIndex),
+  );
+  return endIndexes.at(-1) === words.length && names.every((name) => name.length > 0)
+    ? names
+    : null;
+}
+
+/** Wide numbers in narrow columns arrive as one run, and so do the names above numbers. */
+function splitSpanningEntry(columns: Column[], { line, rowIndex }: Entry): Cell[] | null {
+  const words = line.fragments
     .flatMap((fragment) => splitRun(fragment, fragment.text.split(/( )/)))
     .filter(({ text }) => text !== ' ');
   if (words.length === columns.length && words.every(({ text }) => isNumericValue(text))) {
-    columns.forEach((column, index) =>
-      addEntry(column, { ...entry, line: createRow([words[index]]) }),
-    );
-  } else {
-    addEntry(columns[0], entry);
+    return words.map((word) => [word]);
   }
+  const isAboveValues = columns.every(({ entries }) =>
+    entries.some(
+      (entry) =>
+        entry.rowIndex === rowIndex + 1 &&
+        isNumericValue(entry.line.text) &&
+        !hasYear(entry.line.text),
+    ),
+  );
+  return isAboveValues ? groupIntoNames(words, columns) : null;
+}
+
+/** An entry that cannot be split goes to its first column. */
+function addSpanningEntry(columns: Column[], entry: Entry): void {
+  const cells = splitSpanningEntry(columns, entry) ?? [entry.line.fragments];
+  cells.forEach((cell, index) => addEntry(columns[index], { ...entry, line: createRow(cell) }));
 }
 
 /** Narrow cells go first, so that a cell that spans columns cannot fuse them. */

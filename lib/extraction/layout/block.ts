@@ -6,7 +6,7 @@ export interface TextBlock {
   rows: Row[];
 }
 
-export interface TableBlock {
+interface TableBlock {
   kind: 'tableHeader' | 'tableRow';
   /** The printed lines of each column. */
   cells: Row[][];

@@ -11,7 +11,7 @@ const MAX_ROW_PITCH_RATIO = 2.1;
 const MIN_NEXT_TABLE_PITCH_RATIO = 1.4;
 const MAX_WRAP_PITCH_EM = 1.7;
 
-export interface Section {
+interface Section {
   isTable: boolean;
   rows: Row[];
 }
@@ -61,7 +61,8 @@ function startsNextTable(row: Row, tabularRows: Row[]): boolean {
   return (
     last !== undefined &&
     getPitchEm(last, row) > MIN_NEXT_TABLE_PITCH_RATIO * getPitchEm(beforeLast, last) &&
-    [beforeLast, last].every(hasValues) &&
+    hasValues(last) &&
+    (hasValues(beforeLast) || (row.fragments.length > 2 && row.fontName !== last.fontName)) &&
     !hasValues(row) &&
     !row.fragments.some(({ text }) => startsInLowerCase(text)) &&
     !row.fragments.slice(1).some(isProseWidth)

@@ -121,7 +121,7 @@ export function groupIntoParagraphs(rows: Row[]): Row[][] {
     return splitWhere(block, (previous, row, index) => {
       if (isContinuation[index]) return false;
       const canWrap = (hasMargin && isProseWidth(previous)) || hasOpenEnding(previous.text);
-      const wraps = canWrap && isFull(previous, row, rightMargin);
+      const wraps = canWrap && row.right > previous.left && isFull(previous, row, rightMargin);
       return !wraps || hasParagraphCue(previous, row);
     });
   });

@@ -16,7 +16,7 @@ const WORD = /[A-Za-z\u00c0-\u1fff\u3040-\ud7af]{2}/;
 const CLAUSE_END = /[.,;。，]["”)]?$/;
 const AMOUNT = /[$€£¥] ?\d|\d ?[%€]/;
 
-export type BodyStyle = Pick<Row, 'fontName' | 'fontSize'>;
+type BodyStyle = Pick<Row, 'fontName' | 'fontSize'>;
 
 /** Returns the style that has the most characters. `rows` must not be empty. */
 export function findBodyStyle(rows: Row[]): BodyStyle {

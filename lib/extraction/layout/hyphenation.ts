@@ -36,6 +36,8 @@ export function createSoftHyphenTest(lines: string[]): SoftHyphenTest {
   const usesHyphenation =
     hyphenatedCount >=
     Math.max(MIN_HYPHENATED_LINE_COUNT, MIN_HYPHENATED_LINE_SHARE * lines.length);
+  // Browsers break words with U+2010, while authors type U+002D.
+  const hasTypedUnicodeHyphen = lines.some((line) => line.slice(0, -1).includes('\u2010'));
   let vocabulary: Set<string> | undefined;
 
   return (line, nextLine) => {
@@ -45,6 +47,7 @@ export function createSoftHyphenTest(lines: string[]): SoftHyphenTest {
     vocabulary ??= new Set(lines.join(' ').toLowerCase().match(WORDS));
     if (vocabulary.has(`${head}-${tail}`)) return false;
     if (vocabulary.has(head + tail)) return true;
+    if (line.endsWith('\u2010') && !hasTypedUnicodeHyphen) return true;
     if (SYLLABLE_HEADS.has(head)) return true;
     if (head.length === 1 || COMPOUND_TAILS.has(tail)) return false;
     if (SYLLABLE_TAIL.test(tail)) return true;

@@ -6,14 +6,13 @@ import { groupIntoParagraphs } from './group-into-paragraphs';
 import { mergeWrappedRows } from './merge-wrapped-rows';
 import { groupIntoRows, type Row } from './row';
 import { getShare, sumValues } from './statistics';
-import { isNumericValue } from './text-patterns';
+import { hasYear, isNumericValue } from './text-patterns';
 
 // Chunking never splits a table row, so text beside a margin heading must not become one.
 const MAX_CELL_LENGTH = 600;
 
 const MAX_HEADER_ROW_COUNT = 3;
 const DIGIT = /\d/;
-const YEAR = /\b(?:19|20)\d\d\b/;
 
 function isFilled(cell: Cell): boolean {
   return cell.length > 0;
@@ -35,9 +34,7 @@ function isValue(cell: Cell): boolean {
 function hasOnlyNames(cells: Cell[]): boolean {
   const values = cells.filter(isValue);
   return (
-    values.length !== 1 &&
-    values.every(([{ text }]) => YEAR.test(text)) &&
-    !cells.some(isFieldLabel)
+    values.length !== 1 && values.every(([{ text }]) => hasYear(text)) && !cells.some(isFieldLabel)
   );
 }
 

@@ -91,6 +91,15 @@ function hasStackedValues(stacks: StackedLines[]): boolean {
   );
 }
 
+/** Values in another font than the names above them start the body of the table. */
+function isBelowHeader(stacks: StackedLines[]): boolean {
+  return (
+    stacks.length > 1 &&
+    stacks.every(({ upper, lower }) => upper.fontName !== lower.fontName) &&
+    stacks.some(({ lower }) => isNumericValue(lower.text))
+  );
+}
+
 /** A vertically centered cell sits between the lines of its taller neighbor. */
 function isInterleaved(rowCells: Cell[], cells: Cell[]): boolean {
   const [line] = cells.flat();
@@ -104,7 +113,7 @@ function continuesRow(
   isFirstRow: boolean,
 ): boolean {
   const stacks = listStackedLines(rowCells, cells);
-  if (hasStackedValues(stacks)) return false;
+  if (hasStackedValues(stacks) || isBelowHeader(stacks)) return false;
   if (stacks.some(({ upper, lower }) => getPitchEm(upper, lower) > spacing.maxWrapPitchEm))
     return false;
   if (isInterleaved(rowCells, cells)) return true;

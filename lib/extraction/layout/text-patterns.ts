@@ -11,6 +11,7 @@ const LEADING_LABEL = /^[^\s:]+(?: [^\s:]+){0,3}: /;
 const OPEN_ENDING = /(?:[,&/]|[a-z]-| (?:an?|and|by|for|in|of|on|or|per|the|to|with))$/;
 const CODE_ENDING = /(?:[{}]|\w\([^()]*\)[;:])$/;
 const SENTENCE_END = /[.!?:;。！？：；؟]["'”’)\]]*$/;
+const YEAR = /\b(?:19|20)\d\d\b/;
 const NUMERIC_VALUE = /^[-+−–(<>≤≥±~$€£¥ ]*\d[\d .,:/'–-]*(?:[%)$€£¥*° ]*| ?[a-zA-Zµμ°Ω]{1,3})$/;
 
 export function isListMarker(text: string): boolean {
@@ -46,6 +47,10 @@ export function endsSentence(text: string): boolean {
 /** A number, amount, date or range, with at most a short unit. */
 export function isNumericValue(text: string): boolean {
   return NUMERIC_VALUE.test(text);
+}
+
+export function hasYear(text: string): boolean {
+  return YEAR.test(text);
 }
 
 /** True when no phrase can end as `text` does. */

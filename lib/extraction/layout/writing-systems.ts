@@ -5,7 +5,7 @@ const CJK_CHARACTER = new RegExp(`[${CJK_RANGES}]`);
 const CJK_CHARACTERS = new RegExp(`[${CJK_RANGES}]`, 'g');
 // Hebrew and Arabic letters. Arabic-Indic digits run left to right.
 const RIGHT_TO_LEFT_LETTER = /[\u05d0-\u05f2\u0620-\u065f\u066e-\u06ef\u06fa-\u07bf]/;
-
+const LEFT_TO_RIGHT_CHARACTER = /[0-9A-Za-z\u00c0-\u052f\u0660-\u0669\u06f0-\u06f9]/;
 // Hebrew, Arabic, the Indic scripts, Thai, Japanese, Chinese and Korean.
 const CASELESS_LETTER = /[\u05d0-\u109f\u3040-\u9fff\uac00-\ud7af]/;
 
@@ -23,6 +23,10 @@ export function countCjkCharacters(text: string): number {
 
 export function hasRightToLeftLetter(text: string): boolean {
   return RIGHT_TO_LEFT_LETTER.test(text);
+}
+
+export function hasLeftToRightCharacter(text: string): boolean {
+  return LEFT_TO_RIGHT_CHARACTER.test(text);
 }
 
 /** Returns the text that belongs between two consecutive words. */

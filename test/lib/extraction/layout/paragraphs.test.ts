@@ -53,6 +53,15 @@ describe('reflow', () => {
     expect(paragraph).toBe(`This clause is about the ${expectedText} case.`);
   });
 
+  test('drops the U+2010 hyphen with which a browser breaks a word', async () => {
+    const [paragraph] = await layOutText([
+      'These are the listed responsi\u2010',
+      'bilities of the tenant.',
+    ]);
+
+    expect(paragraph).toContain('responsibilities');
+  });
+
   test('keeps a hyphen that the document also uses inside a line', async () => {
     const [paragraph] = await layOutText([
       'A co-signer is liable, and so each co-',

@@ -90,3 +90,29 @@ test('reads vertical Japanese lines from right to left', async () => {
 
   expect(listLineTexts(page)).toEqual(['家賃は毎月払う。', '敷金は返す。']);
 });
+
+test('reads a Hebrew line on an English page from the right', async () => {
+  const page = await layOutTestPage([
+    createRun('The rent is stated below in both languages.', 50, 150),
+    createRun('לחודש', 100, 200),
+    createRun('4,500', 129, 200),
+    createRun('המחיר', 158, 200),
+  ]);
+
+  expect(listLineTexts(page)).toContain('המחיר 4,500 לחודש');
+});
+
+test('reads punctuation in an Arabic line from the right', async () => {
+  const runs = [createRun('.%', 100, 200), createRun('15', 110, 200), createRun('بنسبة', 124, 200)];
+
+  expect((await layOutTestPage(runs)).text).toBe('بنسبة 15%.');
+});
+
+test('keeps a line apart from one that lies wholly to its right', async () => {
+  const lines = await layOutText([
+    '                              Questions about your bill',
+    'Account 2966',
+  ]);
+
+  expect(lines).toEqual(['Questions about your bill', 'Account 2966']);
+});

@@ -151,3 +151,43 @@ test('reads a list with hanging numbers as paragraphs', async () => {
     '14.2 Notice must be given in writing.',
   ]);
 });
+
+test('splits column names that are one space apart over their values', async () => {
+  const [header] = await layOutText([
+    'Item        Tax Total price',
+    'Tablet      21%      399.00',
+    'Cover       21%       69.99',
+  ]);
+
+  expect(header).toBe('Item | Tax | Total price');
+});
+
+test('does not read quantities as a numbered list beside other columns', async () => {
+  const lines = await layOutText([
+    'Beeswax     1.50 kg               42.00       63.00',
+    'Truffles    2.25 kg               10.00       22.50',
+    'Olive oil   1.50 kg                2.00        3.00',
+    '                      Subtotal before tax     88.50',
+    '                      Tax on the subtotal at 10%   8.85',
+    '                      Total including all tax   97.35',
+  ]);
+
+  expect(lines[0]).toBe('Beeswax | 1.50 kg | 42.00 | 63.00');
+});
+
+test('starts a new table at a bold header below a table of one row', async () => {
+  const runs = typesetLines([
+    'Customer          Order              Date',
+    '6280999           444                8-9-2022',
+    '',
+    'Item       Price         Quantity',
+    'E103184    49.99         1',
+  ]).map((run) => (/\d/.test(run.text) ? run : { ...run, fontName: 'bold' }));
+
+  const page = await layOutTestPage(runs);
+
+  expect(listLineTexts(page, 'tableHeader')).toEqual([
+    'Customer | Order | Date',
+    'Item | Price | Quantity',
+  ]);
+});
