@@ -3,7 +3,7 @@ import { layOutPages } from '@/lib/extraction/layout/lay-out-pages';
 import type { PageContent } from '@/lib/extraction/layout/text-run';
 import type { RecognizedPage } from '@/lib/services/text-recognizer';
 
-import { convertRecognizedLines, recognizePage } from './recognize-page';
+import { convertRecognizedPage, recognizePage } from './recognize-page';
 
 /** Yields one page per frame. Only an image with several frames has page numbers. */
 export async function* extractImagePages(
@@ -20,9 +20,7 @@ export async function* extractImagePages(
   const firstFrame = await recognizeFrame(0);
 
   async function readContent(pageIndex: number): Promise<PageContent> {
-    const { lines, aspectRatio } = pageIndex === 0 ? firstFrame : await recognizeFrame(pageIndex);
-    const size = { width: aspectRatio, height: 1 };
-    return { ...size, runs: convertRecognizedLines(lines, size) };
+    return convertRecognizedPage(pageIndex === 0 ? firstFrame : await recognizeFrame(pageIndex));
   }
 
   const { pageCount } = firstFrame;

@@ -89,3 +89,8 @@ export function convertRecognizedLines(lines: RecognizedLine[], page: PageSize):
   const slope = estimateSkew(runs);
   return runs.map((run) => removeSkew(run, slope)).flatMap(splitAtRules);
 }
+
+export function convertRecognizedPage({ lines, aspectRatio }: RecognizedPage): PageContent {
+  const size = { width: aspectRatio, height: 1 };
+  return { ...size, runs: convertRecognizedLines(lines, size) };
+}

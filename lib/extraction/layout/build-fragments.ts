@@ -1,4 +1,7 @@
+import type { TimeSlicer } from '@/lib/async/time-slicer';
+
 import { mergeBoxes } from './boxes';
+import { forEachInSlices } from './for-each-in-slices';
 import { joinRuns } from './join-runs';
 import { findLargest, getMaximum, getMinimum, sumValues } from './statistics';
 import { startsWithBullet } from './text-patterns';
@@ -96,18 +99,23 @@ function createFragment(runs: TextRun[], isRightToLeft: boolean): Fragment {
 }
 
 /** Merges runs of one angle from left to right. */
-export function buildFragments(runs: TextRun[], isRightToLeft: boolean): Fragment[] {
+export async function buildFragments(
+  runs: TextRun[],
+  isRightToLeft: boolean,
+  slicer: TimeSlicer,
+): Promise<Fragment[]> {
   const groups: RunGroup[] = [];
   // Runs on one line are at most one band apart, which keeps the search local.
   const bandHeight = MAX_LINE_OFFSET_EM * getMaximum(runs, (run) => run.fontSize);
   const groupsByBand = new Map<number, RunGroup[]>();
 
-  for (const run of [...runs].sort((a, b) => a.left - b.left || a.centerY - b.centerY)) {
+  const sortedRuns = [...runs].sort((a, b) => a.left - b.left || a.centerY - b.centerY);
+  await forEachInSlices(sortedRuns, slicer, (run) => {
     const band = Math.floor(run.centerY / bandHeight);
     const group = groupsByBand.get(band)?.findLast((candidate) => canExtendGroup(candidate, run));
     if (group) {
       extendGroup(group, run);
-      continue;
+      return;
     }
     const newGroup = startGroup(run);
     groups.push(newGroup);
@@ -115,6 +123,11 @@ export function buildFragments(runs: TextRun[], isRightToLeft: boolean): Fragmen
       if (!groupsByBand.has(nearBand)) groupsByBand.set(nearBand, []);
       groupsByBand.get(nearBand)?.push(newGroup);
     }
-  }
-  return groups.map((group) => createFragment(group.runs, isRightToLeft));
+  });
+
+  const fragments: Fragment[] = [];
+  await forEachInSlices(groups, slicer, (group) =>
+    fragments.push(createFragment(group.runs, isRightToLeft)),
+  );
+  return fragments;
 }

@@ -13,10 +13,10 @@ import type { PageContent } from './text-run';
 // Books alternate their headers between odd and even pages.
 const NEIGHBOR_DISTANCES = [-2, -1, 1, 2];
 
-export interface PageSource {
+interface PageSource {
   pageCount: number;
   hasPageNumbers: boolean;
-  readContent(pageIndex: number): Promise<PageContent>;
+  readContent(pageIndex: number, slicer: TimeSlicer): Promise<PageContent>;
 }
 
 /**
@@ -36,9 +36,9 @@ export async function* layOutPages(
     const cachedGeometry = geometryByIndex.get(pageIndex);
     if (cachedGeometry) return cachedGeometry;
 
-    const content = await readContent(pageIndex);
+    const content = await readContent(pageIndex, slicer);
     await slicer.yieldIfDue();
-    const geometry = buildPageGeometry(content);
+    const geometry = await buildPageGeometry(content, slicer);
     geometryByIndex.set(pageIndex, geometry);
     await slicer.yieldIfDue();
     return geometry;
@@ -61,6 +61,7 @@ export async function* layOutPages(
       slicer,
     );
     geometryByIndex.delete(pageIndex + NEIGHBOR_DISTANCES[0]);
+    await slicer.yieldIfDue();
     const page = buildPage(lines, {
       aspectRatio,
       pageNumber: hasPageNumbers ? pageIndex + 1 : null,

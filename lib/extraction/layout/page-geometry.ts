@@ -1,3 +1,5 @@
+import type { TimeSlicer } from '@/lib/async/time-slicer';
+
 import { buildFragments } from './build-fragments';
 import { prepareRuns } from './prepare-runs';
 import { groupIntoRows, type Row } from './row';
@@ -16,21 +18,28 @@ function countCharacters(runs: TextRun[]): number {
 }
 
 /** A right-to-left layer is mirrored, so that every later step reads from left to right. */
-function buildLayer(runs: TextRun[]): Row[] {
+async function buildLayer(runs: TextRun[], slicer: TimeSlicer): Promise<Row[]> {
   const isRightToLeft =
     countCharacters(runs.filter((run) => hasRightToLeftLetter(run.text))) >
     countCharacters(runs) / 2;
   const orientedRuns = isRightToLeft
     ? runs.map((run) => ({ ...run, left: -run.right, right: -run.left }))
     : runs;
-  return groupIntoRows(buildFragments(orientedRuns, isRightToLeft));
+  return groupIntoRows(await buildFragments(orientedRuns, isRightToLeft, slicer));
 }
 
-export function buildPageGeometry({ runs, width, height }: PageContent): PageGeometry {
+export async function buildPageGeometry(
+  { runs, width, height }: PageContent,
+  slicer: TimeSlicer,
+): Promise<PageGeometry> {
   const preparedRuns = prepareRuns(runs);
-  const layers = [...new Set(preparedRuns.map((run) => run.angle))]
+  const runGroups = [...new Set(preparedRuns.map((run) => run.angle))]
     .map((angle) => preparedRuns.filter((run) => run.angle === angle))
-    .sort((a, b) => countCharacters(b) - countCharacters(a))
-    .map(buildLayer);
+    .sort((a, b) => countCharacters(b) - countCharacters(a));
+  const layers: Row[][] = [];
+  for (const layerRuns of runGroups) {
+    await slicer.yieldIfDue();
+    layers.push(await buildLayer(layerRuns, slicer));
+  }
   return { aspectRatio: width / height, layers };
 }

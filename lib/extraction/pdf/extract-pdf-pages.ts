@@ -1,9 +1,16 @@
+import type { TimeSlicer } from '@/lib/async/time-slicer';
+import { ExtractionError } from '@/lib/extraction/extraction-error';
 import type { ExtractionRequest, ExtractionStep } from '@/lib/extraction/extractor';
-import { convertRecognizedLines, recognizePage } from '@/lib/extraction/image/recognize-page';
+import {
+  convertRecognizedLines,
+  convertRecognizedPage,
+  recognizePage,
+} from '@/lib/extraction/image/recognize-page';
 import { getArea, getOverlapArea } from '@/lib/extraction/layout/boxes';
 import { layOutPages } from '@/lib/extraction/layout/lay-out-pages';
 import { sumValues } from '@/lib/extraction/layout/statistics';
 import type { PageContent, TextRun } from '@/lib/extraction/layout/text-run';
+import type { RecognizedPage } from '@/lib/services/text-recognizer';
 
 import { openPdf } from './open-pdf';
 import { readTextLayer } from './read-text-layer';
@@ -22,16 +29,33 @@ export async function* extractPdfPages(request: ExtractionRequest): AsyncGenerat
   const { fileStore, textRecognizer } = request.services;
   const pdf = await openPdf(fileStore, request.filePath);
 
-  async function readContent(pageIndex: number): Promise<PageContent> {
-    const layer = await pdf.readPage(pageIndex, readTextLayer);
+  async function recognizePdfPage(pageIndex: number): Promise<RecognizedPage> {
+    const fileUri = await fileStore.getFileUri(request.filePath);
+    return recognizePage(textRecognizer, { fileUri, fileType: 'pdf', pageIndex });
+  }
+
+  async function readParsedPage(pageIndex: number, slicer: TimeSlicer): Promise<PageContent> {
+    const layer = await pdf.readPage(pageIndex, (page) => readTextLayer(page, slicer));
     if (!layer.needsOcr) return layer;
 
-    const fileUri = await fileStore.getFileUri(request.filePath);
-    const { lines } = await recognizePage(textRecognizer, { fileUri, fileType: 'pdf', pageIndex });
+    const { lines } = await recognizePdfPage(pageIndex);
     const recognizedRuns = convertRecognizedLines(lines, layer).filter(
       (run) => !isDuplicate(run, layer.runs),
     );
     return { ...layer, runs: layer.runs.concat(recognizedRuns) };
+  }
+
+  /** The system's renderer can often draw a page that pdf.js rejects. */
+  async function readContent(pageIndex: number, slicer: TimeSlicer): Promise<PageContent> {
+    try {
+      return await readParsedPage(pageIndex, slicer);
+    } catch (error) {
+      if (!(error instanceof ExtractionError) || error.reason !== 'corrupted') throw error;
+      const recognizedPage = await recognizePdfPage(pageIndex).catch(() => null);
+      // A blank rendering does not show that the page was blank.
+      if (!recognizedPage?.lines.length) throw error;
+      return convertRecognizedPage(recognizedPage);
+    }
   }
 
   try {

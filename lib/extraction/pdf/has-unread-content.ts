@@ -1,5 +1,10 @@
 import { AnnotationMode, OPS, type PDFOperatorList, type PDFPageProxy } from './pdfjs';
 
+// A stamp with a five-line disclaimer covers under 4% of a page, and a full page of text over 20%.
+const MIN_BODY_TEXT_SHARE = 0.05;
+const MIN_FULL_TEXT_SHARE = 0.15;
+// Behind body text, a larger image is a background or the scan that the text was read from.
+const MAX_PASTED_SCAN_PAGE_SHARE = 0.7;
 // Beside digital text, a smaller image is a logo or a figure. Alone, it can be a scanned receipt.
 const MIN_SCAN_PAGE_SHARE = 0.35;
 const MIN_LONE_SCAN_PAGE_SHARE = 0.02;
@@ -55,13 +60,20 @@ function hasUndecodableText({ fnArray, argsArray }: PDFOperatorList): boolean {
   );
 }
 
-/** True when the page draws something that could be text and that is not in its text content. */
-export async function hasUnreadContent(page: PDFPageProxy, hasText: boolean): Promise<boolean> {
+/**
+ * True when the page draws something that could be text and that is not in its text content.
+ * `textShare` is the share of the page that digital text covers.
+ */
+export async function hasUnreadContent(page: PDFPageProxy, textShare: number): Promise<boolean> {
+  if (textShare >= MIN_FULL_TEXT_SHARE) return false;
   const operators = await page.getOperatorList({ annotationMode: AnnotationMode.DISABLE });
   const [left, bottom, right, top] = page.view;
   const imageShare = measureImageArea(operators) / ((right - left) * (top - bottom));
+  if (textShare >= MIN_BODY_TEXT_SHARE) {
+    return imageShare >= MIN_SCAN_PAGE_SHARE && imageShare <= MAX_PASTED_SCAN_PAGE_SHARE;
+  }
   return (
-    imageShare >= (hasText ? MIN_SCAN_PAGE_SHARE : MIN_LONE_SCAN_PAGE_SHARE) ||
+    imageShare >= (textShare > 0 ? MIN_SCAN_PAGE_SHARE : MIN_LONE_SCAN_PAGE_SHARE) ||
     countOutlineNumbers(operators) >= MIN_OUTLINE_NUMBER_COUNT ||
     hasUndecodableText(operators)
   );

@@ -1,6 +1,8 @@
 import { ExtractionError } from '@/lib/extraction/extraction-error';
 import type { FileStore } from '@/lib/services/file-store';
 
+import { CharacterMapFactory } from './character-map-factory';
+import { checkStreamSizes } from './check-stream-sizes';
 import {
   getDocument,
   PasswordException,
@@ -16,6 +18,7 @@ const TEXT_ONLY_OPTIONS = {
   disableAutoFetch: true,
   disableStream: true,
   rangeChunkSize: RANGE_BYTE_COUNT,
+  BinaryDataFactory: CharacterMapFactory,
   disableFontFace: true,
   useSystemFonts: false,
   useWasm: false,
@@ -28,7 +31,7 @@ const TEXT_ONLY_OPTIONS = {
   verbosity: VerbosityLevel.ERRORS,
 };
 
-export interface OpenPdf {
+interface OpenPdf {
   pageCount: number;
   /** Runs `readContent` on a page and then releases the page's resources. */
   readPage<Value>(
@@ -51,14 +54,28 @@ export async function openPdf(fileStore: FileStore, filePath: string): Promise<O
   const range = new PDFDataRangeTransport(byteCount, null);
   const readErrors: unknown[] = [];
 
+  function readRange(
+    startByte: number,
+    endByte = startByte + RANGE_BYTE_COUNT,
+  ): Promise<Uint8Array> {
+    return fileStore.readBytes(filePath, {
+      startByte: Math.min(startByte, byteCount),
+      endByte: Math.min(endByte, byteCount),
+    });
+  }
+
+  async function readCheckedRange(startByte: number, endByte: number): Promise<Uint8Array> {
+    const bytes = await readRange(startByte, endByte);
+    await checkStreamSizes(bytes, startByte, readRange);
+    return bytes;
+  }
+
   /** The transport has no error channel, so a failed read delivers zeros and is rethrown later. */
   async function deliverRange(startByte: number, endByte: number): Promise<void> {
-    const bytes = await fileStore
-      .readBytes(filePath, { startByte, endByte })
-      .catch((error: unknown) => {
-        readErrors.push(error);
-        return new Uint8Array(endByte - startByte);
-      });
+    const bytes = await readCheckedRange(startByte, endByte).catch((error: unknown) => {
+      readErrors.push(error);
+      return new Uint8Array(endByte - startByte);
+    });
     if (!loadingTask.destroyed) range.onDataRange(startByte, bytes);
   }
 

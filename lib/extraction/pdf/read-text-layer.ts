@@ -1,3 +1,4 @@
+import type { TimeSlicer } from '@/lib/async/time-slicer';
 import { getArea } from '@/lib/extraction/layout/boxes';
 import { sumValues } from '@/lib/extraction/layout/statistics';
 import type { PageContent, TextRun } from '@/lib/extraction/layout/text-run';
@@ -9,9 +10,6 @@ import { readTextRuns } from './read-text-runs';
 import { restoreSoftHyphens } from './restore-soft-hyphens';
 import { restoreSpelling } from './restore-spelling';
 
-// Body text covers 20% to 50% of a page. A stamp with a five-line disclaimer covers under 4%.
-const MIN_BODY_COVERAGE = 0.05;
-
 // A font without a Unicode mapping yields its glyph indexes: control codes, private use
 // characters, or the punctuation at the start of ASCII.
 const UNMAPPED_CHARACTERS = /[\0-\x1f\x7f-\x9f\ue000-\uf8ff\ufffd]/g;
@@ -22,7 +20,7 @@ const MIN_DISTINCT_PUNCTUATION_COUNT = 5;
 // Icon and math fonts are legitimately unmapped, but they contribute few characters.
 const MIN_GARBLED_PAGE_SHARE = 0.1;
 
-export interface TextLayer extends PageContent {
+interface TextLayer extends PageContent {
   needsOcr: boolean;
 }
 
@@ -48,22 +46,20 @@ function listGarbledFonts(runs: TextRun[]): string[] {
 }
 
 /** Reads a page's usable digital text and decides whether OCR could find more. */
-export async function readTextLayer(page: PDFPageProxy): Promise<TextLayer> {
+export async function readTextLayer(page: PDFPageProxy, slicer: TimeSlicer): Promise<TextLayer> {
   const viewport = page.getViewport({ scale: 1 });
-  const allRuns = await restoreSpelling(
-    page,
-    restoreSoftHyphens(await readTextRuns(page, viewport)),
-  );
+  const drawnRuns = await readTextRuns(page, viewport, slicer);
+  await slicer.yieldIfDue();
+  const allRuns = await restoreSpelling(page, restoreSoftHyphens(drawnRuns));
+  await slicer.yieldIfDue();
   const garbledFonts = listGarbledFonts(allRuns);
   const runs = allRuns.filter((run) => !garbledFonts.includes(run.fontName));
   // A diagonal watermark has a large bounding box, but it is not body text.
-  const coverage = sumValues(runs, (run) => (run.angle % 90 === 0 ? getArea(run.box) : 0));
+  const textShare = sumValues(runs, (run) => (run.angle % 90 === 0 ? getArea(run.box) : 0));
   return {
     runs: runs.concat(await readAnnotationRuns(page, viewport, runs)),
     width: viewport.width,
     height: viewport.height,
-    needsOcr:
-      garbledFonts.length > 0 ||
-      (coverage < MIN_BODY_COVERAGE && (await hasUnreadContent(page, runs.length > 0))),
+    needsOcr: garbledFonts.length > 0 || (await hasUnreadContent(page, textShare)),
   };
 }

@@ -7,6 +7,8 @@ import { createPdf, drawPdf } from '@/test/fixtures/create-pdf';
 import { createFakeRecognizer, runExtractor } from './run-extractor';
 
 const SENTENCE = 'Rent is $1,850.00 a month.';
+const CYCLIC_PAGE_TREE =
+  '%PDF-1.7\n1 0 obj\n<< /Type /Catalog /Pages 2 0 R >>\nendobj\n2 0 obj\n<< /Type /Pages /Count 1 /Kids [2 0 R] >>\nendobj\ntrailer\n<< /Root 1 0 R >>';
 const SOURCES = [
   ['a cross-reference stream', () => createPdf([[SENTENCE]])],
   ['a cross-reference table', () => drawPdf((page) => page.drawText(SENTENCE))],
@@ -34,12 +36,20 @@ test.each([
     'deeply nested arrays',
     `%PDF-1.7\n1 0 obj\n${'['.repeat(200_000)}\nendobj\ntrailer\n<< /Root 1 0 R >>`,
   ],
-  [
-    'a page tree that contains itself',
-    '%PDF-1.7\n1 0 obj\n<< /Type /Catalog /Pages 2 0 R >>\nendobj\n2 0 obj\n<< /Type /Pages /Count 1 /Kids [2 0 R] >>\nendobj\ntrailer\n<< /Root 1 0 R >>',
-  ],
+  ['a page tree that contains itself', CYCLIC_PAGE_TREE],
 ])('reports %s as corrupted', async (_, content) => {
   expect(await readOutcome(Buffer.from(content))).toEqual({ reason: 'corrupted' });
+});
+
+test('reads a page that pdf.js cannot parse by OCR', async () => {
+  const box = { x: 0.1, y: 0.2, width: 0.3, height: 0.015 };
+  const textRecognizer = createFakeRecognizer([{ text: SENTENCE, box, confidence: 0.9 }]);
+
+  const pages = await runExtractor(extractPdfPages, Buffer.from(CYCLIC_PAGE_TREE), {
+    textRecognizer,
+  });
+
+  expect(pages).toMatchObject([{ pageNumber: 1, text: SENTENCE }]);
 });
 
 describe.each(SOURCES)('a file with %s', (_, createSource) => {

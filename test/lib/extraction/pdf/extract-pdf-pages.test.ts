@@ -1,9 +1,16 @@
+import { deflateSync } from 'node:zlib';
+
 import { degrees, PDFDocument, setCharacterSpacing, type PDFPage } from 'pdf-lib';
 
 import { AbortError } from '@/lib/async/abort';
 import { INPUT_LIMITS } from '@/lib/extraction/input-limits';
 import { extractPdfPages } from '@/lib/extraction/pdf/extract-pdf-pages';
-import { createPasswordProtectedPdf, createPdf, drawPdf } from '@/test/fixtures/create-pdf';
+import {
+  createPasswordProtectedPdf,
+  createPdf,
+  drawCharacterCodes,
+  drawPdf,
+} from '@/test/fixtures/create-pdf';
 import { collectPages, listLineTexts } from '@/test/lib/extraction/layout/lay-out-test-pages';
 
 import { createExtractionRequest, runExtractor } from './run-extractor';
@@ -36,6 +43,19 @@ describe('text', () => {
     const [page] = await runExtractor(extractPdfPages, await createPdf([paragraphs]));
 
     expect(listLineTexts(page)).toEqual(paragraphs);
+  });
+
+  test.each([
+    ['90ms-RKSJ-H', 'Japan1', '89c692c0', '家賃'],
+    ['GBK-EUC-H', 'GB1', 'd7e2bdf0', '租金'],
+    ['ETen-B5-H', 'CNS1', 'afb2aaf7', '租金'],
+    ['UniKS-UCS2-H', 'Korea1', 'c6d4c138', '월세'],
+  ])('reads text in the character map %s', async (encoding, ordering, codes, expectedText) => {
+    const { text } = await extractDrawnPage((page) =>
+      drawCharacterCodes(page, encoding, codes, ordering),
+    );
+
+    expect(text).toBe(expectedText);
   });
 
   test('reads letter-spaced words as words', async () => {
@@ -177,6 +197,18 @@ describe('failures', () => {
     const firstStep = extractPdfPages(createExtractionRequest(bytes)).next();
 
     await expect(firstStep).rejects.toMatchObject({ reason: 'tooManyPages' });
+  });
+
+  test('reports a content stream that inflates past the limit', async () => {
+    const content = deflateSync(Buffer.alloc(INPUT_LIMITS.maxInflatedBytes + 1, ' '));
+    const bytes = await drawPdf(({ doc: { context }, node }) => {
+      const stream = context.stream(new Uint8Array(content), { Filter: 'FlateDecode' });
+      node.addContentStream(context.register(stream));
+    });
+
+    const extraction = runExtractor(extractPdfPages, bytes);
+
+    await expect(extraction).rejects.toMatchObject({ reason: 'archiveTooLarge' });
   });
 
   test('rethrows a read error instead of calling the file corrupted', async () => {

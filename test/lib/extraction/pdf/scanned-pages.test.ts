@@ -1,19 +1,10 @@
 import { readFileSync } from 'node:fs';
 
 import { convertSVGTextToPath, GlobalFonts } from '@napi-rs/canvas';
-import {
-  beginText,
-  endText,
-  moveText,
-  PDFHexString,
-  rgb,
-  setFontAndSize,
-  showText,
-  type PDFPage,
-} from 'pdf-lib';
+import { rgb, type PDFPage } from 'pdf-lib';
 
 import { extractPdfPages } from '@/lib/extraction/pdf/extract-pdf-pages';
-import { drawPdf } from '@/test/fixtures/create-pdf';
+import { drawCharacterCodes, drawPdf } from '@/test/fixtures/create-pdf';
 import { listLineTexts } from '@/test/lib/extraction/layout/lay-out-test-pages';
 
 import { createFakeRecognizer, runExtractor } from './run-extractor';
@@ -42,25 +33,6 @@ function drawOutlines(page: PDFPage, text: string) {
   }
 }
 
-/** Draws character codes in a composite font that has no ToUnicode map. */
-function drawUnmappedText(page: PDFPage, encoding: string, codes: string) {
-  const { context } = page.doc;
-  const font = { Type: 'Font', BaseFont: 'Subset' };
-  const descriptor = { Type: 'FontDescriptor', FontName: 'Subset', Flags: 4 };
-  const descendant = { ...font, Subtype: 'CIDFontType2', FontDescriptor: descriptor };
-  const fontRef = context.register(
-    context.obj({ ...font, Subtype: 'Type0', Encoding: encoding, DescendantFonts: [descendant] }),
-  );
-  const fontName = page.node.newFontDictionary('Subset', fontRef);
-  page.pushOperators(
-    beginText(),
-    setFontAndSize(fontName, 11),
-    moveText(72, 648),
-    showText(PDFHexString.of(codes)),
-    endText(),
-  );
-}
-
 test('reads the body of a scan that has a digital footer, and the footer once', async () => {
   const footer = 'Scanned at the management office';
   const bytes = await drawPdf(async (page) => {
@@ -72,6 +44,21 @@ test('reads the body of a scan that has a digital footer, and the footer once', 
 
   expect(listLineTexts(page)).toContain(FEE_SENTENCE);
   expect(page.text.split(footer)).toHaveLength(2);
+});
+
+test('runs OCR on a scan that is pasted below a letter', async () => {
+  const bytes = await drawPdf(async (page) => {
+    await drawScan(page, { width: 450, height: 450 });
+    page.drawText(`${FEE_SENTENCE}\n`.repeat(8));
+  });
+
+  const [page] = await runExtractor(extractPdfPages, bytes, {
+    textRecognizer: createFakeRecognizer([
+      { ...RECOGNIZED_LINE, box: { ...RECOGNIZED_LINE.box, y: 0.7 } },
+    ]),
+  });
+
+  expect(listLineTexts(page)).toContain(RECOGNIZED_LINE.text);
 });
 
 test('reads text that is drawn as outlines', async () => {
@@ -86,9 +73,9 @@ test('reads text that is drawn as outlines', async () => {
 
 test.each([
   ['glyph indexes', 'Identity-H', '000100020003000400050006000700080001000200030004'],
-  ['a character map that is not bundled', '90ms-RKSJ-H', '89c692c0'],
+  ['an unknown character map', 'Unknown-H', '89c692c0'],
 ])('replaces text in %s by OCR', async (_, encoding, codes) => {
-  const bytes = await drawPdf((page) => drawUnmappedText(page, encoding, codes));
+  const bytes = await drawPdf((page) => drawCharacterCodes(page, encoding, codes));
 
   const [page] = await runExtractor(extractPdfPages, bytes, {
     textRecognizer: createFakeRecognizer([RECOGNIZED_LINE]),
