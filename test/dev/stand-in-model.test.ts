@@ -9,6 +9,9 @@ import { createLabeledPassages } from '@/test/support/create-labeled-passages';
 const PASSAGES = createLabeledPassages([
   'Deposit\n4.1 The security deposit is $900. It earns no interest.',
   'Item | Price | Stock\nKettle | $30 | 4\nToaster | $45 | 9',
+  'Parameter | Value\nMaximum flow | 200 L/min',
+  'The operating income of Lumo was $3.6 million in 2018.',
+  'Smoking is prohibited indoors. Landlord inspects the smoke alarms every October.',
 ]);
 
 function createPrompt(question: string, kind: PromptKind = 'answer') {
@@ -26,6 +29,11 @@ it.each<[PromptKind, string, string]>([
   ['answer', 'What is the price of the toaster?', 'Item: Toaster, Price: $45. [S2]'],
   ['answer', 'What is the pet deposit?', 'NOT_FOUND'],
   ['answer', 'What is the price of gold?', 'NOT_FOUND'],
+  ['answer', 'What is the maximum flow?', 'Maximum flow: 200 L/min. [S3]'],
+  ['answer', 'What was the operating income of Vesta?', 'NOT_FOUND'],
+  ['answer', 'What was the operating income in 2021?', 'NOT_FOUND'],
+  ['answer', 'What is the phone number of the landlord?', 'NOT_FOUND'],
+  ['answer', 'Can I smoke?', 'Smoking is prohibited indoors. [S5]'],
   ['selection', 'Is the kettle in stock?', 'S2'],
   ['split', 'What is the rent and when is it due?', 'What is the rent?\nWhen is it due?'],
 ])('replies to the %s prompt "%s" with %j', async (kind, question, value) => {

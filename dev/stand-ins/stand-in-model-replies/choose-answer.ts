@@ -1,26 +1,23 @@
 import { classifyFollowUp } from '@/lib/answering/requests/classify-follow-up';
 import { listQuestionParts } from '@/lib/answering/requests/list-question-parts';
 import { listSubjectTerms } from '@/lib/answering/requests/request-words';
+import { hasRequestedValue, hasValueOfTerm } from '@/lib/answering/requests/requested-value';
 
-import { hasRequestedValue } from './has-requested-value';
+import { isResponsive, MIN_COVERAGE } from './is-responsive';
 import type { Candidate } from './list-candidates';
 import { coversTerm, matchCandidates, type Match } from './match-candidates';
 import type { ParsedPrompt } from './parse-prompt';
 
-const MIN_COVERAGE = 0.3;
 // Of the earlier questions, for a follow-up.
 const MIN_SUBJECT_COVERAGE = 0.2;
+// Above what synonyms alone can reach.
+const LITERAL_COVERAGE = 0.85;
+const MIN_FALLBACK_SCORE_SHARE = 0.8;
 const MAX_SENTENCE_COUNT = 3;
-// The share of the best score that a further sentence needs, from the same file or from another.
-const SAME_FILE_SCORE_SHARE = 0.92;
-const OTHER_FILE_SCORE_SHARE = 0.82;
+// The share of the best score that a further sentence needs, and another file's value.
+const CLOSE_SCORE_SHARE = 0.92;
+const OTHER_VALUE_SCORE_SHARE = 0.78;
 
-/** "What is the pet deposit?" or "the quiet hours": a subject that is one short noun phrase. */
-const SHORT_NOUN_PHRASE =
-  /^\W*(?:(?:what|how much|is there)\S*(?: is| are)? )?(?:the|an?|my|our) (\w+ (?:of (?:the |an? )?)?\w+)\W*$/i;
-const PRICE_QUESTION = /^how much (?:is|are|was|were)\b/i;
-const AMOUNT =
-  /[$€£¥%]|\d[.,]\d|\d{3}|\| \(?\d+\)?(?: \||$)|\b(?:free|dollars|euros|percent|[mb]illion)\b/;
 const SIMPLER_REQUEST = /simpl|short|plain|again|rephrase|repeat|mean|sure|five|5/i;
 
 /** Returns no candidates when the passages do not answer the question. */
@@ -35,30 +32,39 @@ export function chooseAnswer(prompt: ParsedPrompt, candidates: Candidate[]): Can
 }
 
 export function answerQuestion(question: string, candidates: Candidate[]): Candidate[] {
-  // Both words of such a phrase are required: the security deposit is not the pet deposit.
-  const requiredTerms = listSubjectTerms(SHORT_NOUN_PHRASE.exec(question)?.[1] ?? '');
-  const matches = matchCandidates(question, candidates).filter(
-    (match) =>
-      match.coverage >= MIN_COVERAGE && requiredTerms.every((term) => coversTerm(match, term)),
-  );
-  if (!PRICE_QUESTION.test(question)) return takeBestMatches(matches);
-  return takeBestMatches(matches.filter(({ candidate }) => AMOUNT.test(candidate.text)));
+  const matches = matchCandidates(question, candidates);
+  const responsiveMatches = matches.filter((match) => isResponsive(question, match));
+  // When the sentence that is closest to the question fails, a distant one is no better.
+  const isClose = responsiveMatches[0]?.score >= matches[0]?.score * MIN_FALLBACK_SCORE_SHARE;
+  return isClose ? takeBestMatches(question, responsiveMatches) : [];
 }
 
-/** Takes the best match, a close second from its file, and the best close match of other files. */
-function takeBestMatches([best, ...others]: Match[]): Candidate[] {
+/** Takes the best match, a close second from its file, and the best alternative of other files. */
+function takeBestMatches(question: string, [best, ...others]: Match[]): Candidate[] {
   if (!best) return [];
-  const getFileName = ({ candidate }: Match): string => candidate.passage.fileName;
-  const additions = others.filter((match, index) => {
-    const isSameFile = getFileName(match) === getFileName(best);
-    const isFirstOfFile =
-      others.findIndex((other) => getFileName(other) === getFileName(match)) === index;
-    const minShare = isSameFile ? SAME_FILE_SCORE_SHARE : OTHER_FILE_SCORE_SHARE;
-    return isFirstOfFile && match.score >= best.score * minShare;
-  });
+  const alternatives = others.filter((match) => isAlternative(question, match, best));
+  const additions = alternatives.filter(
+    (match) => alternatives.find((other) => getFileName(other) === getFileName(match)) === match,
+  );
   const complement = others.filter((match) => isComplement(match, best)).slice(0, 1);
   const matches = [...new Set([best, ...complement, ...additions])];
   return matches.slice(0, MAX_SENTENCE_COUNT).map(({ candidate }) => candidate);
+}
+
+function getFileName({ candidate }: Match): string {
+  return candidate.passage.fileName;
+}
+
+/** True when `match` answers as well as `best`, or gives another file's value for the same thing. */
+function isAlternative(question: string, match: Match, best: Match): boolean {
+  const terms = listSubjectTerms(question);
+  if (terms.some((term) => coversTerm(best, term) && !coversTerm(match, term))) return false;
+  if (getFileName(match) === getFileName(best)) {
+    return match.score >= best.score * CLOSE_SCORE_SHARE;
+  }
+  const { text } = match.candidate;
+  const hasValue = hasValueOfTerm(terms, text) || hasRequestedValue(question, text);
+  return match.score >= best.score * (hasValue ? OTHER_VALUE_SCORE_SHARE : CLOSE_SCORE_SHARE);
 }
 
 /** True when `match` is the next sentence, and has a word of the question that `best` lacks. */
@@ -72,20 +78,30 @@ function isComplement({ candidate, termStrengths }: Match, best: Match): boolean
 
 /** "When does it start?": a sentence on the earlier subject that has what is now asked for. */
 function answerReference(prompt: ParsedPrompt, candidates: Candidate[]): Candidate[] {
-  const { question, earlierQuestions } = prompt;
-  const ownMatches = matchCandidates(question, candidates).filter(
-    ({ coverage }) => coverage > MIN_COVERAGE,
-  );
+  const { question, earlierQuestions, earlierAnswers } = prompt;
+  const ownMatches = matchCandidates(question, candidates);
   const matches = matchCandidates(earlierQuestions.join(' '), candidates).flatMap((match) => {
-    const ownMatch = ownMatches.find(({ candidate }) => candidate === match.candidate);
-    const isResponsive = ownMatch || hasRequestedValue(question, match.candidate.text);
-    if (!isResponsive || match.coverage < MIN_SUBJECT_COVERAGE) return [];
+    // A sentence that does not name the subject must have the question's own words.
+    const minOwnCoverage = match.coverage >= MIN_COVERAGE ? MIN_COVERAGE : LITERAL_COVERAGE;
+    const ownMatch = ownMatches.find(
+      ({ candidate, coverage }) => candidate === match.candidate && coverage > minOwnCoverage,
+    );
+    const { text } = match.candidate;
+    // Almost any sentence has a name, so "Who bought it?" needs its own verb.
+    const hasNewValue =
+      !/^who/i.test(question) &&
+      hasRequestedValue(question, text) &&
+      !earlierAnswers.join(' ').includes(text);
+    if (!(ownMatch || hasNewValue) || match.coverage < MIN_SUBJECT_COVERAGE) return [];
     return {
       ...(ownMatch ?? match),
       score: match.coverage + (ownMatch?.score ?? 0) * Math.sqrt(match.coverage),
     };
   });
-  return takeBestMatches(matches.sort((first, second) => second.score - first.score));
+  return takeBestMatches(
+    question,
+    matches.sort((first, second) => second.score - first.score),
+  );
 }
 
 /** "Why?" and "Tell me more" get the text around the earlier answer; "More simply" gets its core. */

@@ -11,7 +11,7 @@ export function chooseSummary(
 ): Candidate[] {
   const ranked = rankKeySentences(passages).flatMap(({ passage, span }) =>
     candidates.filter(
-      (candidate) => candidate.passage === passage && candidate.startOffset === span.startOffset,
+      (candidate) => candidate.passage === passage && candidate.endOffset === span.endOffset,
     ),
   );
   const fileNames = [...new Set(passages.map(({ fileName }) => fileName))];

@@ -1,10 +1,9 @@
 import { DECLINE_REPLY } from '@/lib/answering/prompts/instructions';
 import { tokenizeText } from '@/lib/indexing/tokenize';
 
-import type { Candidate, Cell } from './list-candidates';
+import { YEAR, type Candidate, type Cell } from './list-candidates';
 
 const MAX_CELL_COUNT = 6;
-const YEAR = /^(?:19|20)\d\d$/;
 const FINAL_PUNCTUATION = /[.!?:。！？]["'”’)]?$/;
 
 /** Writes each candidate as a sentence with its label, and several table rows as a list. */

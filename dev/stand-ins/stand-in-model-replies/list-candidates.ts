@@ -13,16 +13,20 @@ export interface Cell {
 /** A sentence or table row that a reply can copy. */
 export interface Candidate {
   passage: PromptPassage;
-  startOffset: number;
+  endOffset: number;
   text: string;
   heading: string;
   /** Empty unless this is a table row. */
   cells: Cell[];
 }
 
+export const YEAR = /^(?:19|20)\d\d$/;
+
 const LIST_MARKER =
-  /^(?:[-*•◦▪–]|\d+(?:\.\d+)+\.?(?= (?:[A-Z]|A )[a-z])|\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)])\s+/;
+  /^(?:[-*•◦▪–]|\([A-Z]\)|\d+(?:\.\d+)+\.?(?= (?:[A-Z]|A )[a-z])|\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)])\s+(?:\([\d/-]+\) (?=[A-Z][a-z]))?/;
 const HEADING = /^(?:\d+(?:\.\d+)*\.? )?[^a-z•\d][^:$%]{0,60}[^.!?:;,。！？"”\d]$/;
+/** "Conclusion." at the start of its paragraph. */
+const RUN_IN_HEADING = /^[A-Z][A-Za-z]{3,}\.$/;
 const VALUE_CELL = /^[-+(]?[$€£]? ?(?!(?:19|20)\d\d\b|\d+ [A-Z][a-z]{2})\d/;
 
 /** Lists each sentence and row once, in prompt order. Headings and table headers are left out. */
@@ -44,15 +48,16 @@ function readPassage(passage: PromptPassage): Candidate[] {
     const sentence = sliceSpan(passage.text, span);
     const line = getLine(passage.text, span);
     const text = sentence.replace(/\s+/g, ' ').replace(LIST_MARKER, '');
-    const candidate = { passage, startOffset: span.startOffset, text, heading, cells: [] };
+    const candidate = { passage, endOffset: span.endOffset, text, heading, cells: [] };
     const values = isTableRow(line) ? line.split(CELL_SEPARATOR) : null;
     // A header can have several rows, whose first cell is then empty.
     const isHeader: boolean =
       values !== null && (headers === null || values[0].trim() === '') && isHeaderRow(values);
     const isHeading = values === null && sentence === line.trim() && HEADING.test(sentence);
     headers = values && (isHeader ? mergeHeaders(headers ?? [], values) : (headers ?? []));
-    if (isHeading) heading = sentence;
-    if (isHeader || isHeading) labels.push(candidate);
+    const isRunInHeading = values === null && RUN_IN_HEADING.test(text);
+    if (isHeading || isRunInHeading) heading = sentence;
+    if (isHeader || isHeading || isRunInHeading) labels.push(candidate);
     else candidates.push({ ...candidate, cells: pairCells(headers ?? [], values ?? []) });
   }
   // A title slide or a sign has nothing but labels.
@@ -76,7 +81,9 @@ function mergeHeaders(upperRow: string[], lowerRow: string[]): string[] {
   return Array.from({ length }, (_, index) => lowerRow[index]?.trim() || (upperRow[index] ?? ''));
 }
 
-function pairCells(headers: string[], values: string[]): Cell[] {
+function pairCells(columnHeaders: string[], values: string[]): Cell[] {
+  const isKeyValueTable = columnHeaders.length === 2 && /^value$/i.test(columnHeaders[1].trim());
+  const headers = isKeyValueTable ? [] : columnHeaders;
   return values
     .map((value, index) => ({ header: headers[index]?.trim() ?? '', value: value.trim() }))
     .filter(({ value }) => value !== '');

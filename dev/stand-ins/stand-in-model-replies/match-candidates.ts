@@ -1,15 +1,18 @@
 import { listSubjectTerms } from '@/lib/answering/requests/request-words';
-import { listDerivedTokens } from '@/lib/indexing/derived-tokens';
-import { tokenizeText } from '@/lib/indexing/tokenize';
+import { hasRequestedValue, hasValueOfTerm } from '@/lib/answering/requests/requested-value';
+import { listDerivedTokens, listIdentifiers } from '@/lib/indexing/derived-tokens';
+import { isNumber, tokenizeText } from '@/lib/indexing/tokenize';
 import { listSynonyms } from '@/lib/lexicon/synonyms';
+import { isGenericStem } from '@/lib/retrieval/question-words';
 
-import { hasRequestedValue } from './has-requested-value';
-import type { Candidate } from './list-candidates';
+import { YEAR, type Candidate, type Cell } from './list-candidates';
 
 export interface Match {
   candidate: Candidate;
   /** The weighted share of the question's terms that the candidate or its context holds. */
   coverage: number;
+  /** The same share, of the terms that occur anywhere in the candidate's passage. */
+  passageCoverage: number;
   /** `coverage`, adjusted for word order, the kind of value asked for, and passage rank. */
   score: number;
   /** By question term, from 0 to 1. */
@@ -21,9 +24,13 @@ const HEADING_STRENGTH = 0.7;
 const FILE_NAME_STRENGTH = 0.5;
 const PASSAGE_STRENGTH = 0.25;
 const GENERIC_TERM_WEIGHT = 0.2;
+// A year selects a column, and says little about the subject.
+const YEAR_TERM_WEIGHT = 0.5;
+// For a row whose whole first cell is in the question.
+const ROW_NAME_BONUS = 0.35;
 const PHRASE_BONUS = 0.15;
-// For a term among the first two of its sentence.
-const SUBJECT_BONUS = 0.15;
+// For a term among the first two of its sentence, divided by the question's term count.
+const SUBJECT_BONUS = 0.25;
 const HEADING_BONUS = 0.15;
 const VALUE_BONUS = 0.35;
 const NAMED_VALUE_BONUS = 0.35;
@@ -31,20 +38,16 @@ const RANK_PENALTY = 0.03;
 // Equal prefixes stand in for a stemmer in other languages.
 const PREFIX_LENGTH = 7;
 
-/** "rent of $1,850", "rent is $1,850", "Rent: $1,850". */
-const NAMED_VALUES = /(\w+)(?::| is| of| are| was| will be| \w+s to) [$€£¥]?\d/g;
-
 const GENERIC_TERMS = new Set(
-  tokenizeText(`able according allowed amount back call clause compare date differ difference each get got happen
-    keep kind know let long mention name number often overview period policy put reason respective rule schedule see someone stuff
-    summarize summary supposed take term time type use used`),
+  tokenizeText(`allowed amount call clause compare component date differ difference name number overview
+    period policy reason respective rule schedule see show summary table term time total use used year`),
 );
 
 /** Returns the candidates that share a term with `question`, best first. */
 export function matchCandidates(question: string, candidates: Candidate[]): Match[] {
   const terms = listSubjectTerms(question);
   const passages = [...new Set(candidates.map(({ passage }) => passage))];
-  const passageTerms = passages.map(({ text }) => createTermSet(text));
+  const passageTerms = passages.map(({ section, text }) => createTermSet(`${section}\n${text}`));
   const strengths = candidates.map((candidate) =>
     measureTerms(terms, candidate, passageTerms[passages.indexOf(candidate.passage)]),
   );
@@ -55,9 +58,12 @@ export function matchCandidates(question: string, candidates: Candidate[]): Matc
       const coverage = sumValues(
         [...weights].map(([term, weight]) => weight * (termStrengths.get(term) ?? 0)),
       );
+      const passageCoverage = sumValues(
+        [...weights].map(([term, weight]) => (termStrengths.get(term) ? weight : 0)),
+      );
       const rankWeight = 1 / (1 + RANK_PENALTY * passages.indexOf(candidate.passage));
       const score = coverage * rankWeight * (1 + sumBonuses(question, terms, candidate));
-      return { candidate, coverage, score, termStrengths };
+      return { candidate, coverage, passageCoverage, score, termStrengths };
     })
     .filter(({ coverage }) => coverage > 0)
     .sort((first, second) => second.score - first.score);
@@ -65,7 +71,15 @@ export function matchCandidates(question: string, candidates: Candidate[]): Matc
 
 /** True when the candidate or its heading holds `term`, or when `term` says little. */
 export function coversTerm({ termStrengths }: Match, term: string): boolean {
-  return GENERIC_TERMS.has(term) || (termStrengths.get(term) ?? 0) > PASSAGE_STRENGTH;
+  return isGenericTerm(term) || (termStrengths.get(term) ?? 0) > PASSAGE_STRENGTH;
+}
+
+export function hasTermInPassage({ termStrengths }: Match, term: string): boolean {
+  return isGenericTerm(term) || (termStrengths.get(term) ?? 0) > 0;
+}
+
+function isGenericTerm(term: string): boolean {
+  return GENERIC_TERMS.has(term) || isGenericStem(term);
 }
 
 function measureTerms(
@@ -74,7 +88,7 @@ function measureTerms(
   passageTerms: Set<string>,
 ): Map<string, number> {
   const scopes: [Set<string>, number][] = [
-    [createTermSet([text, ...cells.map(({ header }) => header)].join(' ')), 1],
+    [cells.length > 0 ? createRowTermSet(cells) : createTermSet(text), 1],
     [createTermSet(heading), HEADING_STRENGTH],
     [createTermSet(passage.fileName), FILE_NAME_STRENGTH],
     [passageTerms, PASSAGE_STRENGTH],
@@ -89,6 +103,12 @@ function measureTerms(
 
 function createTermSet(text: string): Set<string> {
   return new Set([...tokenizeText(text), ...listDerivedTokens(text)].map(getPrefix));
+}
+
+/** A row names its values, so an amount in it does not stand for "fee" or "price". */
+function createRowTermSet(cells: Cell[]): Set<string> {
+  const text = cells.map(({ header, value }) => `${header} ${value}`).join(' ');
+  return new Set([...tokenizeText(text), ...listIdentifiers(text)].map(getPrefix));
 }
 
 function getPrefix(term: string): string {
@@ -106,22 +126,28 @@ function weighTerms(terms: string[], strengths: Map<string, number>[]): Map<stri
   const weights = [...new Set(terms)].map((term) => {
     const matchCount = strengths.filter((entry) => entry.get(term) === 1).length;
     const rarity = 1 + 2 / (2 + matchCount);
-    return [term, GENERIC_TERMS.has(term) ? GENERIC_TERM_WEIGHT : rarity] as const;
+    if (YEAR.test(term)) return [term, YEAR_TERM_WEIGHT] as const;
+    return [term, isGenericTerm(term) ? GENERIC_TERM_WEIGHT : rarity] as const;
   });
   const totalWeight = sumValues(weights.map(([, weight]) => weight));
   return new Map(weights.map(([term, weight]) => [term, weight / totalWeight]));
 }
 
-function sumBonuses(question: string, terms: string[], { text, heading }: Candidate): number {
+function sumBonuses(
+  question: string,
+  terms: string[],
+  { text, heading, cells }: Candidate,
+): number {
   const sequence = ` ${tokenizeText(text).join(' ')} `;
   const hasPhrase = terms.some((term, index) => sequence.includes(` ${term} ${terms[index + 1]} `));
   const isUnderHeading = tokenizeText(heading).some((term) => terms.includes(term));
   const isSubject = terms.some((term) => sequence.split(' ', 3).includes(term));
-  const valueNames = Array.from(text.matchAll(NAMED_VALUES), ([, name]) => name);
-  const namesValue = tokenizeText(valueNames.join(' ')).some((term) => terms.includes(term));
+  const rowTerms = tokenizeText(cells[0]?.value ?? '').filter((term) => !isNumber(term));
+  const isNamedRow = rowTerms.length > 0 && rowTerms.every((term) => terms.includes(term));
   return (
-    (namesValue ? NAMED_VALUE_BONUS : 0) +
-    (isSubject ? SUBJECT_BONUS : 0) +
+    (hasValueOfTerm(terms, text) ? NAMED_VALUE_BONUS : 0) +
+    (isNamedRow ? ROW_NAME_BONUS : 0) +
+    (isSubject ? SUBJECT_BONUS / terms.length : 0) +
     (hasPhrase ? PHRASE_BONUS : 0) +
     (isUnderHeading ? HEADING_BONUS : 0) +
     (hasRequestedValue(question, text) ? VALUE_BONUS : 0)

@@ -3,12 +3,12 @@ import { DECLINE_REPLY } from '@/lib/answering/prompts/instructions';
 import { extractTopic } from '@/lib/answering/requests/classify-request';
 import { isQuestion } from '@/lib/answering/requests/list-question-parts';
 import { hasTopic } from '@/lib/answering/requests/request-words';
+import { hasRequestedValue, REASON_REQUEST } from '@/lib/answering/requests/requested-value';
 import type { Prompt } from '@/lib/services/local-model';
 
 import { answerQuestion, chooseAnswer } from './choose-answer';
 import { chooseSummary } from './choose-summary';
 import { formatReply } from './format-reply';
-import { hasRequestedValue, REASON_REQUEST } from './has-requested-value';
 import { listCandidates, type Candidate } from './list-candidates';
 import { matchCandidates } from './match-candidates';
 import { parsePrompt, type ParsedPrompt } from './parse-prompt';

@@ -24,7 +24,7 @@ const SUMMARY_PHRASES = new RegExp(
   [
     String.raw`\bsumm[ae]ri[sz]e\b|\bsum (?:\w+ )?up\b|\btl;?dr\b|^(?:recap|outline)\b`,
     // Before another noun these are modifiers, as in "summary judgment".
-    String.raw`\b(?:(?:short|brief|quick|full|detailed|executive|general|(?:top )?(?:\d+|three|five|ten)) )?(?:summary|overview|recap|gist|synopsis|rundown|highlights|takeaways|(?:key|main|important) (?:point|idea|topic|theme|takeaway)s?)(?=$|[^\w ]| (?:of|for|on|about|in|from|please)\b)`,
+    String.raw`\b(?:(?:short|brief|quick|full|detailed|executive|general|(?:top )?(?:\d+|three|five|ten)) )?(?:summary|overview|recap|gist|synopsis|rundown|highlights|takeaways|(?:key|main|central|(?:most )?important) (?:point|idea|topic|theme|takeaway|argument|message|finding)s?)(?=$|[^\w ]| (?:of|for|on|about|in|from|please)\b)`,
     String.raw`^what(?:['’]?s| is| are| was)(?= .+ about\W*$| in )|^what do(?:es)?(?= .+ say\W*$)`,
     String.raw`\bfasse?\b(?: d(?:as|en|ie\w*)\b)?(?=.+\bzusammen\b)|\bzusammen(?:fassung|fassen)?\W*$`,
     String.raw`^r[eé]sum(?:e[nrz]?|ir) (?:de )?(?:el|del|la|le|los|les|est[eao]s?|ces?)\b`,
@@ -45,6 +45,7 @@ const LOCATION_FILLER =
 const PART_NOUNS = /\b(?:clause|section|provision|chapter|part)s?\b(?! \d)/gi;
 
 const SAYS_ABOUT = /^what do(?:es)? (.{1,300}) say (?:about|on|regarding) (.+)/i;
+const ACCORDING_TO = /^according to ([^,]{1,300}), (.+)/i;
 
 /** Decides from its wording how a question finds its evidence. */
 export function classifyRequest(question: string, documents: DocumentName[]): ClassifiedRequest {
@@ -129,7 +130,7 @@ function parseSummaryRequest(text: string, documents: DocumentName[]): Classifie
 }
 
 function parseSearchRequest(text: string, documents: DocumentName[]): SearchRequest {
-  const [, speaker, topic] = SAYS_ABOUT.exec(text) ?? [];
+  const [, speaker, topic] = SAYS_ABOUT.exec(text) ?? ACCORDING_TO.exec(text) ?? [];
   const named = speaker === undefined ? null : findNamedDocuments(speaker, documents);
   return named && !hasTopic(named.remainder)
     ? { kind: 'search', documentIds: named.documentIds, query: topic }

@@ -41,6 +41,9 @@ const REFUSAL_PHRASES = new RegExp(
 
 const APOLOGY = /^(?:(?:I['’]m |I am )?sorry|I apologi[sz]e|unfortunately)\W*$/i;
 
+/** The last character of "$75." may be a decimal point or the end of the sentence. */
+const OPEN_NUMBER_SEPARATOR = /(?<=\d)[.,]$/;
+
 /** Cleans a finished reply, or says why it is no answer. This is the second abstention gate. */
 export function interpretReply(
   reply: string,
@@ -52,7 +55,7 @@ export function interpretReply(
 /** Cleans a reply that is still streaming. A decline is never shown, even in part. */
 export function previewReply(reply: string, replyContext: ReplyContext): TextBlock[] {
   if (DECLINE_REPLY.startsWith(reply.replace(/^\W+/, ''))) return [];
-  const result = readReply(reply, replyContext, true);
+  const result = readReply(reply.replace(OPEN_NUMBER_SEPARATOR, ''), replyContext, true);
   return result.kind === 'success' ? result.value : [];
 }
 

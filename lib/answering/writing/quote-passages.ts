@@ -1,13 +1,13 @@
 import type { EvidencePassage } from '@/lib/answering/evidence/evidence';
 import { rankKeySentences } from '@/lib/answering/evidence/key-sentences';
 import type { Line } from '@/lib/documents/page';
-import { rankSentences, type RankedSentence } from '@/lib/retrieval/rank-sentences';
 import type { AppContext } from '@/lib/runtime/app-context';
 import { splitSentences } from '@/lib/text/split-sentences';
 import { intersectSpans, shiftSpan, type TextSpan } from '@/lib/text/text-span';
 import type { AnswerBlock } from '@/lib/threads/message';
 import type { SentenceCheck } from '@/lib/verification/sentence-check';
 
+import { rankQuotes, type RankedQuote } from './rank-quotes';
 import { listLinesUpTo } from './source-lines';
 
 interface QuoteRequest {
@@ -18,7 +18,7 @@ interface QuoteRequest {
   check: SentenceCheck;
 }
 
-type Quote = Pick<RankedSentence<EvidencePassage>, 'passage' | 'span'>;
+type Quote = Pick<RankedQuote, 'passage' | 'span'>;
 
 // A further quote must score this share of the first, or it is likely about something else.
 const MIN_RELATIVE_SCORE = 0.7;
@@ -29,9 +29,12 @@ export async function quotePassages(
   context: AppContext,
   { passages, query, maxQuoteCount, check }: QuoteRequest,
 ): Promise<AnswerBlock[]> {
-  const matches = query === null ? [] : await rankSentences(context, query, passages);
+  const matches = query === null ? [] : await rankQuotes(context, query, passages);
   const candidates = matches.length > 0 ? matches : listKeySentences(passages);
-  const quotes = await selectQuotes(context, candidates, maxQuoteCount);
+  // A heading matches a question without answering it, but it can stand for a part in a summary.
+  const skippedKinds: Line['kind'][] =
+    query === null ? ['tableHeader'] : ['tableHeader', 'heading'];
+  const quotes = await selectQuotes(context, candidates, { maxQuoteCount, skippedKinds });
   if (query === null)
     quotes.sort((first, second) => first.span.startOffset - second.span.startOffset);
 
@@ -41,20 +44,20 @@ export async function quotePassages(
   });
 }
 
-function listKeySentences(passages: EvidencePassage[]): RankedSentence<EvidencePassage>[] {
+function listKeySentences(passages: EvidencePassage[]): RankedQuote[] {
   return rankKeySentences(passages).map((sentence) => ({
     ...sentence,
     span: shiftSpan(sentence.span, sentence.passage.startOffset),
   }));
 }
 
-/** Skips repeats, and headings and table headers, which match a question without answering it. */
+/** Skips repeats, and lines of `skippedKinds`. */
 async function selectQuotes(
   context: AppContext,
-  candidates: RankedSentence<EvidencePassage>[],
-  maxQuoteCount: number,
+  candidates: RankedQuote[],
+  { maxQuoteCount, skippedKinds }: { maxQuoteCount: number; skippedKinds: Line['kind'][] },
 ): Promise<Quote[]> {
-  const quotes: RankedSentence<EvidencePassage>[] = [];
+  const quotes: RankedQuote[] = [];
   for (const candidate of candidates) {
     const minScore = (quotes[0]?.score ?? -Infinity) * MIN_RELATIVE_SCORE;
     if (quotes.length === maxQuoteCount || candidate.score < minScore) break;
@@ -63,8 +66,8 @@ async function selectQuotes(
       ...candidate.passage,
       ...candidate.span,
     });
-    const kind = lines.at(-1)?.kind;
-    if (kind !== 'heading' && kind !== 'tableHeader') quotes.push(extendIntroduction(candidate));
+    const isSkipped = skippedKinds.some((kind) => kind === lines.at(-1)?.kind);
+    if (!isSkipped) quotes.push(extendIntroduction(candidate));
   }
   return quotes.length > 0 ? quotes : candidates.slice(0, 1);
 }

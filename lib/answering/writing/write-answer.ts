@@ -7,6 +7,7 @@ import { verifyAnswer } from '@/lib/verification/verify-answer';
 
 import { completeSections } from './complete-sections';
 import { listWrittenSections } from './group-by-section';
+import { isNearMiss } from './is-near-miss';
 import { applyCitedLocations } from './source-lines';
 import { fitsOnDevice, writeOnDevice } from './write-on-device';
 import {
@@ -112,6 +113,11 @@ async function declineAnswer(
 }
 
 async function quoteEvidence(run: AnswerRun, { evidence, passages }: WritingJob): Promise<Outcome> {
+  // No model can decline a quote. Evidence of weak quality is flagged in any case.
+  const { task, quality, query } = evidence;
+  if (task === 'answer' && quality === 'strong' && isNearMiss(query ?? '', passages)) {
+    run.warnings.push({ kind: 'weakSupport' });
+  }
   return {
     blocks: await completeSections(run, evidence, { blocks: [], readPassages: [] }),
     coverage: evidence.measureCoverage(passages),

@@ -27,6 +27,53 @@ describe('without a model', () => {
     );
   });
 
+  it('quotes the sentence with the requested value first', async () => {
+    const { getAnswerTo, model } = await createChat({
+      'Lease.txt':
+        'Rent will not increase. Rent is payable by transfer. From the first day of March, the monthly rent for the apartment is $1,850.00.',
+    });
+    model.status = 'notSupported';
+
+    expect((await getAnswerTo('What is my rent?')).text).toMatch(/^“From the first day/);
+  });
+
+  it('quotes the value of each document when they differ', async () => {
+    const { getAnswerTo, model } = await createChat({
+      'Lease.txt': 'Tenant shall pay rent of $1,800 per month. Rent is payable by transfer.',
+      'Addendum.txt': 'Effective June 1, 2026, the monthly rent is increased to $1,950.',
+    });
+    model.status = 'notSupported';
+
+    const { text } = await getAnswerTo('What is my rent?');
+
+    expect(text.match(/\$1,\d+/g)?.sort()).toEqual(['$1,800', '$1,950']);
+  });
+
+  it.each([
+    ['What is the security deposit?', []],
+    ['What is the cleaning deposit?', [{ kind: 'weakSupport' }]],
+  ])('quotes for "%s" with warnings %j', async (question, warnings) => {
+    const { getAnswerTo, model } = await createChat({
+      'Lease.md': '# Deposit\n\nThe security deposit is $2,000.',
+    });
+    model.status = 'notSupported';
+
+    expect(await getAnswerTo(question)).toMatchObject({
+      warnings,
+      detail: { retrievalQuality: 'strong' },
+    });
+  });
+
+  it('quotes a clause and not its capitalized heading in plain text', async () => {
+    const { getAnswerTo, model } = await createChat({
+      'Terms.txt':
+        '2. GOVERNING LAW\n\nThis agreement is governed by the law of England and Wales.',
+    });
+    model.status = 'notSupported';
+
+    expect((await getAnswerTo('What is the governing law?')).text).toMatch(/^“This agreement/);
+  });
+
   it('quotes the items of a list with the sentence that introduces them', async () => {
     const note = 'Bring these to the appointment:\n• Passport\n• Two photos';
     const { getAnswerTo, model } = await createChat({ 'Visa.txt': note });

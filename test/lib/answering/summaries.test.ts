@@ -162,3 +162,42 @@ describe('a summary of a topic', () => {
     expect(text).toContain('$2,400.00');
   });
 });
+
+describe('a quoted summary of a reference manual', () => {
+  async function summarizeManual() {
+    const rows = listNumbers(40).map(
+      (line) => `| ${line} | Posting amount field of ledger ${line} |`,
+    );
+    const tables = listNumbers(12).map((screen) =>
+      [
+        `## Account Balance Display Screen ${screen}`,
+        '',
+        '| Line | Field |',
+        '|---|---|',
+        ...rows,
+      ].join('\n'),
+    );
+    const { getAnswerTo, model } = await createChat({
+      'Manual.md': [
+        '# Changes',
+        'The retention reference was changed to reflect the available years. '.repeat(12),
+        '# Scope',
+        'This manual describes the screens of the account system.',
+        ...tables,
+      ].join('\n\n'),
+    });
+    model.status = 'notSupported';
+    return (await getAnswerTo('Summarize it')).text;
+  }
+
+  it('has its statement of purpose', async () => {
+    expect(await summarizeManual()).toContain('This manual describes the screens');
+  });
+
+  it('has the titles of tables instead of their rows', async () => {
+    const text = await summarizeManual();
+
+    expect(text).toContain('Account Balance Display Screen');
+    expect(text).not.toContain('Posting amount');
+  });
+});

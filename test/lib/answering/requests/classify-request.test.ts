@@ -22,6 +22,8 @@ it.each([
   ['What is this about?', []],
   ["what's in these files", []],
   ['What are the main points?', []],
+  ['What is the main argument?', []],
+  ['What are the key findings?', []],
   ['List the key takeaways', []],
   ['give me the 5 main points', []],
   ['What does this document say?', []],
@@ -116,4 +118,12 @@ it.each([
   ['How many rows are overdue?', true],
 ])('takes "%s" as a row count with hasCondition %s', (question, hasCondition) => {
   expect(classifyQuestion(question)).toMatchObject({ kind: 'rowCount', hasCondition });
+});
+
+it('limits a search to the document that follows "according to"', () => {
+  expect(classifyQuestion('According to the addendum, what is the rent?')).toEqual({
+    kind: 'search',
+    documentIds: ['addendum'],
+    query: 'what is the rent?',
+  });
 });
