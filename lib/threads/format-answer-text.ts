@@ -8,12 +8,14 @@ import type { AnswerBlock, AnswerMessage } from './message';
 export const DELETED_SOURCE_TEXT = 'source deleted';
 
 const ABSTENTION_TEXT = "Your files don't cover this";
+const NO_QUESTION_TEXT = 'Ask about your files';
 const RANGE_NAMES = { page: 'Page', slide: 'Slide', part: 'Part' };
 
 type RangeHeading = Extract<AnswerBlock, { kind: 'rangeHeading' }>;
 
 /** The answer as plain text with `[S1]` labels, one block per line. */
 export function formatAnswerText(answer: Pick<AnswerMessage, 'abstention' | 'blocks'>): string {
+  if (answer.abstention?.reason === 'noQuestion') return NO_QUESTION_TEXT;
   return answer.abstention ? ABSTENTION_TEXT : answer.blocks.map(formatBlock).join('\n');
 }
 
@@ -34,15 +36,19 @@ export function formatBlock(block: AnswerBlock): string {
     case 'noEvidence':
       return 'No passage on this was found.';
     case 'rowCount':
-      return `This table has ${formatCount(block.rowCount, 'row')}, not counting its header. [${block.label}]`;
+      return `${formatRowCount(block.rowCount)} [${block.label}]`;
   }
 }
 
 /** Returns "Page 3", "Pages 3 to 9", "Part 2" or "00:00 to 12:40". */
-export function formatRangeHeading({ unit, start, end }: RangeHeading): string {
+function formatRangeHeading({ unit, start, end }: RangeHeading): string {
   if (unit === 'second') return `${formatTimestamp(start)} to ${formatTimestamp(end)}`;
   const name = RANGE_NAMES[unit];
   return start === end ? `${name} ${start}` : `${name}s ${start} to ${end}`;
+}
+
+export function formatRowCount(rowCount: number): string {
+  return `This table has ${formatCount(rowCount, 'row')}, not counting its header.`;
 }
 
 function addQuoteMarks(sentence: AnswerSentence): AnswerSentence {

@@ -48,7 +48,13 @@ export type AnswerWarning =
   | { kind: 'cloudNotUsed'; reason: CloudFailureReason | 'declined' | 'timeout' | 'offline' }
   | { kind: 'fewerPassages'; usedCount: number; retrievedCount: number };
 
-export type AbstentionReason = 'noMatch' | 'modelDeclined' | 'noDocuments' | 'locationNotFound';
+export type AbstentionReason =
+  | 'noMatch'
+  | 'modelDeclined'
+  | 'noDocuments'
+  | 'locationNotFound'
+  /** The message is a greeting or thanks. */
+  | 'noQuestion';
 
 /** How much of its source a summary read. */
 export interface SummaryCoverage {
@@ -70,7 +76,7 @@ interface MessageBase {
   createdAt: string;
 }
 
-export interface QuestionMessage extends MessageBase {
+interface QuestionMessage extends MessageBase {
   role: 'user';
 }
 

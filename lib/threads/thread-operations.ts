@@ -42,9 +42,10 @@ export async function renameThread(
 
 export async function deleteThread(context: AppContext, threadId: string): Promise<void> {
   await deleteThreadRow(context.database, threadId);
-  await truncateWal(context.database);
   context.events.emit('dataChanged', 'threads');
   context.events.emit('dataChanged', 'cloudRequests');
+  // Last, because it throws on a full disk.
+  await truncateWal(context.database);
 }
 
 /** Null selects every document of the library, including later imports. */

@@ -3,6 +3,7 @@ import { buildPrompt, type PromptTemplate } from '@/lib/answering/prompts/build-
 import { fitPrompts } from '@/lib/answering/prompts/fit-prompts';
 import type { CloudConsentRequest } from '@/lib/answering/question-request';
 import { checkIfStopped, type AnswerRun } from '@/lib/answering/run/answer-run';
+import { listCitedDocumentIds } from '@/lib/answering/run/load-history';
 import { formatPromptText } from '@/lib/answering/token-budget';
 import { interpretReply } from '@/lib/answering/writing/interpret-reply';
 import type { WritingJob, WritingResult } from '@/lib/answering/writing/writing-job';
@@ -21,6 +22,8 @@ import { selectRoute, type RouteDecision } from './select-route';
 interface CloudPayload {
   template: PromptTemplate;
   passages: EvidencePassage[];
+  /** Of the passages, and of the earlier answers that the prompt repeats. */
+  documentIds: string[];
   prompt: Prompt;
   disclosure: CloudConsentRequest;
 }
@@ -79,11 +82,18 @@ async function createPayload(run: AnswerRun, job: WritingJob): Promise<CloudPayl
   const prompt = buildPrompt(template, passages);
   const sentText = formatPromptText(prompt);
   const disclosure = { passageCount: passages.length, characterCount: sentText.length, sentText };
-  return { template, passages, prompt, disclosure };
+  const documentIds = [
+    ...passages.map(({ documentId }) => documentId),
+    ...listCitedDocumentIds(job.evidence.history),
+  ];
+  return { template, passages, documentIds, prompt, disclosure };
 }
 
 /** Written before the request, so that the Privacy screen lists it even after a crash. */
-async function logRequest(run: AnswerRun, { passages, disclosure }: CloudPayload): Promise<void> {
+async function logRequest(
+  run: AnswerRun,
+  { documentIds, disclosure }: CloudPayload,
+): Promise<void> {
   const { database, events, services } = run.context;
   await database.runTransaction((transaction) =>
     insertCloudRequest(transaction, {
@@ -92,7 +102,7 @@ async function logRequest(run: AnswerRun, { passages, disclosure }: CloudPayload
       sentAt: services.clock.getCurrentDate().toISOString(),
       passageCount: disclosure.passageCount,
       characterCount: disclosure.characterCount,
-      documentIds: passages.map(({ documentId }) => documentId),
+      documentIds,
     }),
   );
   run.sentChars = disclosure.characterCount;

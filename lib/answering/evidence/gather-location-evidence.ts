@@ -3,6 +3,7 @@ import type { LocationRequest } from '@/lib/answering/requests/classified-reques
 import { findDocumentIdsByFormat } from '@/lib/answering/requests/find-named-documents';
 import type { Location } from '@/lib/answering/requests/parse-location';
 import type { AnswerRun } from '@/lib/answering/run/answer-run';
+import { listCitedDocumentIds } from '@/lib/answering/run/load-history';
 import { listChunkOutlines, type ChunkOutline } from '@/lib/database/chunk-repository';
 import type { LibraryDocument } from '@/lib/documents/document';
 import { rankSentences } from '@/lib/retrieval/rank-sentences';
@@ -41,7 +42,7 @@ function selectDocuments(run: AnswerRun, location: Location): LibraryDocument[] 
   const documents = run.searchableDocuments.filter((document) => getLength(document, location) > 0);
   const preferredIds = [
     findDocumentIdsByFormat(run.question, documents),
-    run.history.at(-1)?.sources.map(({ documentId }) => documentId) ?? [],
+    listCitedDocumentIds(run.history.slice(-1)),
   ];
   const preferred = preferredIds
     .map((ids) => documents.filter(({ id }) => ids.includes(id)))

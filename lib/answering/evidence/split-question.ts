@@ -3,7 +3,7 @@ import { fitTemplate } from '@/lib/answering/prompts/fit-prompts';
 import { MAX_SUB_QUESTION_COUNT } from '@/lib/answering/prompts/instructions';
 import type { AnswerRun } from '@/lib/answering/run/answer-run';
 import { generateText } from '@/lib/answering/run/generate-text';
-import type { Turn } from '@/lib/answering/run/load-history';
+import { listCitedDocumentIds, type Turn } from '@/lib/answering/run/load-history';
 
 const OUTPUT_TOKEN_COUNT = 128;
 const MAX_SUB_QUESTION_LENGTH = 200;
@@ -19,6 +19,7 @@ export async function splitQuestion(run: AnswerRun, history: Turn[]): Promise<st
   );
   if (freeTokenCount < 0) return [];
 
+  run.promptDocumentIds = listCitedDocumentIds(history);
   run.reportProgress({ stage: 'splitting' });
   const result = await generateText(run, { prompt: buildPrompt(template, []), maxOutputTokens });
   const subQuestions = result.kind === 'success' ? parseSubQuestions(result.value) : [];

@@ -4,14 +4,18 @@ import { gatherChosenEvidence } from '@/lib/answering/evidence/gather-chosen-evi
 import { gatherEvidence } from '@/lib/answering/evidence/gather-evidence';
 import { preventAggregation } from '@/lib/answering/evidence/prevent-aggregation';
 import { classifyRequest } from '@/lib/answering/requests/classify-request';
+import { isSmallTalk } from '@/lib/answering/requests/is-small-talk';
 import { writeAnswer } from '@/lib/answering/writing/write-answer';
 
 import { createDraft, type AnswerDraft } from './answer-draft';
 import type { AnswerRun } from './answer-run';
+import { listCitedDocumentIds } from './load-history';
 
 /** The pipeline: classify the question, gather its evidence, then abstain or write. */
 export async function draftAnswer(run: AnswerRun): Promise<AnswerDraft> {
   run.reportProgress({ stage: 'searching' });
+  if (isSmallTalk(run.question)) return createDraft({ abstentionReason: 'noQuestion' });
+
   const request = classifyRequest(run.question, run.selectedDocuments);
   if (request.documentIds.length > 0 && !run.chosenPassage) {
     run.searchableDocuments = run.searchableDocuments.filter(({ id }) =>
@@ -32,7 +36,9 @@ export async function draftAnswer(run: AnswerRun): Promise<AnswerDraft> {
     return createDraft({ abstentionReason: evidence.reason, passages: evidence.closestPassages });
   }
 
-  const sources = [...listPassages(evidence), ...evidence.history.flatMap((turn) => turn.sources)];
-  run.promptDocumentIds = sources.map(({ documentId }) => documentId);
+  run.promptDocumentIds = [
+    ...listPassages(evidence).map(({ documentId }) => documentId),
+    ...listCitedDocumentIds(evidence.history),
+  ];
   return writeAnswer(run, preventAggregation(evidence, run.question));
 }

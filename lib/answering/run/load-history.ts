@@ -1,4 +1,5 @@
 import { classifyFollowUp } from '@/lib/answering/requests/classify-follow-up';
+import { isSmallTalk } from '@/lib/answering/requests/is-small-talk';
 import { listPrecedingMessages } from '@/lib/database/message-repository';
 import type { SqlExecutor } from '@/lib/services/sqlite-driver';
 import { listSentences } from '@/lib/threads/answer-blocks';
@@ -34,9 +35,13 @@ export async function loadHistory(
     const question = messages[index - 1].text;
     if (answer.role !== 'assistant' || !citesOnly(answer, documentIds)) break;
     if (answer.citations.length > 0) turns.unshift(createTurn(question, answer));
-    if (classifyFollowUp(question) === 'standalone') break;
+    if (!isSmallTalk(question) && classifyFollowUp(question) === 'standalone') break;
   }
   return turns;
+}
+
+export function listCitedDocumentIds(turns: Turn[]): string[] {
+  return turns.flatMap(({ sources }) => sources.map(({ documentId }) => documentId));
 }
 
 function citesOnly(answer: AnswerMessage, documentIds: string[]): boolean {

@@ -129,3 +129,43 @@ it('makes no further model call after a source is deleted during the run', async
   expect(model.requests.map(({ kind }) => kind)).toEqual(['answer']);
   expect(citations).toEqual([{ label: 'S1', source: null }]);
 });
+
+describe('small talk', () => {
+  it.each(['thanks', 'OK, thank you so much! 👍', 'Hi! What can you do?'])(
+    'gets no answer from the files for "%s"',
+    async (message) => {
+      const { getAnswerTo } = await createChatAfter('What is the late fee?');
+
+      expect(await getAnswerTo(message)).toMatchObject({
+        abstention: { reason: 'noQuestion' },
+        route: 'none',
+      });
+    },
+  );
+
+  it('keeps the topic for the next follow-up', async () => {
+    const { getAnswerTo } = await createChatAfter('What is the late fee?');
+    await getAnswerTo('Great, thank you');
+
+    expect((await getAnswerTo('When does it start?')).text).toMatch(/^The late fee starts/);
+  });
+
+  it('does not hide a question in the same message', async () => {
+    const { getAnswerTo } = await createChat();
+
+    expect((await getAnswerTo('Hi, what is the late fee?')).text).toContain('$75.00');
+  });
+});
+
+it('sends no history to the split prompt once its document is deselected mid-run', async () => {
+  const { getAnswerTo, model, runtime, threadId } = await createChatAfter('What is the late fee?');
+  // The run reads the model status after it has listed the thread's documents.
+  jest.spyOn(model, 'getStatus').mockImplementationOnce(async () => {
+    await setThreadDocuments(runtime, threadId, []);
+    return 'ready';
+  });
+
+  await getAnswerTo('When does it start?', { mode: 'deepThink' });
+
+  expect(model.takeInputs()).toHaveLength(0);
+});
