@@ -1,7 +1,7 @@
 import { ExtractionError } from '@/lib/extraction/extraction-error';
 import { splitRun } from '@/lib/extraction/layout/split-run';
 import { getQuantile } from '@/lib/extraction/layout/statistics';
-import type { PageSize, TextRun } from '@/lib/extraction/layout/text-run';
+import type { PageContent, PageSize, TextRun } from '@/lib/extraction/layout/text-run';
 import { countCjkCharacters } from '@/lib/extraction/layout/writing-systems';
 import { normalizeWhitespace } from '@/lib/extraction/page-builder';
 import type {

@@ -1,5 +1,5 @@
 import { assertNotAborted } from '@/lib/async/abort';
-import { createTimeSlicer } from '@/lib/async/time-slicer';
+import { createTimeSlicer, type TimeSlicer } from '@/lib/async/time-slicer';
 import { ExtractionError } from '@/lib/extraction/extraction-error';
 import type { ExtractionRequest, ExtractionStep } from '@/lib/extraction/extractor';
 import { INPUT_LIMITS } from '@/lib/extraction/input-limits';
