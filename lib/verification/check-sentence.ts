@@ -1,4 +1,5 @@
 import type { LabeledPassage } from '@/lib/answer-text/labeled-passage';
+import { LIST_MARKER_PATTERN } from '@/lib/text/split-lines';
 
 import { alignClaim } from './alignment/align-claim';
 import type { Vocabulary } from './alignment/vocabulary';
@@ -27,8 +28,6 @@ export interface SentenceResult {
   evidence: Statement[];
 }
 
-const ENUMERATOR_PATTERN = /^\d{1,2}[.)] /;
-
 function checkPart(
   { text, passages, attribution }: AttributedText,
   vocabulary: Vocabulary,
@@ -44,7 +43,7 @@ function checkPart(
   const original = findExactCopy(text, statements);
   if (original) return { isCheckable: true, findings: [], coverage: 1, evidence: [original] };
 
-  const claim = parseSentence(text.replace(ENUMERATOR_PATTERN, ''));
+  const claim = parseSentence(text.replace(LIST_MARKER_PATTERN, ''));
   const alignment = alignClaim(claim, statements, vocabulary);
   const { coverage, evidence } = alignment;
   const isEnglishSource =

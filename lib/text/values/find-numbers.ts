@@ -1,12 +1,18 @@
 import { getMatchSpan, sliceSpan, type TextSpan } from '@/lib/text/text-span';
 
-import { isNumberWord, NUMBER_WORDS_PATTERN, parseNumeral, parseScale } from './parse-numeral';
+import {
+  isNumberWord,
+  NUMBER_WORDS_PATTERN,
+  parseExponent,
+  parseNumeral,
+  parseScale,
+} from './parse-numeral';
 import { getUnitDimension, parseUnit } from './units';
 import type { NumberValue } from './value';
 
 // A word is matched with its digits, so that "E1" and "AX-200" hold no number.
 const WORD_OR_DIGITS_PATTERN =
-  /[A-Z][A-Z\d]*-\d[\w.]*|[A-Za-zÀ-ɏ]+(?:\d[\w.]*)?|\d*[¼-¾]|[1-7]\/[2-8](?![\d/])|\d+(?:[.,]\d+)*|\B\.\d+/g;
+  /[A-Z][A-Z\d]*-\d[\w.]*|[A-Za-zÀ-ÖØ-öø-ɏ]+(?:\d[\w.]*)?|\d*[¼-¾]|[1-7]\/[2-8](?![\d/])|\d+(?:[.,]\d+)*|\B\.\d+/g;
 const NUMERAL_PATTERN =
   /^(?:(?:\d*|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.\d+)?|(?:\d+|\d{1,3}(?:\.\d{3})+),\d\d?|\d\/\d)$/;
 // A leading zero marks a code, and a double cannot tell numerals of over 15 digits apart.
@@ -19,6 +25,7 @@ const PREFIX_PATTERN =
 const PRECEDING_NUMBER_PATTERN = /[\d%] ?$/;
 const REPEATED_DIGITS_PATTERN = /^ \([$€£]?[\d.,]+(?:st|nd|rd|th)?(%)?\)/;
 const ORDINAL_SUFFIX_PATTERN = /^(?:st|nd|rd|th)\b/;
+const EXPONENT_PATTERN = /^[⁺⁻]?[⁰¹²³⁴-⁹]{1,2}/;
 const HALF_PATTERN = /^[ -]and[ -]a[ -]half\b/;
 const SCALE_PATTERN = /^[ -](thousand|million|billion|trillion)\b/i;
 const MONEY_SCALE_PATTERN = /^(k|m|bn?)\b/i;
@@ -87,6 +94,7 @@ function readNumber(text: string, numeralSpan: TextSpan): NumberValue | null {
   const percentSign = consumeSuffix(
     isInWords ? REPEATED_DIGITS_PATTERN : ORDINAL_SUFFIX_PATTERN,
   )?.[1];
+  const exponent = numeral === '10' ? consumeSuffix(EXPONENT_PATTERN)?.[0] : undefined;
   const fraction = consumeSuffix(HALF_PATTERN) ? 0.5 : 0;
   const scaleMatch =
     consumeSuffix(SCALE_PATTERN) ?? (currency ? consumeSuffix(MONEY_SCALE_PATTERN) : null);
@@ -101,7 +109,7 @@ function readNumber(text: string, numeralSpan: TextSpan): NumberValue | null {
   return {
     kind: 'number',
     amount: (parseNumeral(numeral) + fraction) * (isNegative ? -1 : 1),
-    scale: parseScale(scaleMatch?.[1] ?? ''),
+    scale: exponent ? 10 ** (parseExponent(exponent) - 1) : parseScale(scaleMatch?.[1] ?? ''),
     unit,
     numeralSpan,
     startOffset: startOffset - prefixLength,

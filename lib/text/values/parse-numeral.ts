@@ -45,6 +45,11 @@ export function parseScale(word: string): number {
   return SCALES_BY_WORD.get(word.trim().toLowerCase().replace(/s$/, '')) ?? 1;
 }
 
+/** Returns -9 for "⁻⁹". */
+export function parseExponent(superscript: string): number {
+  return Number(superscript.normalize('NFKD').replace('−', '-'));
+}
+
 /** Parses "1,850.00", "1.850,00", "3/4" or "one hundred twenty". */
 export function parseNumeral(numeral: string): number {
   if (/^[a-z]/i.test(numeral)) {

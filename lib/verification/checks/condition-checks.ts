@@ -6,21 +6,26 @@ import {
   type Statement,
   type Term,
 } from '@/lib/verification/parsing/statement';
-import { getWordKey, PARTY_PRONOUNS } from '@/lib/verification/parsing/word-relations';
+import { getWordKey, ONLY_KEY, PARTY_PRONOUNS } from '@/lib/verification/parsing/word-relations';
 import type { Finding } from '@/lib/verification/sentence-check';
 
 const MIN_CONDITION_SHARE = 0.5;
 const APPROVAL_KEY = getWordKey('approval');
 const PAST_TENSE_PATTERN = /\b(?:was|were|had|did|when (?:he|she))\b|, when\b/i;
-const COPULAS = ['is', 'are'];
+const RESTRICTED_SUBJECT_PATTERN =
+  /^(?:(?:[\w-]+ ){1,2}(?:who|that (?:is|are|has|have))|\w+s with)(?= )/;
+const PRESENT_COPULAS = ['is', 'are'];
 
 /** Returns the restrictions within a clause: "only in winter", "with approval", "for orders over $50". */
 function listRestrictions({ terms }: Clause): Term[][] {
   return terms.flatMap((term, index) => {
     const phrase = terms.filter(({ phraseIndex }) => phraseIndex === term.phraseIndex);
-    if (term.key === 'only') {
-      const restrictedIndex = (terms[index + 1] ?? term).phraseIndex;
-      return [terms.filter(({ phraseIndex }) => phraseIndex === restrictedIndex)];
+    if (term.key === ONLY_KEY) {
+      const restrictedTerm = terms[index + 1] ?? term;
+      // "only ten months" stresses a value and restricts nothing.
+      if (restrictedTerm.value && restrictedTerm.lead === ONLY_KEY) return [];
+      if (index === 0) return [[restrictedTerm]];
+      return [terms.filter(({ phraseIndex }) => phraseIndex === restrictedTerm.phraseIndex)];
     }
     if (term.key === APPROVAL_KEY && ['with', 'upon', 'after'].includes(phrase[0].lead))
       return [[term]];
@@ -31,6 +36,14 @@ function listRestrictions({ terms }: Clause): Term[][] {
       ? [[term]]
       : [];
   });
+}
+
+/** Returns "joined" for "Members who joined early get a locker", if `clause` has that subject. */
+function listSubjectRestrictions({ text }: Statement, clause: Clause): Term[][] {
+  const subject = RESTRICTED_SUBJECT_PATTERN.exec(text)?.[0];
+  if (!subject || clause.terms[0]?.startOffset >= subject.length) return [];
+  const terms = listSpecificTerms(clause.terms).filter((term) => term.startOffset > subject.length);
+  return [terms.slice(0, 1)];
 }
 
 /** Returns the conditions next to `clause` in its sentence, and those that open the sentence. */
@@ -51,17 +64,20 @@ function listConditions(statement: Statement, clause: Clause): Term[][] {
         : !['rather than', 'instead of'].includes(conditionWord ?? '');
     })
     .map(({ terms }) => terms.filter(({ key }) => !clause.terms.some((term) => term.key === key)));
-  return [...conditions, ...(isNarrative ? [] : listRestrictions(clause))]
+  const restrictions = isNarrative
+    ? []
+    : [...listRestrictions(clause), ...listSubjectRestrictions(statement, clause)];
+  return [...conditions, ...restrictions]
     .map((terms) =>
       terms.every((term) => term.isGeneric)
-        ? terms.filter(({ key }) => key !== 'only' && !PARTY_PRONOUNS.has(key))
+        ? terms.filter(({ key }) => key !== ONLY_KEY && !PARTY_PRONOUNS.has(key))
         : listSpecificTerms(terms),
     )
     .filter((terms) => terms.length > 0);
 }
 
 function definesValue({ terms }: Clause): boolean {
-  return terms.slice(1).some((term) => term.value && COPULAS.includes(term.lead));
+  return terms.slice(1).some((term) => term.value && PRESENT_COPULAS.includes(term.lead));
 }
 
 /** Finds a claim that states without a condition what the source states with one. */

@@ -49,12 +49,6 @@ export function checkModality({ claim, clausePairs }: Alignment): Finding | null
     if (claimClause.conditionWord || clause.conditionWord) return false;
     if (claimClause.isNegated || clause.isNegated)
       return clause.modality === 'advised' && claimClause.modality === 'required';
-    // "may only pay by check" is an obligation.
-    if (
-      claim.keys.has('only') !== statement.keys.has('only') &&
-      [claimClause, clause].some(({ modality }) => modality === 'required')
-    )
-      return false;
     if (clause.modality !== 'advised' && statesPrerequisite(claim, clause)) return false;
     return !COMPATIBLE_MODALITIES[clause.modality ?? 'none'].includes(claimClause.modality);
   });

@@ -86,6 +86,24 @@ export function checkInsertedItems({ claim, edits, missingTerms }: Alignment): F
   return createFinding('addedClaim', claim, insertedWord?.term ?? undefined);
 }
 
+/** Finds "the signed form" for "the form", when that word is the only change to a copied sentence. */
+export function checkInsertedModifier({ claim, edits, missingTerms }: Alignment): Finding | null {
+  const termEdits = edits.filter(({ added, removed }) =>
+    [...added, ...removed].some(({ term }) => term && !term.isGeneric),
+  );
+  if (termEdits.length !== 1 || termEdits[0].removed.length > 0) return null;
+  const modifier = listEditTerms(termEdits[0].added).find((term) => {
+    const nextTerm: Term | undefined = claim.terms[claim.terms.indexOf(term) + 1];
+    return (
+      missingTerms.includes(term) &&
+      nextTerm?.startOffset === term.endOffset + 1 &&
+      !nextTerm.value &&
+      !missingTerms.includes(nextTerm)
+    );
+  });
+  return createFinding('addedClaim', claim, modifier);
+}
+
 /** "cannot" and "may not" forbid as firmly as "must not". */
 function getModalStrength(words: Word[], { tokens }: ParsedSentence): number | undefined {
   if (words.length !== 1) return undefined;
@@ -101,6 +119,8 @@ export function checkEditedModals({ claim, evidence, edits }: Alignment): Findin
   const edit = edits.find(({ added, removed }) => {
     const addedStrength = getModalStrength(added, claim);
     const removedStrength = getModalStrength(removed, evidence[0]);
+    // "will" restates an obligation, but not a possibility.
+    if (added.length === 1 && added[0].token.word === 'will') return removedStrength === 0;
     return (
       addedStrength !== undefined &&
       removedStrength !== undefined &&

@@ -1,5 +1,5 @@
 import { scaleAmount } from '@/lib/text/values/value';
-import { alignClaim } from '@/lib/verification/alignment/align-claim';
+import { alignClaim, type Alignment } from '@/lib/verification/alignment/align-claim';
 import { getShare } from '@/lib/verification/alignment/align-clauses';
 import { getDimension } from '@/lib/verification/alignment/match-values';
 import type { Vocabulary } from '@/lib/verification/alignment/vocabulary';

@@ -30,7 +30,7 @@ const CAUSAL_CONNECTIVE_PATTERN = /\b(?:because|due to|as a result of|caused by)
 const CAUSAL_WORD_PATTERN =
   /\b(?:because|due to|owing to|thanks to|since|as|so|therefore|thus|hence|why|caus\w+|reasons?|result\w*|leads? to|led to|driven)\b/i;
 const QUALIFIERS = createWordSet(
-  `${COMPARING_WORDS} hourly daily weekly monthly quarterly yearly annually`,
+  `${COMPARING_WORDS} always hourly daily weekly monthly quarterly yearly annually`,
 );
 
 export function checkCoverage({

@@ -50,7 +50,8 @@ export function checkQuestionSubject(
 ): Finding | null {
   const head = listSpecificTerms(question.terms).find((term) => {
     const modifier = findModifier(question, term);
-    if (!source || !modifier?.isNoun) return false;
+    if (!source || !modifier?.isNoun || /['’]s$/.test(sliceSpan(question.text, modifier)))
+      return false;
     // A modifier that is related to its head, as in "penalty fee", is found with the head.
     const keys = [modifier.key, ...vocabulary.listRelatedKeys(modifier)];
     if (answerEvidence.some((statement) => keys.some((key) => mentionsKey(statement, key))))

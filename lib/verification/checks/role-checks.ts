@@ -67,6 +67,24 @@ function areDirectionsExchanged(first: SharedTerm, second: SharedTerm): boolean 
   );
 }
 
+/** True for "A got it from B" where the source says "A sent it to B". */
+function isTransferReversed(subject: SharedTerm, { claimTerm, sourceTerm }: SharedTerm): boolean {
+  return (
+    [subject.claimTerm, subject.sourceTerm].every((term) => term.lead === '') &&
+    [claimTerm.lead, sourceTerm.lead].sort().join() === 'from,to' &&
+    [claimTerm, sourceTerm].every((term) => (term.isName || term.isNoun) && !term.value)
+  );
+}
+
+/** True when a different one of the two terms follows "than" in the claim and in the source. */
+function isComparisonReversed(first: SharedTerm, second: SharedTerm): boolean {
+  return (
+    first.claimTerm.lead === 'than' &&
+    second.sourceTerm.lead === 'than' &&
+    second.claimTerm.startOffset < first.claimTerm.startOffset
+  );
+}
+
 /** True for "A was acquired by B" where the source says "A acquired B". */
 function isVoiceChanged(
   subject: SharedTerm,
@@ -117,6 +135,8 @@ export function checkRoles({ claim, evidence }: Alignment): Finding | null {
         listSpecificTerms([first.claimTerm, other.claimTerm]).length === 2 &&
         (areExchanged(first, other) ||
           areDirectionsExchanged(first, other) ||
+          isTransferReversed(first, other) ||
+          isComparisonReversed(first, other) ||
           isVoiceChanged(first, other, findVerb(other, sharedTerms)) ||
           isRecipientPromoted(first, other, findVerb(other, sharedTerms))),
     );

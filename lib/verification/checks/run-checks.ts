@@ -22,6 +22,7 @@ import {
   checkEditedNegation,
   checkEditedTerms,
   checkInsertedItems,
+  checkInsertedModifier,
 } from './near-copy-checks';
 import { checkAddedNegation, checkDeniedEvidence, checkNegation } from './negation-checks';
 import { checkDifferences, checkPartialValues } from './partial-value-checks';
@@ -80,6 +81,7 @@ const CHECKS = [
   checkAddedClaim,
   checkAddedListItem,
   checkInsertedItems,
+  checkInsertedModifier,
   checkAddedCause,
   checkAddedQualifier,
   checkCoverage,

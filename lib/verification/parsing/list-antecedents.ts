@@ -4,7 +4,7 @@ import type { Statement } from './statement';
 /** A pronoun that stands for the whole subject of its sentence. */
 export const OPENING_PRONOUN_PATTERN =
   /^(?:it|its|they|their|he|his|she|her|(?:this|these|that|those)(?= (?:is|are|was|were)\b))\b/i;
-export const OPENING_DEMONSTRATIVE_PATTERN = /^(?:this|these|that|those|such)\b/i;
+export const OPENING_DEMONSTRATIVE_PATTERN = /^(?:this|these|those|such)\b/i;
 
 /** "This fee" refers back only to a sentence that mentions a fee. "This Agreement" usually does not. */
 function refersTo({ text, terms: [noun] }: Statement, previous: Statement): boolean {

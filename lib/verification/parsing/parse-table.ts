@@ -105,9 +105,10 @@ export function parseTable(
   const introduction = headerRows.map((row) => row.text).join('\n') || null;
   const scale = readScale(`${tableHeader} ${passage.text}`);
 
+  const columnCount = Math.max(0, ...headerRows.map((row) => row.cells.length));
   // A header row with one filled cell is a caption of every column.
   const captionRows = headerRows.filter(
-    (row) => row.cells.length > 2 && row.cells.filter((cell) => cell.text).length === 1,
+    (row) => columnCount > 2 && row.cells.filter((cell) => cell.text).length === 1,
   );
   const tableTerms = [
     ...contextTerms,
@@ -115,7 +116,6 @@ export function parseTable(
       .flatMap((row) => (captionRows.includes(row) ? row.cells : [row.cells[0]]))
       .flatMap((cell) => cell.terms),
   ];
-  const columnCount = Math.max(0, ...headerRows.map((row) => row.cells.length));
   const columnRows = headerRows
     .filter((row) => !captionRows.includes(row))
     .map((row, index, { length }) =>

@@ -143,7 +143,7 @@ export function readTerms(tokens: Token[]): (Term | null)[] {
       startOffset,
       endOffset,
     };
-    lead = key;
+    lead = word.endsWith(' than') ? 'than' : key;
     return term;
   });
 }

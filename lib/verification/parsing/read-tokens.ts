@@ -27,6 +27,9 @@ const TOKEN_PATTERN = new RegExp(
 const ENUMERATOR_PATTERN = /^\(.+\)$|^[ei]\.[ge]\.$/;
 const NAME_PATTERN = /[\d¼-¾]|.[A-Z]/;
 const NEGATED_WORD_PATTERN = /^(can)not$|^(\w+)n['’]t$/;
+// These words mean "when" only at the start of a statement with a second clause.
+const OPENING_CONDITION_PATTERN =
+  /^(?:Should|Where|Once(?! (?:a|per|every|\w+ly)\b)) [^?,]+,[^?]+$/;
 const IRREGULAR_CONTRACTIONS = new Map(Object.entries({ ca: 'can', wo: 'will', sha: 'shall' }));
 
 const PHRASES = new Set(
@@ -104,5 +107,6 @@ export function readTokens(text: string): Token[] {
     }
     if (match.index >= valueEndOffset) tokens.push(...readWord(match, tokens[tokens.length - 1]));
   }
+  if (OPENING_CONDITION_PATTERN.test(text)) tokens[0] = createToken('when', tokens[0]);
   return mergePhrases(tokens);
 }

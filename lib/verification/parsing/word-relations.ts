@@ -35,6 +35,8 @@ export function createKeySet(wordList: string): ReadonlySet<string> {
   return new Set([...createWordSet(wordList)].map(getWordKey));
 }
 
+export const ONLY_KEY = getWordKey('only');
+
 /** The two sides of a policy or a letter. Unlike other pronouns, they are terms. */
 export const PARTY_PRONOUNS = createWordSet('we you');
 

@@ -35,6 +35,11 @@ describe('checks for text that a passage does not assert', () => {
       'The rent is ~~$900~~ $950.',
       'The rent is $950.',
     ],
+    [
+      'a lettered item of a list',
+      'Whereas:\n(B) The parties share data.',
+      '(B) The parties share data.',
+    ],
     ['a checked option', '☑ Pets are allowed\n☐ Smoking is allowed', 'Pets are allowed.'],
     [
       'an allegation stated as one',

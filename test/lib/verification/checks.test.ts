@@ -78,6 +78,22 @@ describe('checks on prose', () => {
     ['another address', 'Write to help@example.com for sales.', 'Write to sales@example.com.'],
     ['a weaker quantifier', 'Some items can be returned.', 'All items can be returned.'],
     ['the rest of a copied fragment', 'If rent is late, Tenant owes $75.', 'Tenant owes $75.'],
+    ['a trailing "only"', 'Smoking is permitted on the terrace only.', 'Smoking is permitted.'],
+    ['an opening "only"', 'Only residents may use the gym.', 'Anyone may use the gym.'],
+    ['a restricted subject', 'Members who joined early get a locker.', 'Members get a locker.'],
+    ['a condition after "once"', 'Once the fee is paid, the key is issued.', 'The key is issued.'],
+    ['a mere possibility', 'The drug can cause headaches.', 'The drug will cause headaches.'],
+    [
+      'a noun without the modifier',
+      'Return the form by June 3.',
+      'Return the signed form by June 3.',
+    ],
+    ['the opposite transfer', 'Acme paid $500 to Borel.', 'Acme received $500 from Borel.'],
+    [
+      'the opposite comparison',
+      'Steel is heavier than tin.',
+      'The report says tin is heavier than steel.',
+    ],
     ['the opposite particle', 'Turn the switch off first.', 'Turn the switch on first.'],
     ['a demand for both', 'Bring a passport and a visa.', 'Bring a passport or a visa.'],
     ['a value without a limit', 'Payment is due on June 3.', 'Payment is due after June 3.'],
@@ -209,6 +225,7 @@ Notice must be delivered by hand. Either party may terminate with 60 days' writt
 
   it.each([
     ['What is the deposit amount?', 'The security deposit is $1,800.'],
+    ["What is the apartment's deposit?", 'The security deposit is $1,800.'],
     ['Can I have a dog?', 'No. No animals are allowed.'],
     ['Are animals prohibited?', 'Yes. No animals are allowed.'],
     ['Can I send it by email?', 'No. Notice must be delivered by hand.'],

@@ -10,6 +10,7 @@ describe('checks on values', () => {
     ],
     ['part of a mixed fraction', 'Add 1 1/2 cups of flour.', 'Add 1/2 cups of flour.'],
     ['one digit group', 'The price is 12 500 €.', 'The price is 500 €.'],
+    ['another exponent', 'The rate is 3×10⁻⁹.', 'The rate is 3×10⁹.'],
     ['a dropped half', 'The term is two and a half years.', 'The term is two years.'],
     ['one branch of a formula', 'The fee is 5% or $50, whichever is greater.', 'The fee is $50.'],
     ['a difference stated as the result', 'Rent increased by $50.', 'Rent increased to $50.'],
