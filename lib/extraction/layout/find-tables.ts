@@ -10,6 +10,8 @@ const MAX_ROW_PITCH_EM = 4.5;
 const MAX_ROW_PITCH_RATIO = 2.1;
 const MIN_NEXT_TABLE_PITCH_RATIO = 1.4;
 const MAX_WRAP_PITCH_EM = 1.7;
+// The caption of the next table has more space above it.
+const MAX_GROUP_LABEL_PITCH_EM = 2.2;
 
 interface Section {
   isTable: boolean;
@@ -73,6 +75,18 @@ function isLargerText(row: Row, tableRow: Row): boolean {
   return row.fontSize > tableRow.fontSize && !hasSameFontSize(row, tableRow);
 }
 
+/** A short line that leads into a row of values, such as an order number, stays in the table. */
+function isGroupLabel(rows: Row[], index: number, tableRow: Row): boolean {
+  const [previous, row, next] = [rows[index - 1], rows[index], rows[index + 1]];
+  return (
+    next !== undefined &&
+    row.right < (tableRow.left + tableRow.right) / 2 &&
+    getPitchEm(previous, row) <= MAX_GROUP_LABEL_PITCH_EM &&
+    isTabular(rows, index + 1) &&
+    hasValues(next)
+  );
+}
+
 /** Returns the bounds of the table whose first tabular row is `rows[seedIndex]`. */
 function growTable(
   rows: Row[],
@@ -90,7 +104,9 @@ function growTable(
       tabularRows.push(row);
       endIndex = index + 1;
       if (row.fragments.length >= widestRow.fragments.length) widestRow = row;
-    } else if (crossesColumns(row, widestRow) || isLargerText(row, widestRow)) {
+    } else if (isLargerText(row, widestRow)) {
+      break;
+    } else if (crossesColumns(row, widestRow) && !isGroupLabel(rows, index, widestRow)) {
       break;
     }
   }

@@ -1,8 +1,12 @@
+import type { Box } from '@/lib/documents/page';
+import { getArea } from '@/lib/extraction/layout/boxes';
+import { getMaximum, sumValues } from '@/lib/extraction/layout/statistics';
+import type { TextRun } from '@/lib/extraction/layout/text-run';
+
 import { AnnotationMode, OPS, type PDFOperatorList, type PDFPageProxy } from './pdfjs';
 
 // A stamp with a five-line disclaimer covers under 4% of a page, and a full page of text over 20%.
 const MIN_BODY_TEXT_SHARE = 0.05;
-const MIN_FULL_TEXT_SHARE = 0.15;
 // Behind body text, a larger image is a background or the scan that the text was read from.
 const MAX_PASTED_SCAN_PAGE_SHARE = 0.7;
 // Beside digital text, a smaller image is a logo or a figure. Alone, it can be a scanned receipt.
@@ -60,20 +64,28 @@ function hasUndecodableText({ fnArray, argsArray }: PDFOperatorList): boolean {
   );
 }
 
-/**
- * True when the page draws something that could be text and that is not in its text content.
- * `textShare` is the share of the page that digital text covers.
- */
-export async function hasUnreadContent(page: PDFPageProxy, textShare: number): Promise<boolean> {
-  if (textShare >= MIN_FULL_TEXT_SHARE) return false;
+/** Returns the height of the tallest band without text, as a share of the page height. */
+function measureEmptyHeight(boxes: Box[]): number {
+  const tops = [0, ...boxes.map((box) => box.y), 1].sort((a, b) => a - b);
+  return getMaximum([...tops.keys()].slice(1), (index) => tops[index] - tops[index - 1]);
+}
+
+/** True when the page draws something that could be text and that is not among `runs`. */
+export async function hasUnreadContent(page: PDFPageProxy, runs: TextRun[]): Promise<boolean> {
+  // A diagonal watermark has a large bounding box, but it is not body text.
+  const boxes = runs.filter((run) => run.angle % 90 === 0).map((run) => run.box);
+  const hasBodyText = sumValues(boxes, getArea) >= MIN_BODY_TEXT_SHARE;
+  // The operator list costs more than the text, so a page without room for a scan skips it.
+  if (hasBodyText && measureEmptyHeight(boxes) < MIN_SCAN_PAGE_SHARE) return false;
+
   const operators = await page.getOperatorList({ annotationMode: AnnotationMode.DISABLE });
   const [left, bottom, right, top] = page.view;
   const imageShare = measureImageArea(operators) / ((right - left) * (top - bottom));
-  if (textShare >= MIN_BODY_TEXT_SHARE) {
+  if (hasBodyText) {
     return imageShare >= MIN_SCAN_PAGE_SHARE && imageShare <= MAX_PASTED_SCAN_PAGE_SHARE;
   }
   return (
-    imageShare >= (textShare > 0 ? MIN_SCAN_PAGE_SHARE : MIN_LONE_SCAN_PAGE_SHARE) ||
+    imageShare >= (runs.length > 0 ? MIN_SCAN_PAGE_SHARE : MIN_LONE_SCAN_PAGE_SHARE) ||
     countOutlineNumbers(operators) >= MIN_OUTLINE_NUMBER_COUNT ||
     hasUndecodableText(operators)
   );

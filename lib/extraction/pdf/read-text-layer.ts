@@ -1,5 +1,4 @@
 import type { TimeSlicer } from '@/lib/async/time-slicer';
-import { getArea } from '@/lib/extraction/layout/boxes';
 import { sumValues } from '@/lib/extraction/layout/statistics';
 import type { PageContent, TextRun } from '@/lib/extraction/layout/text-run';
 
@@ -54,12 +53,10 @@ export async function readTextLayer(page: PDFPageProxy, slicer: TimeSlicer): Pro
   await slicer.yieldIfDue();
   const garbledFonts = listGarbledFonts(allRuns);
   const runs = allRuns.filter((run) => !garbledFonts.includes(run.fontName));
-  // A diagonal watermark has a large bounding box, but it is not body text.
-  const textShare = sumValues(runs, (run) => (run.angle % 90 === 0 ? getArea(run.box) : 0));
   return {
     runs: runs.concat(await readAnnotationRuns(page, viewport, runs)),
     width: viewport.width,
     height: viewport.height,
-    needsOcr: garbledFonts.length > 0 || (await hasUnreadContent(page, textShare)),
+    needsOcr: garbledFonts.length > 0 || (await hasUnreadContent(page, runs)),
   };
 }

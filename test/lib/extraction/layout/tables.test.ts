@@ -191,3 +191,13 @@ test('starts a new table at a bold header below a table of one row', async () =>
     'Item | Price | Quantity',
   ]);
 });
+
+test('keeps the columns of the header below a group label', async () => {
+  const lines = await layOutText([
+    'Code    Item            Price     Discount     Amount',
+    'Order 858733 of May',
+    'A17     Monitor        156.20                  156.20',
+  ]);
+
+  expect(lines.at(-1)).toBe('A17 | Monitor | 156.20 |  | 156.20');
+});
