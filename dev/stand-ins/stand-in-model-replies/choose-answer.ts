@@ -3,7 +3,7 @@ import { listQuestionParts } from '@/lib/answering/requests/list-question-parts'
 import { listSubjectTerms } from '@/lib/answering/requests/request-words';
 import { hasRequestedValue, hasValueOfTerm } from '@/lib/answering/requests/requested-value';
 
-import { isResponsive, MIN_COVERAGE } from './is-responsive';
+import { isResponsive, LONG_QUESTION_TERM_COUNT, MIN_COVERAGE } from './is-responsive';
 import type { Candidate } from './list-candidates';
 import { coversTerm, matchCandidates, type Match } from './match-candidates';
 import type { ParsedPrompt } from './parse-prompt';
@@ -58,7 +58,8 @@ function getFileName({ candidate }: Match): string {
 /** True when `match` answers as well as `best`, or gives another file's value for the same thing. */
 function isAlternative(question: string, match: Match, best: Match): boolean {
   const terms = listSubjectTerms(question);
-  if (terms.some((term) => coversTerm(best, term) && !coversTerm(match, term))) return false;
+  const lacksTerm = terms.some((term) => coversTerm(best, term) && !coversTerm(match, term));
+  if (lacksTerm && terms.length < LONG_QUESTION_TERM_COUNT) return false;
   if (getFileName(match) === getFileName(best)) {
     return match.score >= best.score * CLOSE_SCORE_SHARE;
   }

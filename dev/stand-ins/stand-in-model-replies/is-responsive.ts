@@ -7,8 +7,8 @@ import { coversTerm, hasTermInPassage, type Match } from './match-candidates';
 
 export const MIN_COVERAGE = 0.3;
 // A short question is often in the user's own words. A longer one repeats those of the document.
-const LONG_QUESTION_TERM_COUNT = 4;
-const MIN_PASSAGE_COVERAGE = 0.6;
+export const LONG_QUESTION_TERM_COUNT = 4;
+const MIN_PASSAGE_COVERAGE = 0.55;
 const MAX_REQUIRED_PHRASE_LENGTH = 3;
 
 /** Captures what follows the determiner in "What is the pet deposit?" or "the quiet hours". */

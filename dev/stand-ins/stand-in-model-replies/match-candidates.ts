@@ -33,7 +33,8 @@ const PHRASE_BONUS = 0.15;
 const SUBJECT_BONUS = 0.25;
 const HEADING_BONUS = 0.15;
 const VALUE_BONUS = 0.35;
-const NAMED_VALUE_BONUS = 0.35;
+// Also divided by the term count, because one term of many may not be the subject.
+const NAMED_VALUE_BONUS = 0.6;
 const RANK_PENALTY = 0.03;
 // Equal prefixes stand in for a stemmer in other languages.
 const PREFIX_LENGTH = 7;
@@ -145,7 +146,7 @@ function sumBonuses(
   const rowTerms = tokenizeText(cells[0]?.value ?? '').filter((term) => !isNumber(term));
   const isNamedRow = rowTerms.length > 0 && rowTerms.every((term) => terms.includes(term));
   return (
-    (hasValueOfTerm(terms, text) ? NAMED_VALUE_BONUS : 0) +
+    (hasValueOfTerm(terms, text) ? NAMED_VALUE_BONUS / terms.length : 0) +
     (isNamedRow ? ROW_NAME_BONUS : 0) +
     (isSubject ? SUBJECT_BONUS / terms.length : 0) +
     (hasPhrase ? PHRASE_BONUS : 0) +
