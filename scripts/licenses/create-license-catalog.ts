@@ -56,6 +56,12 @@ const EMBEDDED_WORKS: (WorkSummary & { textPath: string })[] = [
     attribution: 'Mozilla · Apache-2.0',
     textPath: `${TEXT_DIRECTORY}/apache-2.0.txt`,
   },
+  {
+    name: 'CMap Resources',
+    category: 'parser',
+    attribution: 'Adobe · BSD-3-Clause',
+    textPath: 'node_modules/pdfjs-dist/cmaps/LICENSE',
+  },
 ];
 
 export function createLicenseCatalog(): LicenseCatalog {
