@@ -29,13 +29,17 @@ export async function loadHistory(
 ): Promise<Turn[]> {
   const storedMessages = await listPrecedingMessages(executor, questionMessage, 2 * MAX_TURN_COUNT);
   const messages = await resolveMessages(executor, storedMessages);
+  const isContinuation = classifyFollowUp(questionMessage.text) === 'continuation';
   const turns: Turn[] = [];
   for (let index = messages.length - 1; index > 0; index -= 2) {
     const answer = messages[index];
     const question = messages[index - 1].text;
     if (answer.role !== 'assistant' || !citesOnly(answer, documentIds)) break;
+    if (isSmallTalk(question)) continue;
+    // "Why?" after an abstention does not refer to the answer before it.
+    if (isContinuation && answer.abstention && turns.length === 0) break;
     if (answer.citations.length > 0) turns.unshift(createTurn(question, answer));
-    if (!isSmallTalk(question) && classifyFollowUp(question) === 'standalone') break;
+    if (classifyFollowUp(question) === 'standalone') break;
   }
   return turns;
 }

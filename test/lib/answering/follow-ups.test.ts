@@ -169,3 +169,10 @@ it('sends no history to the split prompt once its document is deselected mid-run
 
   expect(model.takeInputs()).toHaveLength(0);
 });
+
+it('does not continue an earlier answer after an abstention', async () => {
+  const { getAnswerTo } = await createChatAfter('What is the late fee?');
+  await getAnswerTo('What about volcanoes?');
+
+  expect((await getAnswerTo('Why?')).abstention).not.toBeNull();
+});
