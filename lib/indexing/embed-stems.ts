@@ -1,6 +1,6 @@
 import { UNKNOWN_STEM_ENTRY, WORD_VECTOR_LENGTH, type StemEntry } from '@/lib/lexicon/lexicon';
 import {
-  addScaledVector,
+  addScaledVectors,
   computeDotProduct,
   QUANTIZATION_SCALE,
   quantizeVector,
@@ -32,12 +32,18 @@ export function embedStems(
   entries: Map<string, StemEntry>,
 ): QuantizedVector {
   const sum = new Float32Array(EMBEDDING_LENGTH);
+  const wordVectors: QuantizedVector[] = [];
+  const factors: number[] = [];
   stemWeights.forEach((stemWeight, stem) => {
     const { stemRank, vector } = entries.get(stem) ?? UNKNOWN_STEM_ENTRY;
     const weight = stemWeight * Math.log(1 + stemRank / COMMON_WORD_RANK);
-    if (vector) addScaledVector(sum, vector, weight * WORD_VECTOR_FACTOR);
+    if (vector) {
+      wordVectors.push(vector);
+      factors.push(weight * WORD_VECTOR_FACTOR);
+    }
     addHashedVector(sum, stem, vector ? weight * HASH_FACTOR : weight);
   });
+  addScaledVectors(sum, wordVectors, factors);
   return quantizeVector(sum);
 }
 

@@ -1,5 +1,7 @@
 import { stem } from 'porter2';
 
+import { setCacheEntry } from '@/lib/lexicon/set-cache-entry';
+
 import { removeStopWords } from './stop-words';
 
 export { isStopWord } from './stop-words';
@@ -18,7 +20,6 @@ const CJK_START = /^[\u3040-\u30ff\u3400-\u9fff]/;
 const LATIN_WORD = /^[a-z]+$/;
 const ZERO_FRACTION = /\.0+$/;
 
-const MAX_CACHED_STEM_COUNT = 30_000;
 const stemCache = new Map<string, string>();
 
 /** Folds letter case, accents, compatibility forms and the micro prefix: "25 µA" becomes "25 ua". */
@@ -45,9 +46,8 @@ export function splitWords(text: string): string[] {
 export function stemWord(word: string): string {
   let wordStem = stemCache.get(word);
   if (wordStem === undefined) {
-    if (stemCache.size >= MAX_CACHED_STEM_COUNT) stemCache.clear();
     wordStem = LATIN_WORD.test(word) ? stem(word) : word.replace(ZERO_FRACTION, '');
-    stemCache.set(word, wordStem);
+    setCacheEntry(stemCache, word, wordStem);
   }
   return wordStem;
 }

@@ -1,5 +1,4 @@
-// Holds the vocabulary of a long book in about 5 MB.
-const MAX_CACHED_ENTRY_COUNT = 16_000;
+import { setCacheEntry } from './set-cache-entry';
 
 export type Lookup<Value> = (keys: Iterable<string>) => Promise<Map<string, Value>>;
 
@@ -22,8 +21,7 @@ export function createCachedLookup<Value>(
     const selectedValues = await selectValues(uncachedKeys);
     for (const key of uncachedKeys) {
       const value = selectedValues.get(key) ?? defaultValue;
-      if (cache.size >= MAX_CACHED_ENTRY_COUNT) cache.clear();
-      cache.set(key, value);
+      setCacheEntry(cache, key, value);
       values.set(key, value);
     }
     return values;

@@ -21,6 +21,27 @@ export function addScaledVector(
   for (let index = 0; index < length; index++) target[index] += factor * addend[index];
 }
 
+/**
+ * Adds `factors[i]` × `addends[i]` to `target` for every `i`. The addends must be of equal length.
+ * Element access dominates on Hermes, so four addends per pass take 40% of the time of one per pass.
+ */
+export function addScaledVectors(
+  target: Float32Array,
+  addends: ArrayLike<number>[],
+  factors: number[],
+): void {
+  let row = 0;
+  for (; row + 4 <= addends.length; row += 4) {
+    const [a, b, c, d] = [addends[row], addends[row + 1], addends[row + 2], addends[row + 3]];
+    const [p, q, r, s] = [factors[row], factors[row + 1], factors[row + 2], factors[row + 3]];
+    const { length } = a;
+    for (let index = 0; index < length; index++) {
+      target[index] += p * a[index] + q * b[index] + r * c[index] + s * d[index];
+    }
+  }
+  for (; row < addends.length; row++) addScaledVector(target, addends[row], factors[row]);
+}
+
 /** Returns the unit vector in the direction of `vector`. The zero vector stays zero. */
 export function normalizeVector(vector: ArrayLike<number>): Float32Array {
   const unitVector = new Float32Array(vector.length);
