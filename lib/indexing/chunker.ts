@@ -26,14 +26,14 @@ export function createChunker(): Chunker {
     openUnits = carriedUnits;
   }
 
-  function breakIfNeeded(previous: TextUnit, next: TextUnit): void {
+  function completeChunkAtBoundary(previous: TextUnit, next: TextUnit): void {
     if (next.pageNumber !== previous.pageNumber) {
       completeChunk(continuesSentence(previous, next) ? [...openUnits, next] : openUnits);
     } else if (previous.line.kind === 'tableRow' && next.line.kind === 'heading') {
       // A chunk has one `heading`, which names the sheet that all of its rows are on.
       completeChunk(openUnits);
-    } else if (!hasRoomFor(openUnits, next)) {
-      if (previous.line.kind === 'heading' && hasRoomFor([previous], next)) {
+    } else if (!canAppendUnit(openUnits, next)) {
+      if (previous.line.kind === 'heading' && canAppendUnit([previous], next)) {
         completeChunk(openUnits.slice(0, -1), [previous]);
       } else {
         completeChunk(openUnits, selectOverlap(openUnits, next));
@@ -44,7 +44,7 @@ export function createChunker(): Chunker {
   return {
     addPage(page) {
       for (const unit of readUnits(page)) {
-        if (openUnits.length > 0) breakIfNeeded(openUnits[openUnits.length - 1], unit);
+        if (openUnits.length > 0) completeChunkAtBoundary(openUnits[openUnits.length - 1], unit);
         openUnits.push(unit);
       }
       return completedChunks.splice(0);
@@ -64,7 +64,7 @@ function continuesSentence(previous: TextUnit, next: TextUnit): boolean {
 }
 
 /** True when adding `next` brings the chunk closer to the target length. */
-function hasRoomFor([first]: TextUnit[], next: TextUnit): boolean {
+function canAppendUnit([first]: TextUnit[], next: TextUnit): boolean {
   const length = next.endOffset - first.startOffset;
   return length <= MAX_CHUNK_LENGTH && length - next.text.length / 2 <= TARGET_CHUNK_LENGTH;
 }
@@ -78,7 +78,7 @@ function selectOverlap(units: TextUnit[], next: TextUnit): TextUnit[] {
     .filter(
       (unit) =>
         endOffset - unit.startOffset - unit.text.length / 2 <= TARGET_OVERLAP_LENGTH &&
-        hasRoomFor([unit], next),
+        canAppendUnit([unit], next),
     );
 }
 

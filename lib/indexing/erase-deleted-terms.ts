@@ -9,8 +9,8 @@ const MAX_REFILLED_BLOCK_COUNT = 16;
 /**
  * FTS5 deletes a token by writing a marker that repeats it. One `optimize` drops the markers only
  * if the segments lie on different levels. After it there is a single segment, so deleting a dummy
- * row adds one on another level, and a second `optimize` drops them all. In a tiny index FTS5 would move
- * both to one level, so that is refilled instead, which at scale would take several times longer.
+ * row adds one on another level, and a second `optimize` drops them all. In a tiny index FTS5 would
+ * move both to one level, so that is refilled instead. At scale a refill is several times slower.
  */
 export async function eraseDeletedTerms(
   transaction: SqlExecutor,
@@ -23,11 +23,11 @@ export async function eraseDeletedTerms(
     ${optimizeSql}
   `);
 
-  const size = await selectFirstRow<{ blockCount: number }>(
+  const totals = await selectFirstRow<{ blockCount: number }>(
     transaction,
     `SELECT count(*) AS blockCount FROM ${indexTable}_data`,
   );
-  if (size && size.blockCount > MAX_REFILLED_BLOCK_COUNT) {
+  if (totals && totals.blockCount > MAX_REFILLED_BLOCK_COUNT) {
     await transaction.executeScript(`
       INSERT INTO ${indexTable} (${indexTable}, rowid, tokens) VALUES ('delete', 0, 'x');
       ${optimizeSql}

@@ -14,14 +14,14 @@ export function splitIntoUnits(pageText: string, line: Line): TextSpan[] {
   const lineText = sliceSpan(pageText, line);
   if (line.kind === 'runningHeader' || lineText.trim() === '') return [];
   if (line.kind === 'tableHeader' || line.kind === 'tableRow') return [line];
-  if (line.kind !== 'paragraph') return splitIfOversized(pageText, line);
+  if (line.kind !== 'paragraph') return splitOversizedSpan(pageText, line);
   return splitSentences(lineText).flatMap((sentence) =>
-    splitIfOversized(pageText, shiftSpan(sentence, line.startOffset)),
+    splitOversizedSpan(pageText, shiftSpan(sentence, line.startOffset)),
   );
 }
 
 /** Cuts a span that is longer than a chunk into pieces that are short enough to be an overlap. */
-function splitIfOversized(text: string, span: TextSpan): TextSpan[] {
+function splitOversizedSpan(text: string, span: TextSpan): TextSpan[] {
   if (span.endOffset - span.startOffset <= TARGET_CHUNK_LENGTH) return [span];
 
   const pieces: TextSpan[] = [];
