@@ -1,8 +1,9 @@
 import { execFile } from 'node:child_process';
-import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
+
+import { runInTemporaryDirectory } from '@/scripts/support/run-in-temporary-directory';
 
 import { INPUT_GLOBAL_NAME, RESULT_MARKER, serializeAsAscii } from './hermes-protocol';
 
@@ -60,9 +61,8 @@ function createPrelude(input: unknown): string {
 }
 
 /** Bundles `entryPath`, runs it on the standalone Hermes VM and returns the entry's result. */
-export async function runOnHermes<Output>({ entryPath, input }: HermesRun): Promise<Output> {
-  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'ibid-hermes-'));
-  try {
+export function runOnHermes<Output>({ entryPath, input }: HermesRun): Promise<Output> {
+  return runInTemporaryDirectory(async (outputDirectory) => {
     const bundlePath = path.join(outputDirectory, 'bundle.js');
     const bundle = await bundleEntry(entryPath, bundlePath);
     await writeFile(bundlePath, `${createPrelude(input)}\n${bundle}`);
@@ -72,7 +72,5 @@ export async function runOnHermes<Output>({ entryPath, input }: HermesRun): Prom
     const resultLine = stdout.split('\n').find((line) => line.startsWith(RESULT_MARKER));
     if (!resultLine) throw new Error(`entryPath ${entryPath} printed no result:\n${stdout}`);
     return JSON.parse(resultLine.slice(RESULT_MARKER.length));
-  } finally {
-    await rm(outputDirectory, { recursive: true, force: true });
-  }
+  });
 }
