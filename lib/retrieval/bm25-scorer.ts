@@ -28,6 +28,7 @@ export function createBm25Scorer(
   const averageLength = statistics.tokenCount / statistics.textCount;
   return (tokens) => {
     const matches = findMatches(tokens, valuesByToken);
+    if (matches.length === 0) return 0;
     return (
       (1 - WINDOW_SHARE) * scoreFrequencies(matches, tokens.length / averageLength) +
       WINDOW_SHARE * scoreBestWindow(matches) +
@@ -84,7 +85,10 @@ function scoreBestWindow(matches: Match[]): number {
   let endIndex = 0;
   matches.forEach(({ position }, startIndex) => {
     const endPosition = position + WINDOW_TOKEN_COUNT;
+    const previousEndIndex = endIndex;
     while (endIndex < matches.length && matches[endIndex].position < endPosition) endIndex++;
+    // A window that gains no match is part of the previous one, and cannot score higher.
+    if (endIndex === previousEndIndex) return;
     const score = sumBestPerTerm(matches.slice(startIndex, endIndex), ({ value }) => value);
     bestScore = Math.max(bestScore, score);
   });
@@ -103,5 +107,7 @@ function sumBestPerTerm(matches: Match[], scoreToken: (tokenValue: TokenValue) =
     const { term } = tokenValue;
     bestScores.set(term, Math.max(bestScores.get(term) ?? 0, scoreToken(tokenValue)));
   }
-  return [...bestScores.values()].reduce((sum, score) => sum + score, 0);
+  let sum = 0;
+  bestScores.forEach((score) => (sum += score));
+  return sum;
 }
