@@ -1,5 +1,5 @@
 import { useVideoPlayer, VideoView, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
-import { useEffect, useRef, useSyncExternalStore, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
@@ -23,16 +23,19 @@ export function RecordingView({
   fileUri: string;
 }): ReactElement {
   const player = useVideoPlayer(fileUri);
-  const status = usePlayerStatus(player);
-  const hasPreparedRef = useRef(false);
+  const [hasFailed, setHasFailed] = useState(false);
   const startSec = source.timeRange?.startSec ?? 0;
 
   // A seek is reliable only once the file has loaded. Later seeks report `readyToPlay` again.
   useEffect(() => {
-    if (status !== 'readyToPlay' || hasPreparedRef.current) return;
-    hasPreparedRef.current = true;
-    preparePlayer(player, startSec);
-  }, [player, status, startSec]);
+    let isPrepared = false;
+    return subscribeToStatus(player, (status) => {
+      setHasFailed(status === 'error');
+      if (status !== 'readyToPlay' || isPrepared) return;
+      isPrepared = true;
+      preparePlayer(player, startSec);
+    });
+  }, [player, startSec]);
 
   return (
     <>
@@ -44,7 +47,7 @@ export function RecordingView({
             nativeControls={false}
             style={source.document.format === 'video' ? styles.video : styles.hidden}
           />
-          {status === 'error' ? (
+          {hasFailed ? (
             <Notice
               tone="warning"
               icon="volume-off"
@@ -65,15 +68,14 @@ export function RecordingView({
   );
 }
 
-/** Reads the status after subscribing, since a local file can load before the first effect runs. */
-function usePlayerStatus(player: VideoPlayer): VideoPlayerStatus {
-  return useSyncExternalStore(
-    (onChange) => {
-      const subscription = player.addListener('statusChange', onChange);
-      return () => subscription.remove();
-    },
-    () => player.status,
-  );
+/** Also reports the current status, since a local file can load before the first effect runs. */
+function subscribeToStatus(
+  player: VideoPlayer,
+  listener: (status: VideoPlayerStatus) => void,
+): () => void {
+  const subscription = player.addListener('statusChange', ({ status }) => listener(status));
+  listener(player.status);
+  return () => subscription.remove();
 }
 
 function preparePlayer(player: VideoPlayer, startSec: number): void {
