@@ -1,11 +1,10 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { createNodeSqliteDriver } from '@/dev/node/node-sqlite-driver';
 import { openLexicon, type Lexicon } from '@/lib/lexicon/lexicon';
 import { isSupported } from '@/lib/verification/check-sentence';
 import type { EvaluationOptions } from '@/scripts/evaluate';
+import { runInTemporaryDirectory } from '@/scripts/support/run-in-temporary-directory';
 import { UsageError } from '@/scripts/support/run-script';
 
 import { checkRow } from './verification/check-row';
@@ -63,13 +62,13 @@ async function evaluateFile(
 }
 
 export async function evaluateVerification(options: EvaluationOptions): Promise<void> {
-  const databaseDirectory = await mkdtemp(path.join(tmpdir(), 'ibid-'));
-  const lexicon = await openLexicon(createNodeSqliteDriver(databaseDirectory));
-  try {
-    for (const filePath of options.inputPaths)
-      await evaluateFile(lexicon, filePath, options.shouldPrintJson);
-  } finally {
-    await lexicon.closeConnection();
-    await rm(databaseDirectory, { recursive: true, force: true });
-  }
+  await runInTemporaryDirectory(async (databaseDirectory) => {
+    const lexicon = await openLexicon(createNodeSqliteDriver(databaseDirectory));
+    try {
+      for (const filePath of options.inputPaths)
+        await evaluateFile(lexicon, filePath, options.shouldPrintJson);
+    } finally {
+      await lexicon.closeConnection();
+    }
+  });
 }
