@@ -4,6 +4,7 @@ import { isTableRow, LIST_MARKER_PATTERN } from '@/lib/text/split-lines';
 import { splitSentences } from '@/lib/text/split-sentences';
 import { sliceSpan, type TextSpan } from '@/lib/text/text-span';
 
+import { applyIntroduction, introducesList, isUnmarkedItem, startsNextSection } from './list-items';
 import { maskInactiveText } from './mask-inactive-text';
 import { parseSentence } from './parse-sentence';
 import { parseTable } from './parse-table';
@@ -30,20 +31,6 @@ export function getFileTitle(fileName: string): string {
 function isTitle(text: string): boolean {
   const maxWordCount = /[.!?]$/.test(text) ? MAX_RUN_IN_TITLE_WORD_COUNT : MAX_TITLE_WORD_COUNT;
   return text.split(' ').length <= maxWordCount && !/: \W?\d/.test(text);
-}
-
-/** An item under "Tenant shall not:" is negated and required like its introduction. */
-function applyIntroduction(item: ParsedSentence, introduction: ParsedSentence): ParsedSentence {
-  const mainClause = introduction.clauses.filter((clause) => !clause.conditionWord).pop();
-  const clauses = item.clauses.map((clause) =>
-    !mainClause || clause.conditionWord || clause.isNegated || clause.modality
-      ? clause
-      : { ...clause, isNegated: mainClause.isNegated, modality: mainClause.modality },
-  );
-  return {
-    ...item,
-    clauses: [...clauses, ...introduction.clauses.filter((clause) => clause.conditionWord)],
-  };
 }
 
 /** A title such as "Not covered" introduces its list even without a colon. "No pets" is a rule itself. */
@@ -82,6 +69,8 @@ function readStatements(passage: LabeledPassage): Statement[] {
   let titleTerms: Term[] = [];
   let introduction = selectNegated(parseSentence(passage.heading ?? ''));
   let unassertedTitle = introduction;
+  // Outlives the later sentences of a marked item, so that the list resumes at the next marker.
+  let markedLineIntroduction: ParsedSentence | null = null;
   let rowSpans: TextSpan[] = [];
 
   function addTable(): void {
@@ -92,17 +81,32 @@ function readStatements(passage: LabeledPassage): Statement[] {
     rowSpans = [];
   }
 
+  /** Sets `introduction` to the one that applies to `sentence`, or to null outside a list. */
+  function updateIntroduction(sentence: ParsedSentence, span: TextSpan): void {
+    const rawText = sliceSpan(passageText, span);
+    const hasMarker = rawText !== sentence.text;
+    const previous: Statement | undefined = statements[statements.length - 1];
+    const separator = passageText.slice(previous?.span.endOffset, span.startOffset);
+    if (hasMarker) introduction ??= markedLineIntroduction;
+    const firstItem = statements.find((item) => item.introduction === introduction?.text);
+    const position = {
+      isFirstItem: previous?.text === introduction?.text,
+      followsUnmarkedLine: separator === '\n' && !markedLineIntroduction,
+    };
+    const isListItem = hasMarker
+      ? !startsNextSection(rawText, sliceSpan(passageText, firstItem?.span ?? span))
+      : introduction !== null && isUnmarkedItem(sentence, introduction, position);
+    if (!isListItem || sentence.text.endsWith(':')) introduction = null;
+    if (hasMarker) markedLineIntroduction = introduction;
+    else if (separator.includes('\n')) markedLineIntroduction = null;
+  }
+
   function addSentence(span: TextSpan): void {
     const rawText = sliceSpan(passageText, span);
     const text = rawText.replace(LIST_MARKER_PATTERN, '');
-    // After a colon, an item needs no marker. Only the first such item may end like a sentence.
-    const isFirstItem = statements[statements.length - 1]?.text === introduction?.text;
-    const isListItem =
-      text !== rawText ||
-      (/[:：]$/.test(introduction?.text ?? '') && (isFirstItem || !/[.!?。]$/.test(text)));
-    if (!isListItem || text.endsWith(':')) introduction = null;
-
     const parsedSentence = parseSentence(text);
+    updateIntroduction(parsedSentence, span);
+
     const isQuestion = QUESTION_END_PATTERN.test(text);
     const startsSection =
       isQuestion || (!introduction && !rawText.startsWith('•') && isTitle(text));
@@ -130,7 +134,7 @@ function readStatements(passage: LabeledPassage): Statement[] {
         !introduction && isTruncated(rawText, passage, statements[statements.length - 1]),
       cell: null,
     });
-    if (/[:：]$/.test(text)) introduction = sentence;
+    if (introducesList(sentence)) introduction = sentence;
     else if (startsSection && !isQuestion && text === rawText)
       introduction = selectNegated(sentence);
   }

@@ -10,7 +10,7 @@ import { createKeySet, GENERIC_KEYS, getWordKey, PARTY_PRONOUNS } from './word-r
 // "The maximum weight of a checked bag is 23 kg".
 const MAX_LIMIT_DISTANCE = 10;
 const LIMIT_NOUNS = createWordSet('minimum min maximum max limit limits cap capped');
-const BOUND_GAP_WORDS = createWordSet('the a an of age about approximately every');
+const BOUND_GAP_WORDS = createWordSet('the a an of age about approximately every first next last');
 const PREPOSITIONAL_BOUNDS = createWordSet('by until within');
 const RATE_WORDS = createWordSet('per a an each every');
 export const PERIOD_KEYS = createKeySet('second minute hour day night week month quarter year');

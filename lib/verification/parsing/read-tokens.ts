@@ -30,6 +30,9 @@ const NEGATED_WORD_PATTERN = /^(can)not$|^(\w+)n['’]t$/;
 // These words mean "when" only at the start of a statement with a second clause.
 const OPENING_CONDITION_PATTERN =
   /^(?:Should|Where|Once(?! (?:a|per|every|\w+ly)\b)) [^?,]+,[^?]+$/;
+// Inside a sentence or alone in a cell, these are names: "Plan A", "the US", "the Plus plan".
+const FUNCTION_WORD_NAMES = ['A', 'US', 'U.S.', 'IT', 'Plus'];
+const LIST_START_PATTERN = /: |\([ai]\)/;
 const IRREGULAR_CONTRACTIONS = new Map(Object.entries({ ca: 'can', wo: 'will', sha: 'shall' }));
 
 const PHRASES = new Set(
@@ -66,8 +69,7 @@ function readWord(match: RegExpExecArray, previousToken: Token | undefined): Tok
   const isInitial = !previousToken || previousToken.word === ':' || previousToken.word === '.';
   const isName = NAME_PATTERN.test(text) || (!isInitial && text[0] !== text[0].toLowerCase());
   const token = createToken(word.replace(/['’].*|-|\.(?!\d)/g, ''), span, isName);
-  // "Plan A" and "the US" hold no article or pronoun.
-  if (isName && ['A', 'US', 'U.S.', 'IT'].includes(text)) token.role = null;
+  if (FUNCTION_WORD_NAMES.includes(text) && (isName || text === match.input)) token.role = null;
   return [token];
 }
 
@@ -94,6 +96,22 @@ function mergePhrases(tokens: Token[]): Token[] {
   return mergedTokens;
 }
 
+/** In "shall not: smoke; keep pets", a semicolon separates items, so the negation applies to each. */
+function markNegatedList(tokens: Token[], text: string): Token[] {
+  const listOffset = text.search(LIST_START_PATTERN);
+  const isNegated = tokens.some(
+    ({ role, startOffset }) =>
+      startOffset < listOffset && (role === 'negation' || role === 'prohibition'),
+  );
+  // A second colon or a capitalized word starts a statement of its own.
+  if (!isNegated || text.includes(': ', listOffset + 1)) return tokens;
+  return tokens.map((token, index) => {
+    const separatesItems =
+      token.word === ';' && token.startOffset > listOffset && !tokens[index + 1]?.isName;
+    return separatesItems ? createToken(',', token) : token;
+  });
+}
+
 export function readTokens(text: string): Token[] {
   const values = findValues(text);
   const tokens: Token[] = [];
@@ -108,5 +126,5 @@ export function readTokens(text: string): Token[] {
     if (match.index >= valueEndOffset) tokens.push(...readWord(match, tokens[tokens.length - 1]));
   }
   if (OPENING_CONDITION_PATTERN.test(text)) tokens[0] = createToken('when', tokens[0]);
-  return mergePhrases(tokens);
+  return markNegatedList(mergePhrases(tokens), text);
 }

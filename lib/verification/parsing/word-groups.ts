@@ -52,7 +52,7 @@ export const OPPOSITE_WORDS = `
   north northern / south southern / east eastern / west western; domestic / international;
   man male / woman female; adult / child; landlord lessor / tenant lessee; employer / employee;
   morning / afternoon / evening night; spring / summer / autumn / winter; weekday / weekend;
-  hour / day / week / month / quarter / year; free / cost;
+  hour / day / week / month / quarter / year; free / cost; due / issued dated;
   red / green / blue / yellow amber / orange / white / black`;
 
 /** Rank two or more things, which no single cell or sentence about one of them supports. */

@@ -65,3 +65,22 @@ describe('checks on values', () => {
     expect(status).toBe('verified');
   });
 });
+
+describe('checks for a deadline', () => {
+  it('reject the issue date as the due date', async () => {
+    const { reasons } = await verifyTestAnswer('The invoice is due on 3 May 2026. [S1]', [
+      'Invoice dated 3 May 2026\nPayment is due on 2 June 2026.',
+    ]);
+
+    expect(reasons).toContain('antonymMismatch');
+  });
+
+  it('reject a reversed bound before "the first"', async () => {
+    const { reasons } = await verifyTestAnswer(
+      'Downgrades are permitted within the first 6 months. [S1]',
+      ['Downgrades are permitted after the first 6 months.'],
+    );
+
+    expect(reasons).toContain('comparatorMismatch');
+  });
+});
