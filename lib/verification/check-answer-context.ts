@@ -1,7 +1,9 @@
 import type { Vocabulary } from './alignment/vocabulary';
 import type { SentenceResult } from './check-sentence';
+import { deduplicateFindings } from './checks/create-finding';
 import { checkOpeningAnswer } from './checks/opening-answer-checks';
 import { checkQuestionSubject, checkShortAnswer } from './checks/question-checks';
+import { checkDroppedScope } from './checks/scope-checks';
 import { checkPronounReferent, type SupportedSentence } from './checks/subject-checks';
 import { isEnglishText } from './is-english';
 import { parsePassage } from './parsing/parse-passage';
@@ -21,6 +23,8 @@ export interface AnswerContext {
   sentences: SupportedSentence[];
   /** The terms of `question` that no sentence repeats. */
   omittedTerms: Term[];
+  /** The keys of `question` and `sentences`, with those of related words. */
+  contextKeys: Set<string>;
   vocabulary: Vocabulary;
 }
 
@@ -37,14 +41,19 @@ export function createAnswerContext(
   const omittedTerms = question.terms
     .filter(({ isGeneric, key }) => !isGeneric || COLUMN_KEYS.has(key))
     .filter(({ key }) => !sentences.some(({ sentence }) => sentence.keys.has(key)));
-  return { question, sentences, omittedTerms, vocabulary };
+  const contextKeys = new Set(
+    [question, ...sentences.map(({ sentence }) => sentence)]
+      .flatMap(({ terms }) => terms)
+      .flatMap((term) => [term.key, ...vocabulary.listRelatedKeys(term)]),
+  );
+  return { question, sentences, omittedTerms, contextKeys, vocabulary };
 }
 
 /** Checks the claim at `index` against the question and the sentence before it. */
 export function checkAnswerContext(
   claim: CheckedText,
   index: number,
-  { question, sentences, omittedTerms, vocabulary }: AnswerContext,
+  { question, sentences, omittedTerms, contextKeys, vocabulary }: AnswerContext,
 ): Pick<SentenceResult, 'isCheckable' | 'findings'> {
   const { answer } = splitOpeningAnswer(claim.text);
   const { sentence, evidence } = sentences[index];
@@ -59,6 +68,7 @@ export function checkAnswerContext(
       checkShortAnswer(question, omittedTerms, sentence, statements, vocabulary),
     answer && checkOpeningAnswer(question, sentence, answer, statements, vocabulary),
     index > 0 ? checkPronounReferent(sentences[index], sentences[index - 1]) : null,
+    checkDroppedScope(sentences[index], contextKeys, vocabulary),
   ].filter((finding) => finding !== null);
-  return { isCheckable: true, findings: [...claim.findings, ...findings] };
+  return { isCheckable: true, findings: deduplicateFindings([...claim.findings, ...findings]) };
 }

@@ -9,7 +9,7 @@ import {
 import { getWordKey, ONLY_KEY, PARTY_PRONOUNS } from '@/lib/verification/parsing/word-relations';
 import type { Finding } from '@/lib/verification/sentence-check';
 
-const MIN_CONDITION_SHARE = 0.5;
+export const MIN_CONDITION_SHARE = 0.5;
 const APPROVAL_KEY = getWordKey('approval');
 const PAST_TENSE_PATTERN = /\b(?:was|were|had|did|when (?:he|she))\b|, when\b/i;
 const RESTRICTED_SUBJECT_PATTERN =
@@ -21,7 +21,9 @@ function listRestrictions({ terms }: Clause): Term[][] {
   return terms.flatMap((term, index) => {
     const phrase = terms.filter(({ phraseIndex }) => phraseIndex === term.phraseIndex);
     if (term.key === ONLY_KEY) {
-      const restrictedTerm = terms[index + 1] ?? term;
+      // A final "only" restricts the word before it: "outdoors only".
+      if (index === terms.length - 1) return [terms.slice(-2)];
+      const restrictedTerm = terms[index + 1];
       // "only ten months" stresses a value and restricts nothing.
       if (restrictedTerm.value && restrictedTerm.lead === ONLY_KEY) return [];
       if (index === 0) return [[restrictedTerm]];
@@ -76,8 +78,15 @@ function listConditions(statement: Statement, clause: Clause): Term[][] {
     .filter((terms) => terms.length > 0);
 }
 
-function definesValue({ terms }: Clause): boolean {
-  return terms.slice(1).some((term) => term.value && PRESENT_COPULAS.includes(term.lead));
+/** Returns the $75 of "The late fee is $75". */
+export function findDefinedValue({ terms }: Clause): Term | undefined {
+  return terms.slice(1).find((term) => term.value && PRESENT_COPULAS.includes(term.lead));
+}
+
+/** "The late fee is $75" names an amount without saying that it is owed, so it needs no condition. */
+export function needsConditions(claimClause: Clause, sourceClause: Clause): boolean {
+  const namesValue = findDefinedValue(claimClause) && !findDefinedValue(sourceClause);
+  return !sourceClause.conditionWord && !namesValue;
 }
 
 /** Finds a claim that states without a condition what the source states with one. */
@@ -95,12 +104,10 @@ export function checkConditions({ claim, clausePairs, vocabulary }: Alignment): 
   }
 
   const dropsCondition = clausePairs.some(({ claimClause, sources }) =>
-    sources.every(({ statement, clause }) => {
-      // "The late fee is $75" names an amount without saying that it is owed.
-      if (clause.conditionWord || (definesValue(claimClause) && !definesValue(clause)))
-        return false;
-      return listConditions(statement, clause).some(isDropped);
-    }),
+    sources.every(
+      ({ statement, clause }) =>
+        needsConditions(claimClause, clause) && listConditions(statement, clause).some(isDropped),
+    ),
   );
   return dropsCondition ? { reason: 'conditionDropped', excerpt: null } : null;
 }

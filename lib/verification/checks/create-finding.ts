@@ -13,3 +13,10 @@ export function createFinding(
   const endOffset = Math.max(...termList.map((term) => term.endOffset));
   return { reason, excerpt: claim.text.slice(startOffset, endOffset) };
 }
+
+/** Keeps the first finding of each reason. */
+export function deduplicateFindings(findings: Finding[]): Finding[] {
+  return findings.filter(
+    (finding, index) => findings.findIndex(({ reason }) => reason === finding.reason) === index,
+  );
+}

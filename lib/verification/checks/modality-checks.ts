@@ -9,6 +9,7 @@ import {
 import { createKeySet } from '@/lib/verification/parsing/word-relations';
 import type { Finding } from '@/lib/verification/sentence-check';
 
+import { findDefinedValue } from './condition-checks';
 import { createFinding } from './create-finding';
 
 const PREREQUISITE_LEADS = ['with', 'on', 'upon', 'by', 'at least'];
@@ -24,10 +25,14 @@ const COMPATIBLE_MODALITIES: Record<Modality | 'none', (Modality | null)[]> = {
   optional: ['permitted', 'possible', 'optional'],
 };
 
-/** True for "must give notice to terminate" where the source says "may terminate with notice". */
-function statesPrerequisite(claim: ParsedSentence, sourceClause: Clause): boolean {
+/** True for "must give notice" or "the notice is 60 days" where the source says "may end with notice". */
+function statesPrerequisite(
+  claim: ParsedSentence,
+  claimClause: Clause,
+  sourceClause: Clause,
+): boolean {
   const modal = claim.tokens.find(({ role }) => role === 'required' || role === 'requirement');
-  const [requiredTerm] = listSpecificTerms(claim.terms).filter(
+  const [requiredTerm = findDefinedValue(claimClause)] = listSpecificTerms(claim.terms).filter(
     (term) => modal && term.startOffset > modal.startOffset,
   );
   const phraseIndex = sourceClause.terms.find(({ key }) => key === requiredTerm?.key)?.phraseIndex;
@@ -45,11 +50,12 @@ export function checkModality({ claim, clausePairs }: Alignment): Finding | null
     const modalSources = sources.filter(({ clause }) => claimClause.modality && clause.modality);
     return { claimClause, sources: modalSources.length > 0 ? modalSources : sources };
   });
-  const pair = findConflict(modalPairs, (claimClause, { clause, statement }) => {
+  const pair = findConflict(modalPairs, (claimClause, { clause }) => {
     if (claimClause.conditionWord || clause.conditionWord) return false;
     if (claimClause.isNegated || clause.isNegated)
       return clause.modality === 'advised' && claimClause.modality === 'required';
-    if (clause.modality !== 'advised' && statesPrerequisite(claim, clause)) return false;
+    if (clause.modality !== 'advised' && statesPrerequisite(claim, claimClause, clause))
+      return false;
     return !COMPATIBLE_MODALITIES[clause.modality ?? 'none'].includes(claimClause.modality);
   });
   return createFinding('modalityMismatch', claim, pair?.claimClause.terms);

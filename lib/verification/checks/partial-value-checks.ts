@@ -55,7 +55,7 @@ function listOtherParts({ term, statement }: Occurrence): ValueTerm[] {
 }
 
 /** Returns a value of the claim that conflicts with every position at which the passages state it. */
-function findConflictingValue(
+export function findConflictingValue(
   { claim, occurrencesByTerm }: Alignment,
   hasConflict: (claimTerm: ValueTerm, occurrence: Occurrence) => boolean,
 ): Term | undefined {

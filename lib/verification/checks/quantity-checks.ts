@@ -17,6 +17,7 @@ import {
 import type { Finding } from '@/lib/verification/sentence-check';
 
 import { createFinding } from './create-finding';
+import { isReplacedAlternative } from './superseded-value-checks';
 import { getValueContext, isConversion, listAlternatives } from './value-context';
 
 const LABEL_STRENGTH = 0.6;
@@ -152,7 +153,8 @@ function isMisplaced(alignment: Alignment, claimTerm: ValueTerm): boolean {
       .some(
         (alternative) =>
           !matchesValue(claimTerm, alternative) &&
-          isBetterMatch(alignment, claimTerm, alternative, stated),
+          isBetterMatch(alignment, claimTerm, alternative, stated) &&
+          !isReplacedAlternative(claim, claimTerm, alternative, stated),
       ),
   );
 }

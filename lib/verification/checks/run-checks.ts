@@ -2,6 +2,14 @@ import type { Alignment } from '@/lib/verification/alignment/align-claim';
 import type { Finding } from '@/lib/verification/sentence-check';
 
 import {
+  checkAddedCause,
+  checkAddedClaim,
+  checkAddedListItem,
+  checkAddedQualifier,
+  checkAddedRestriction,
+  checkSplicedPhrase,
+} from './addition-checks';
+import {
   checkAntonyms,
   checkConjunctions,
   checkOppositeParticles,
@@ -15,6 +23,7 @@ import {
 } from './assertion-checks';
 import { checkBounds, checkDirection } from './bound-checks';
 import { checkConditions } from './condition-checks';
+import { deduplicateFindings } from './create-finding';
 import { checkCrossedClauses } from './crossed-clause-checks';
 import { checkModality } from './modality-checks';
 import {
@@ -27,10 +36,6 @@ import {
 import { checkAddedNegation, checkDeniedEvidence, checkNegation } from './negation-checks';
 import { checkDifferences, checkPartialValues } from './partial-value-checks';
 import {
-  checkAddedClaim,
-  checkAddedCause,
-  checkAddedQualifier,
-  checkAddedListItem,
   checkAddressesExist,
   checkCoverage,
   checkNamesExist,
@@ -41,8 +46,9 @@ import { checkRoles } from './role-checks';
 import { checkSmallNumbers } from './small-number-checks';
 import { checkSharedSubject, checkSplicedSubject } from './subject-checks';
 import { checkSubstitutions } from './substitution-checks';
+import { checkSupersededValues } from './superseded-value-checks';
 import { checkTableCells } from './table-checks';
-import { checkYesNoCells } from './yes-no-cell-checks';
+import { checkQuotedDash, checkYesNoCells } from './yes-no-cell-checks';
 
 /** The most specific first, because Chat shows the first finding. */
 const CHECKS = [
@@ -52,6 +58,7 @@ const CHECKS = [
   checkNamesExist,
   checkTableCells,
   checkYesNoCells,
+  checkQuotedDash,
   checkQuantityContext,
   checkNegation,
   checkAddedNegation,
@@ -61,6 +68,7 @@ const CHECKS = [
   checkBounds,
   checkPartialValues,
   checkDifferences,
+  checkSupersededValues,
   checkModality,
   checkEditedModals,
   checkDroppedHedge,
@@ -84,14 +92,13 @@ const CHECKS = [
   checkInsertedModifier,
   checkAddedCause,
   checkAddedQualifier,
+  checkAddedRestriction,
+  checkSplicedPhrase,
   checkCoverage,
 ];
 
 /** Returns at most one finding per reason. No finding means that the claim is supported. */
 export function runChecks(alignment: Alignment): Finding[] {
   if (alignment.evidence.length === 0) return [{ reason: 'noEvidence', excerpt: null }];
-  return CHECKS.flatMap((runCheck) => runCheck(alignment) ?? []).filter(
-    (finding, index, findings) =>
-      findings.findIndex(({ reason }) => reason === finding.reason) === index,
-  );
+  return deduplicateFindings(CHECKS.flatMap((runCheck) => runCheck(alignment) ?? []));
 }

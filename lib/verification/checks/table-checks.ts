@@ -18,6 +18,7 @@ import { isNegativeCell } from './yes-no-cell-checks';
 
 const RELATED_LABEL_FACTOR = 0.5;
 const DIRECTIONS_BY_RANGE_LEAD = new Map(Object.entries({ from: 'lower', to: 'upper' }));
+const AMOUNT_CELL_PATTERN = /\d|^(?:unlimited|free|included)$/i;
 const PER_UNIT_PATTERN = /^ (?:per|each|apiece|an?)\b/;
 
 function listRowLabels({ cell }: CellStatement): string[] {
@@ -101,7 +102,8 @@ function isWrongCell(
     if (alternative.text === stated.text || alternative.text === '') return false;
     if (alternative.cell.row === stated.cell.row) {
       const isSameKind =
-        /\d/.test(alternative.text) === /\d/.test(stated.text) || isNegativeCell(alternative);
+        AMOUNT_CELL_PATTERN.test(alternative.text) === AMOUNT_CELL_PATTERN.test(stated.text) ||
+        isNegativeCell(alternative);
       return (
         alternative.cell.columnIndex > 0 &&
         isSameKind &&
