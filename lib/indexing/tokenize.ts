@@ -10,9 +10,10 @@ const NON_ASCII_CHARACTER = /[^\0-\x7f]/;
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const MICRO_PREFIXES = /μ(?=[a-z])/g;
 const DIGIT_GROUP_COMMAS = /,(?=\d)(?<=\d,)/g;
+const NUMBERS = /\d+(?:\.\d+)*/g;
 // Unicode property classes are five times slower on Hermes, so only non-ASCII runs go through them.
 // The gap from U+2000 holds the quotes, dashes and symbols that English text contains.
-const NUMBERS_AND_RUNS = /[a-z\xc0-\u1fff\u2c00-\uffff]+|\d+(?:\.\d+)*/g;
+const NON_LETTER_RUNS = /[^a-z \xc0-\u1fff\u2c00-\uffff]+/g;
 const NON_ASCII_RUN_CHARACTER = /[\xc0-\u1fff\u2c00-\uffff]/;
 const LETTER_RUNS = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
 const SCRIPT_RUNS = /[\u3040-\u30ff\u3400-\u9fff]+|[^\u3040-\u30ff\u3400-\u9fff]+/g;
@@ -37,8 +38,9 @@ export function normalizeText(text: string): string {
  * its commas, a run of letters ("3.3V" gives "3.3" and "v"), or a pair of adjacent CJK characters.
  */
 export function splitWords(text: string): string[] {
-  const normalizedText = normalizeText(text).replace(DIGIT_GROUP_COMMAS, '');
-  const runs: string[] = normalizedText.match(NUMBERS_AND_RUNS) ?? [];
+  const normalizedText = normalizeText(text);
+  // On Hermes a regular expression match per word takes nine times as long as a split at spaces.
+  const runs = normalizedText.replace(NON_LETTER_RUNS, isolateNumbers).split(' ').filter(Boolean);
   return NON_ASCII_RUN_CHARACTER.test(normalizedText) ? runs.flatMap(splitRun) : runs;
 }
 
@@ -63,6 +65,13 @@ export function isNumber(word: string): boolean {
 
 export function isCjk(word: string): boolean {
   return CJK_START.test(word);
+}
+
+/** Returns the numbers in `nonLetters` between spaces, without the other characters. */
+function isolateNumbers(nonLetters: string): string {
+  if (nonLetters.length === 1 && !isNumber(nonLetters)) return ' ';
+  const numbers = nonLetters.replace(DIGIT_GROUP_COMMAS, '').match(NUMBERS) ?? [];
+  return ` ${numbers.join(' ')} `;
 }
 
 function splitRun(run: string): string | string[] {

@@ -32,11 +32,15 @@ export function addScaledVectors(
 ): void {
   let row = 0;
   for (; row + 4 <= addends.length; row += 4) {
-    const [a, b, c, d] = [addends[row], addends[row + 1], addends[row + 2], addends[row + 3]];
-    const [p, q, r, s] = [factors[row], factors[row + 1], factors[row + 2], factors[row + 3]];
-    const { length } = a;
+    const [vector0, vector1, vector2, vector3] = addends.slice(row, row + 4);
+    const [factor0, factor1, factor2, factor3] = factors.slice(row, row + 4);
+    const { length } = vector0;
     for (let index = 0; index < length; index++) {
-      target[index] += p * a[index] + q * b[index] + r * c[index] + s * d[index];
+      target[index] +=
+        factor0 * vector0[index] +
+        factor1 * vector1[index] +
+        factor2 * vector2[index] +
+        factor3 * vector3[index];
     }
   }
   for (; row < addends.length; row++) addScaledVector(target, addends[row], factors[row]);
