@@ -33,6 +33,19 @@ test('the Text view scrolls to a row deep in a long table', async ({ app }) => {
   await expect(app.getText(/^6500$/)).toBeInViewport();
 });
 
+test('the Text view draws the text after a highlight among long paragraphs', async ({ app }) => {
+  const paragraphs = Array.from({ length: 60 }, (_, index) =>
+    `Clause ${index} applies to the whole building. `.repeat(13),
+  );
+  paragraphs.splice(40, 0, 'The gasket is replaced yearly.', 'The valve is replaced monthly.');
+  await app.launchWithFiles('Notes', [createPickedFile('Terms.txt', paragraphs.join('\n\n'))]);
+  await app.searchLibrary('gasket');
+
+  await app.pressControl(/^Terms\.txt/);
+
+  await expect(app.getText(/^The valve is replaced monthly\.$/)).toBeInViewport();
+});
+
 test('a recording plays from the cited time', async ({ app, page }) => {
   await app.launchWithFiles('Apartment', [readSampleFile('Walkthrough.ogg')]);
   await app.searchLibrary('burner');
