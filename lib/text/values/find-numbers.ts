@@ -35,7 +35,7 @@ const UNIT_PATTERNS = [
   /^\s?(° ?[CF]\b|°)/,
   /^\s?([A-Za-zµμ]+\/[A-Za-z]+)\b/,
   /^[ -]((?:kilo)?watt-hours?|(?:business|working) days?)\b/i,
-  /^[\s-]?([A-Za-zµμΩ]+)(?![\wÀ-ɏ]|-\d{3})/,
+  /^[\s-]?([A-Za-zµμΩ]+[²³]?)(?![\wÀ-ɏ]|-\d{3})/,
 ];
 const QUALIFIED_DURATION_PATTERN =
   /^ (?:calendar|consecutive|full|more|additional|paid|sick|vacation) ([a-z]+)/i;

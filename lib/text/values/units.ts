@@ -113,6 +113,11 @@ export function parseUnit(text: string): string | null {
     const units = text.split('/').map(parseUnit);
     return units.includes(null) ? null : units.join('/');
   }
+  if (/[²³]$/.test(text)) {
+    // After any unit but a length, a superscript is a footnote marker.
+    const unit = parseUnit(text.slice(0, -1));
+    return unit && getUnitDimension(unit) === 'length' ? unit + text.slice(-1) : unit;
+  }
   const symbol = text.replace(/[µμ]/, 'u');
   const spelling = symbol.toLowerCase();
   return (

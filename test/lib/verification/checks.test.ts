@@ -75,6 +75,7 @@ describe('checks on prose', () => {
     ['another count', 'Take two tablets with food.', 'Take one tablet with food.'],
     ['another frequency', 'Take 5 mg twice a day.', 'Take 5 mg once daily.'],
     ['another unit prefix', 'The output is 5 mW.', 'The output is 5 MW.'],
+    ['a dropped unit exponent', 'The area is 25 m².', 'The area is 25 m.'],
     ['another address', 'Write to help@example.com for sales.', 'Write to sales@example.com.'],
     ['a weaker quantifier', 'Some items can be returned.', 'All items can be returned.'],
     ['the rest of a copied fragment', 'If rent is late, Tenant owes $75.', 'Tenant owes $75.'],
