@@ -1,10 +1,10 @@
-import { listPagesInSpan } from '@/lib/database/page-repository';
 import { isStopWord, splitWords, stemWord } from '@/lib/indexing/tokenize';
 import type { AppContext } from '@/lib/runtime/app-context';
 import type { SqlExecutor } from '@/lib/services/sqlite-driver';
 
 import { buildSearchResult, type WordMatcher } from './build-search-result';
 import { listTokensByPrefix } from './list-tokens-by-prefix';
+import { locateSentence } from './locate-sentence';
 import type { SearchResult } from './passage';
 import { buildQuery, getStemEntry, SYNONYM_WEIGHT, type Query, type QueryTerm } from './query';
 import { rankChunks } from './rank-chunks';
@@ -38,22 +38,19 @@ export async function searchLibrary(
   return Promise.all(
     results
       .filter((result) => results.find((other) => isSameSentence(result, other)) === result)
-      .map((result) => applySentenceTime(database, result)),
+      .map((result) => applySentenceLocation(database, result)),
   );
 }
 
-/** A chunk of a recording lasts about a minute, so its result starts at the matching sentence. */
-async function applySentenceTime(
+async function applySentenceLocation(
   executor: SqlExecutor,
   result: SearchResult,
 ): Promise<SearchResult> {
   const { passage, sentenceSpan } = result;
-  if (passage.startSec === null) return result;
-  const [page] = await listPagesInSpan(executor, { ...passage, ...sentenceSpan });
-  const line = page?.lines.find(
-    ({ endOffset }) => page.startOffset + endOffset > sentenceSpan.startOffset,
-  );
-  return { ...result, passage: { ...passage, startSec: line?.startSec ?? passage.startSec } };
+  // Reading the page is needed only where a result is labelled by its heading or time.
+  if (passage.page !== null || (passage.heading ?? passage.startSec) === null) return result;
+  const location = await locateSentence(executor, passage, sentenceSpan);
+  return { ...result, passage: { ...passage, ...location } };
 }
 
 function isSameSentence(first: SearchResult, second: SearchResult): boolean {

@@ -43,3 +43,15 @@ test('starts one thread on a double tap of Ask about this', async () => {
   await screen.findByRole('button', { name: 'Details' });
   expect(screen.getAllByLabelText('Question', { includeHiddenElements: true })).toHaveLength(1);
 });
+
+test('labels a result with the heading of its matching sentence', async () => {
+  await renderApp({
+    files: { 'Rules.md': '# House rules\n\nBe quiet.\n\n## Keys\n\nA fob costs $25.' },
+  });
+  await openLibrary();
+  await pressButton('Search');
+
+  await enterText('Search this library', 'fob');
+
+  expect(await screen.findByText('Keys')).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import type { EvidencePassage } from '@/lib/answering/evidence/evidence';
 import { rankKeySentences } from '@/lib/answering/evidence/key-sentences';
 import type { Line } from '@/lib/documents/page';
+import { listLinesUpTo } from '@/lib/retrieval/locate-sentence';
 import type { AppContext } from '@/lib/runtime/app-context';
 import { splitSentences } from '@/lib/text/split-sentences';
 import { intersectSpans, shiftSpan, type TextSpan } from '@/lib/text/text-span';
@@ -8,7 +9,6 @@ import type { AnswerBlock } from '@/lib/threads/message';
 import type { SentenceCheck } from '@/lib/verification/sentence-check';
 
 import { rankQuotes, type RankedQuote } from './rank-quotes';
-import { listLinesUpTo } from './source-lines';
 
 interface QuoteRequest {
   passages: EvidencePassage[];

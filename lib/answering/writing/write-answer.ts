@@ -8,7 +8,7 @@ import { verifyAnswer } from '@/lib/verification/verify-answer';
 import { completeSections } from './complete-sections';
 import { listWrittenSections } from './group-by-section';
 import { isNearMiss } from './is-near-miss';
-import { applyCitedLocations } from './source-lines';
+import { applyCitedLocations } from './apply-cited-locations';
 import { fitsOnDevice, writeOnDevice } from './write-on-device';
 import {
   createWritingJob,
