@@ -26,6 +26,7 @@ const SUMMARY_PHRASES = new RegExp(
     // Before another noun these are modifiers, as in "summary judgment".
     String.raw`\b(?:(?:short|brief|quick|full|detailed|executive|general|(?:top )?(?:\d+|three|five|ten)) )?(?:summary|overview|recap|gist|synopsis|rundown|highlights|takeaways|(?:key|main|central|(?:most )?important) (?:point|idea|topic|theme|takeaway|argument|message|finding)s?)(?=$|[^\w ]| (?:of|for|on|about|in|from|please)\b)`,
     String.raw`^what(?:['’]?s| is| are| was)(?= .+ about\W*$| in )|^what do(?:es)?(?= .+ say\W*$)`,
+    String.raw`^(?:what|which)(?= (?:files|documents) (?:do (?:I|you) have|are t?here)\W*$)`,
     String.raw`\bfasse?\b(?: d(?:as|en|ie\w*)\b)?(?=.+\bzusammen\b)|\bzusammen(?:fassung|fassen)?\W*$`,
     String.raw`^r[eé]sum(?:e[nrz]?|ir) (?:de )?(?:el|del|la|le|los|les|est[eao]s?|ces?)\b`,
     '请?(?:总结|概括|摘要)(?:一下)?(?:[这该本][个份篇些]?)?(?:文[档件章])?',

@@ -25,6 +25,7 @@ it.each([
   ['What is the main argument?', []],
   ['What are the key findings?', []],
   ['List the key takeaways', []],
+  ['What files do I have?', []],
   ['give me the 5 main points', []],
   ['What does this document say?', []],
   ['Give me a short summary in 3 bullet points', []],
