@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createStandInOptionsStore } from './stand-ins/stand-in-options';
 
-export const DEV_OPTIONS_KEY = 'dev.standInOptions';
+const DEV_OPTIONS_KEY = 'dev.standInOptions';
 
 // About the 27 tokens a second of the system model.
 const REALISTIC_WORD_DELAY_MS = 40;

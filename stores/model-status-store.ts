@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import type { LocalModel, ModelStatus } from '@/lib/services/local-model';
 
 /** The initial value is never rendered: startup awaits the first refresh. */
-export const useModelStatusStore = create<{ status: ModelStatus }>(() => ({
+const useModelStatusStore = create<{ status: ModelStatus }>(() => ({
   status: 'notSupported',
 }));
 

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Menu } from 'react-native-paper';
+import Toast from 'react-native-toast-message';
 
 import type { IconName } from '@/constants/icons';
 import { BORDER_WIDTH, formatHardShadow, RADIUS, SPACING } from '@/constants/theme';
@@ -50,6 +51,8 @@ interface OpenMenuProps {
 function OpenMenu({ anchor, actions, onDismiss }: OpenMenuProps): ReactElement {
   const colors = useColors();
   useOverlay(onDismiss);
+  // A toast is drawn above menus, and would cover an item.
+  useEffect(() => Toast.hide(), []);
 
   function runAction(action: MenuAction): void {
     onDismiss();

@@ -1,6 +1,6 @@
 /** Path-based access to the browser's origin private file system. */
 
-export async function openDirectory(directoryPath: string): Promise<FileSystemDirectoryHandle> {
+async function openDirectory(directoryPath: string): Promise<FileSystemDirectoryHandle> {
   let directory = await navigator.storage.getDirectory();
   for (const name of directoryPath.split('/').filter(Boolean)) {
     directory = await directory.getDirectoryHandle(name, { create: true });

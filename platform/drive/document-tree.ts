@@ -8,7 +8,7 @@ import {
 import { splitPath } from '@/platform/files/paths';
 import { pollValue } from '@/platform/poll-value';
 
-export const LISTING_TIMEOUT_MS = 15_000;
+const LISTING_TIMEOUT_MS = 15_000;
 
 // With any other type, a provider appends that type's extension to the name.
 const FILE_MIME_TYPE = 'application/octet-stream';

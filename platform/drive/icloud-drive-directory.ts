@@ -6,7 +6,7 @@ import { prepareStorePath } from '@/platform/files/file-system';
 import { resolveStorePath, splitPath } from '@/platform/files/paths';
 import { pollValue } from '@/platform/poll-value';
 
-export const DOWNLOAD_TIMEOUT_MS = 5 * 60_000;
+const DOWNLOAD_TIMEOUT_MS = 5 * 60_000;
 
 /** iCloud can represent a file that is not downloaded by a placeholder named `.NAME.icloud`. */
 const PLACEHOLDER_PATTERN = /^\.(.+)\.icloud$/;

@@ -8,7 +8,7 @@ import type {
 } from '@/lib/services/interface-services';
 
 /** Like the phone's source, it holds a request until the app subscribes. */
-export class FakeExternalRequests {
+class FakeExternalRequests {
   private listener: ((request: ExternalRequest) => void) | null = null;
   private readonly pendingRequests: ExternalRequest[] = [];
 
@@ -24,7 +24,7 @@ export class FakeExternalRequests {
   }
 }
 
-export class FakeWakeLock {
+class FakeWakeLock {
   lockCount = 0;
 
   acquireLock() {
