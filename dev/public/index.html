@@ -30,6 +30,11 @@
       div {
         touch-action: manipulation !important;
       }
+      /* A covered screen keeps its layout on a phone. With zero-height rows, a list mounts them all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
