@@ -26,9 +26,9 @@ const nativeProject = {
   preset: 'jest-expo',
   testMatch: ['<rootDir>/test/**/*.test.tsx'],
   transform: { [`/node_modules/${ESM_PACKAGES}/.+\\.m?js$`]: swcTransform },
-  // @gorhom needs Babel's worklets plugin.
+  // @gorhom needs Babel's worklets plugin, and @shopify publishes ES modules.
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|@gorhom|`),
+    pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|@gorhom|@shopify|`),
   ),
   moduleNameMapper: {
     ...aliasMapper,
