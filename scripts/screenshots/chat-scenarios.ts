@@ -98,6 +98,10 @@ export const CHAT_SCENARIOS: Record<string, Scenario> = {
     await app.getControl('Details').waitFor();
     await captureScreen('chat-summary');
     await app.pressControl('Back');
+    await app.pressControl('Ask');
+    await app.askQuestion('Summarize this library');
+    await captureScreen('chat-library-summary');
+    await app.pressControl('Back');
     await app.pressControl(/^Membranes/);
     await captureScreen('viewer-slides');
   },
@@ -108,6 +112,7 @@ export const CHAT_SCENARIOS: Record<string, Scenario> = {
       ['AX-200 datasheet.pdf', 'Flowline 7 manual.pdf', 'Vortex mini flyer.pdf'].map(
         readSampleFile,
       ),
+      { isOffline: true },
     );
     await app.pressControl('Ask');
     await app.pressControl(/^Maximum/, 'radio');

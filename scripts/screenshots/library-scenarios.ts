@@ -42,6 +42,21 @@ export const LIBRARY_SCENARIOS: Record<string, Scenario> = {
     await captureScreen('dev-panel');
   },
 
+  async recovery(app, captureScreen) {
+    await app.launchApp();
+    await app.passGate();
+    await app.getControl('New library').waitFor();
+    await app.page.evaluate(async () => {
+      const databaseFile = await (await navigator.storage.getDirectory()).getFileHandle('ibid.db');
+      await new Blob(['Not a database. '.repeat(100)])
+        .stream()
+        .pipeTo(await databaseFile.createWritable());
+    });
+    await app.page.reload();
+    await app.getControl('Try again').waitFor();
+    await captureScreen('recovery');
+  },
+
   async documents(app, captureScreen) {
     const lease = readSampleFile('Lease agreement.pdf');
     await app.launchWithFiles(
