@@ -10,10 +10,9 @@ import { SPACING } from '@/constants/theme';
 import { useServices } from '@/contexts/services-context';
 import { useAction } from '@/hooks/use-action';
 import { isRecording } from '@/lib/extraction/file-format';
-import { formatTimestamp } from '@/lib/threads/format-location';
+import { formatPageLabel, formatTimestamp } from '@/lib/threads/format-location';
 import type { OpenedSource } from '@/lib/viewing/open-source';
 
-import { formatPageLabel } from './format-page-label';
 import { PageView } from './page-view';
 import { RecordingView } from './recording-view';
 import { TextView } from './text-view';

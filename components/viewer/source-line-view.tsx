@@ -7,11 +7,10 @@ import { SectionLabel } from '@/components/ui/section';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
 import { TEXT_STYLES } from '@/constants/typography';
-import { formatTimestamp } from '@/lib/threads/format-location';
+import { formatPageLabel, formatTimestamp } from '@/lib/threads/format-location';
 import type { OpenedSource } from '@/lib/viewing/open-source';
 import type { SourceLine } from '@/lib/viewing/source-lines';
 
-import { formatPageLabel } from './format-page-label';
 import { HighlightedText } from './highlighted-text';
 import { TableLineView } from './table-line-view';
 

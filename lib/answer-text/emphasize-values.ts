@@ -1,4 +1,4 @@
-import { sliceSpan, type TextSpan } from '@/lib/text/text-span';
+import { mergeSpans, sliceSpan } from '@/lib/text/text-span';
 import { findValues } from '@/lib/text/values/find-values';
 import type { Value } from '@/lib/text/values/value';
 
@@ -17,20 +17,6 @@ function isKeyValue(value: Value, text: string): boolean {
     /^ ?$/.test(text.charAt(value.startOffset - 1)) &&
     /^[ .,;]?$/.test(text.charAt(value.endOffset))
   );
-}
-
-function mergeSpans(spans: TextSpan[]): TextSpan[] {
-  const mergedSpans: TextSpan[] = [];
-  const sortedSpans = [...spans].sort((first, second) => first.startOffset - second.startOffset);
-  for (const { startOffset, endOffset } of sortedSpans) {
-    const lastSpan = mergedSpans[mergedSpans.length - 1];
-    if (lastSpan && startOffset <= lastSpan.endOffset) {
-      lastSpan.endOffset = Math.max(lastSpan.endOffset, endOffset);
-    } else {
-      mergedSpans.push({ startOffset, endOffset });
-    }
-  }
-  return mergedSpans;
 }
 
 /** Adds amounts, measurements, dates and times to the emphasis. The spans are sorted and disjoint. */

@@ -1,6 +1,5 @@
-import { listSearchableDocumentIds } from '@/lib/database/chunk-repository';
-import { listDocuments } from '@/lib/database/document-repository';
 import type { LibraryDocument } from '@/lib/documents/document';
+import { listLibraryDocuments } from '@/lib/documents/list-library-documents';
 import { retrievePassages } from '@/lib/retrieval/retrieve-passages';
 import type { AppContext } from '@/lib/runtime/app-context';
 
@@ -21,9 +20,8 @@ export async function suggestQuestions(
   context: AppContext,
   { libraryId, documentIds }: { libraryId: string; documentIds: string[] | null },
 ): Promise<string[]> {
-  const searchableIds = new Set(await listSearchableDocumentIds(context.database, libraryId));
-  const documents = (await listDocuments(context.database, libraryId))
-    .filter(({ id }) => searchableIds.has(id) && (documentIds?.includes(id) ?? true))
+  const documents = (await listLibraryDocuments(context.database, libraryId))
+    .filter(({ id, isSearchable }) => isSearchable && (documentIds?.includes(id) ?? true))
     .slice(0, SUGGESTION_COUNT);
 
   const questionLists: string[][] = [];

@@ -1,6 +1,12 @@
 import { isCjk, splitWords, stemWord } from '@/lib/indexing/tokenize';
 import { splitSentences } from '@/lib/text/split-sentences';
-import { intersectSpans, shiftSpan, sliceSpan, type TextSpan } from '@/lib/text/text-span';
+import {
+  intersectSpans,
+  mergeSpans,
+  shiftSpan,
+  sliceSpan,
+  type TextSpan,
+} from '@/lib/text/text-span';
 
 import type { Passage, SearchResult } from './passage';
 
@@ -81,15 +87,4 @@ function selectWindow(text: string, sentence: TextSpan, anchor: TextSpan): TextS
 function findWordEnd(text: string, offset: number): number {
   if (offset + MAX_WORD_LENGTH >= text.length) return text.length;
   return offset + Math.max(0, text.slice(offset, offset + MAX_WORD_LENGTH).search(/\s/));
-}
-
-/** Joins ordered spans that touch or overlap, as the character pairs of a CJK phrase do. */
-function mergeSpans(spans: TextSpan[]): TextSpan[] {
-  const mergedSpans: TextSpan[] = [];
-  for (const { startOffset, endOffset } of spans) {
-    const last = mergedSpans.at(-1);
-    if (last && startOffset <= last.endOffset) last.endOffset = endOffset;
-    else mergedSpans.push({ startOffset, endOffset });
-  }
-  return mergedSpans;
 }

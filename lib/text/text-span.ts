@@ -29,3 +29,18 @@ export function trimSpan(text: string, span: TextSpan): TextSpan {
 export function getMatchSpan(match: RegExpExecArray): TextSpan {
   return { startOffset: match.index, endOffset: match.index + match[0].length };
 }
+
+/** Joins spans that overlap or touch, and returns them in order. */
+export function mergeSpans(spans: TextSpan[]): TextSpan[] {
+  const mergedSpans: TextSpan[] = [];
+  const sortedSpans = [...spans].sort((first, second) => first.startOffset - second.startOffset);
+  for (const { startOffset, endOffset } of sortedSpans) {
+    const lastSpan = mergedSpans[mergedSpans.length - 1];
+    if (lastSpan && startOffset <= lastSpan.endOffset) {
+      lastSpan.endOffset = Math.max(lastSpan.endOffset, endOffset);
+    } else {
+      mergedSpans.push({ startOffset, endOffset });
+    }
+  }
+  return mergedSpans;
+}

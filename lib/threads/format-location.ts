@@ -6,7 +6,11 @@ export function formatLocation(source: SourceLocation & { format: FileFormat }):
   if (source.startSec !== null) return formatTimestamp(source.startSec);
   if (source.format === 'image') return 'Image';
   if (source.page === null) return source.heading ?? '';
-  return `${isSlideDeck(source.format) ? 'Slide' : 'Page'} ${source.page}`;
+  return formatPageLabel(source.format, source.page);
+}
+
+export function formatPageLabel(format: FileFormat, pageNumber: number): string {
+  return `${isSlideDeck(format) ? 'Slide' : 'Page'} ${pageNumber}`;
 }
 
 /** Returns "04:12", or "1:21:30" from one hour on. */

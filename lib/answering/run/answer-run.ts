@@ -1,9 +1,8 @@
 import type { AnswerOptions } from '@/lib/answering/question-request';
-import { listSearchableDocumentIds } from '@/lib/database/chunk-repository';
-import { listDocuments } from '@/lib/database/document-repository';
 import { getSourceDocuments } from '@/lib/database/source-text-repository';
 import { findThread } from '@/lib/database/thread-repository';
 import type { DocumentSpan, LibraryDocument } from '@/lib/documents/document';
+import { listLibraryDocuments } from '@/lib/documents/list-library-documents';
 import type { AppContext } from '@/lib/runtime/app-context';
 import type { GenerationRequest, GenerationResult, LocalModel } from '@/lib/services/local-model';
 import type { AnswerMode } from '@/lib/threads/message';
@@ -49,10 +48,9 @@ export async function createAnswerRun(
 ): Promise<AnswerRun> {
   const { database, services } = context;
   const tracker = createProgressTracker(services.clock, options.onProgress);
-  const documents = await listDocuments(database, thread.libraryId);
-  const searchableIds = new Set(await listSearchableDocumentIds(database, thread.libraryId));
+  const documents = await listLibraryDocuments(database, thread.libraryId);
   const selectedDocuments = documents.filter(({ id }) => isSelected(thread, id));
-  const searchableDocuments = selectedDocuments.filter(({ id }) => searchableIds.has(id));
+  const searchableDocuments = selectedDocuments.filter(({ isSearchable }) => isSearchable);
   const localModel = replaceGenerateText(services.localModel, async (request) => {
     if (await checkIfStopped(run)) return { kind: 'failure', reason: 'cancelled' };
     run.modelCallCount++;
@@ -72,7 +70,7 @@ export async function createAnswerRun(
     searchableDocuments,
     history: await loadHistory(database, questionMessage, listIds(searchableDocuments)),
     promptDocumentIds: [],
-    warnings: listDocumentWarnings(selectedDocuments.filter(({ id }) => !searchableIds.has(id))),
+    warnings: listDocumentWarnings(selectedDocuments.filter(({ isSearchable }) => !isSearchable)),
     modelCallCount: 0,
     sentChars: null,
   };

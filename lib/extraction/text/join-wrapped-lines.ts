@@ -1,3 +1,5 @@
+import { startsInLowerCase } from '@/lib/extraction/layout/text-patterns';
+
 // Editors and mail programs wrap between these column counts.
 const MIN_WRAP_WIDTH = 40;
 const MAX_WRAP_WIDTH = 132;
@@ -19,10 +21,6 @@ function startsNewItem(line: string): boolean {
 
 export function isListItem(line: string): boolean {
   return LIST_MARKER.test(line);
-}
-
-function startsInLowerCase(line: string): boolean {
-  return line.charAt(0) !== line.charAt(0).toUpperCase();
 }
 
 function isCjkBoundary(line: string, nextLine: string): boolean {
